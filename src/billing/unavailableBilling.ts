@@ -1,0 +1,9 @@
+import type { BillingService } from '../services';
+
+/** The release build's billing until a store is connected: it offers no plans. */
+export const unavailableBilling: BillingService = {
+  getPlans: async () => [],
+  purchase: async () => ({ status: 'unavailable' }),
+  restore: async () => ({ status: 'notFound' }),
+  getEntitlement: async () => ({ status: 'none' }),
+};

@@ -1,0 +1,13 @@
+export type * from './ads';
+export type * from './billing';
+export type * from './clipboard';
+export type * from './fileStore';
+export type * from './identity';
+export type * from './network';
+export type * from './permissions';
+export type * from './photoLibrary';
+export * from './photoPicker';
+export type * from './recorder';
+export * from './ServicesProvider';
+export type * from './share';
+export type * from './storage';
