@@ -1,0 +1,13 @@
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const IGNORED_DIRECTORIES = ['server', 'e2e', 'build', 'test-results'];
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    blockList: IGNORED_DIRECTORIES.map(
+      directory => new RegExp(`^${RegExp.escape(path.join(__dirname, directory, path.sep))}`)
+    ),
+  },
+});
