@@ -1,0 +1,1 @@
+"""Development entry and stand-ins. The production entry imports nothing from here."""

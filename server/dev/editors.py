@@ -1,0 +1,5 @@
+"""The console's test login."""
+
+
+def seed_editor() -> None:
+    pass

@@ -1,0 +1,5 @@
+"""The app's test logins."""
+
+
+def seed_logins() -> None:
+    pass

@@ -1,0 +1,49 @@
+"""Development defaults. A variable in the environment or in `.env` overrides its default."""
+
+import os
+from pathlib import Path
+
+from dotenv import dotenv_values
+
+from lemma.settings import Settings
+
+REPOSITORY_ROOT = Path(__file__).parent.parent.parent
+DEFAULT_API_PORT = 8000
+MODEL_PORT_OFFSET = 1
+MAIL_PORT_OFFSET = 2
+
+
+def load_variables() -> dict[str, str]:
+    """Return the environment for the development processes."""
+    configured = dotenv_values(REPOSITORY_ROOT / ".env") | os.environ
+    variables = {name: value for name, value in configured.items() if value}
+    return create_default_variables(int(variables.get("API_PORT", DEFAULT_API_PORT))) | variables
+
+
+def create_default_variables(api_port: int) -> dict[str, str]:
+    """Return defaults that point at the stand-ins, which listen on the ports after `api_port`."""
+    model_url = f"http://127.0.0.1:{api_port + MODEL_PORT_OFFSET}/v1"
+    return {
+        "API_HOST": "127.0.0.1",
+        "API_PORT": str(api_port),
+        "DATABASE_URL": "postgresql:///lemma",
+        "REDIS_URL": "redis://127.0.0.1:6379/0",
+        "STORAGE_URL": f"file://{REPOSITORY_ROOT / '.storage'}",
+        "SECRET_KEY": "development-secret-key-not-for-production",
+        "TEXT_MODEL_URL": model_url,
+        "TEXT_MODEL_NAME": "stand-in",
+        "SPEECH_MODEL_URL": model_url,
+        "SPEECH_MODEL_NAME": "stand-in",
+        "IMAGE_MODEL_URL": model_url,
+        "IMAGE_MODEL_NAME": "stand-in",
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_PORT": str(api_port + MAIL_PORT_OFFSET),
+        "GUEST_RATE_LIMIT": "10000 per minute",
+        "CONSOLE_LOGIN_RATE_LIMIT": "10000 per minute",
+    }
+
+
+def create_development_settings() -> Settings:
+    variables = load_variables()
+    names = [name for name in Settings.model_fields if name.upper() in variables]
+    return Settings.model_validate({name: variables[name.upper()] for name in names})

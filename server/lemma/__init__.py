@@ -1,0 +1,1 @@
+"""The Lemma server: HTTP API, Celery workers, solver and support console."""

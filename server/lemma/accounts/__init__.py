@@ -1,0 +1,1 @@
+"""Users, their sessions and the ways to sign in."""

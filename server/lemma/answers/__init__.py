@@ -1,0 +1,1 @@
+"""The lifecycle of an answer, from the accepted question to its final status."""

@@ -1,0 +1,5 @@
+"""Routes for answers."""
+
+from apiflask import APIBlueprint
+
+blueprint = APIBlueprint("answers", __name__)

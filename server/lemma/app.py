@@ -1,0 +1,88 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from apiflask import APIFlask
+from redis import Redis
+from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from lemma import health
+from lemma.accounts.setup import register_accounts
+from lemma.answers.setup import register_answers
+from lemma.billing.setup import register_billing
+from lemma.chats import routes as chat_routes
+from lemma.console.setup import register_console
+from lemma.database import db
+from lemma.errors import register_error_handlers
+from lemma.extensions import jwt, limiter, migrate
+from lemma.feedback import routes as feedback_routes
+from lemma.help import routes as help_routes
+from lemma.live.setup import register_live_updates
+from lemma.media.setup import register_media
+from lemma.openapi import process_openapi_document
+from lemma.queues import register_celery
+from lemma.settings import Settings
+from lemma.usage import routes as usage_routes
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_BODY_BYTES = 256 * 1024
+# Each open answer stream holds one connection in a blocking read, shorter than the timeout.
+MAX_REDIS_CONNECTIONS = 5000
+REDIS_TIMEOUT_SECONDS = 15
+
+
+def create_app(settings: Settings) -> APIFlask:
+    app = APIFlask(__name__, title="Lemma API", version="1", docs_path=None, spec_path=None)
+    _configure_app(app, settings)
+    _register_extensions(app, settings)
+    _register_domains(app, settings)
+    return app
+
+
+def _configure_app(app: APIFlask, settings: Settings) -> None:
+    database_url = make_url(settings.database_url).set(drivername="postgresql+psycopg")
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=database_url,
+        # hide_parameters keeps users' text out of logged exceptions.
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        JWT_ACCESS_TOKEN_EXPIRES=False,
+        OPENAPI_VERSION="3.1.0",
+        AUTO_SERVERS=False,
+        AUTO_404_RESPONSE=False,
+        AUTO_AUTH_ERROR_RESPONSE=False,
+        AUTO_VALIDATION_ERROR_RESPONSE=False,
+    )
+    app.spec_processor(process_openapi_document)
+    register_error_handlers(app)
+
+
+def _register_extensions(app: APIFlask, settings: Settings) -> None:
+    app.extensions["settings"] = settings
+    app.extensions["redis"] = Redis.from_url(
+        settings.redis_url,
+        decode_responses=True,
+        max_connections=MAX_REDIS_CONNECTIONS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+    jwt.init_app(app)
+    limiter.init_app(app)
+    register_celery(app, settings)
+    register_live_updates(app, settings)
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+
+def _register_domains(app: APIFlask, settings: Settings) -> None:
+    for routes in (health, chat_routes, usage_routes, feedback_routes, help_routes):
+        app.register_blueprint(routes.blueprint)
+    register_accounts(app, settings)
+    register_answers(app, settings)
+    register_billing(app)
+    register_console(app, settings)
+    register_media(app, settings)

@@ -1,0 +1,1 @@
+"""Subscriptions, and the plan that follows from them."""

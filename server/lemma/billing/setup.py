@@ -1,0 +1,7 @@
+"""Registers the billing routes and commands."""
+
+from apiflask import APIFlask
+
+
+def register_billing(app: APIFlask) -> None:
+    pass

@@ -1,0 +1,80 @@
+"""Finds text inside a user's messages, ignoring case and accents."""
+
+import unicodedata
+from bisect import bisect_left, bisect_right
+from itertools import accumulate
+
+import regex
+from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
+
+from lemma.accounts.models import User
+from lemma.chats.models import Chat, Message, Role
+from lemma.chats.plain_text import convert_to_plain_text
+from lemma.chats.schemas import MessageMatchSchema
+from lemma.database import db
+from lemma.text import collapse_whitespace, truncate_graphemes
+
+MAX_MATCH_COUNT = 20
+EXCERPT_LENGTH_BEFORE = 30
+EXCERPT_LENGTH_AFTER = 100
+
+# Only accents: the marks of scripts such as Devanagari and kana distinguish words.
+_ACCENTS = regex.compile(r"\p{InCombiningDiacriticalMarks}")
+
+
+def fold_text(text: str) -> str:
+    return _ACCENTS.sub("", unicodedata.normalize("NFKD", text).casefold())
+
+
+def search_messages(user: User, query: str) -> list[MessageMatchSchema]:
+    """Return the newest matching message of each chat, newest first."""
+    folded_query = fold_text(query)
+    if not folded_query:
+        return []
+    newest_match = func.max(Message.sequence_number)
+    sequence_numbers = (
+        select(newest_match)
+        .join(Message.chat)
+        .where(
+            Message.user_id == user.id,
+            Message.search_text.contains(folded_query, autoescape=True),
+            ~Message.is_superseded,
+            Chat.deleted_at.is_(None),
+        )
+        .group_by(Message.chat_id)
+        .order_by(newest_match.desc())
+        .limit(MAX_MATCH_COUNT)
+    )
+    messages = db.session.scalars(
+        select(Message)
+        .options(joinedload(Message.chat))
+        .where(Message.user_id == user.id, Message.sequence_number.in_(sequence_numbers))
+        .order_by(Message.sequence_number.desc())
+    )
+    return [_create_match(message, folded_query) for message in messages]
+
+
+def _create_match(message: Message, folded_query: str) -> MessageMatchSchema:
+    is_question = message.role is Role.USER
+    text = collapse_whitespace(message.text) if is_question else convert_to_plain_text(message.text)
+    start, end = _locate_match(text, folded_query)
+    before = text[max(start - EXCERPT_LENGTH_BEFORE, 0) : start]
+    if start > EXCERPT_LENGTH_BEFORE:
+        before = "…" + before.split(" ", 1)[-1]
+    return MessageMatchSchema(
+        chat=message.chat,
+        message_id=message.id,
+        before=before,
+        match=text[start:end],
+        after=truncate_graphemes(text[end:], EXCERPT_LENGTH_AFTER),
+    )
+
+
+def _locate_match(text: str, folded_query: str) -> tuple[int, int]:
+    """Return the match's range in `text`. Folding changes lengths, as in ß to ss."""
+    folded_start = max(fold_text(text).find(folded_query), 0)
+    folded_lengths = {character: len(fold_text(character)) for character in set(text)}
+    folded_ends = list(accumulate(folded_lengths[character] for character in text))
+    start = bisect_right(folded_ends, folded_start)
+    return start, bisect_left(folded_ends, folded_start + len(folded_query)) + 1

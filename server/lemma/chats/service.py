@@ -1,0 +1,145 @@
+"""Creates, lists, renames and deletes chats, and keeps their titles and previews current."""
+
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import contains_eager
+
+from lemma.accounts.models import User
+from lemma.chats.models import Chat, Message, Mode
+from lemma.chats.plain_text import convert_to_plain_text
+from lemma.chats.schemas import ChatPageSchema, MessagePageSchema
+from lemma.chats.search import fold_text
+from lemma.database import db, get_current_time
+from lemma.errors import NotFoundError
+from lemma.live.service import notify_change
+from lemma.pagination import decode_cursor, encode_cursor
+from lemma.text import collapse_whitespace, truncate_graphemes
+
+PAGE_SIZE = 30
+AUTOMATIC_TITLE_LENGTH = 40
+PREVIEW_LENGTH = 120
+NEW_CHAT_TITLE = "New chat"
+PHOTO_LABEL = "Photo"
+IMAGE_LABEL = "Image"
+
+_CHAT_KEY: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
+_MESSAGE_KEY: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**63)])
+
+
+def get_chat(user: User, chat_id: UUID) -> Chat:
+    chat = db.session.scalar(select(Chat).filter_by(id=chat_id, user_id=user.id, deleted_at=None))
+    if chat is None:
+        raise NotFoundError("chat", chat_id)
+    return chat
+
+
+def get_message(user: User, message_id: UUID) -> Message:
+    message = db.session.scalar(
+        select(Message)
+        .join(Message.chat)
+        .options(contains_eager(Message.chat))
+        .where(Message.id == message_id, Chat.user_id == user.id, Chat.deleted_at.is_(None))
+    )
+    if message is None:
+        raise NotFoundError("message", message_id)
+    return message
+
+
+def get_or_create_chat(user: User, chat_id: UUID) -> Chat:
+    """Return the chat, adding it to the current transaction if `chat_id` is new."""
+    created_chat = db.session.scalar(
+        insert(Chat)
+        .values(
+            id=chat_id,
+            user_id=user.id,
+            title=NEW_CHAT_TITLE,
+            search_title=fold_text(NEW_CHAT_TITLE),
+        )
+        .on_conflict_do_nothing()
+        .returning(Chat)
+    )
+    return created_chat or get_chat(user, chat_id)
+
+
+def create_chat(user: User, chat_id: UUID) -> Chat:
+    chat = get_or_create_chat(user, chat_id)
+    db.session.commit()
+    notify_change(user.id, "chats")
+    return chat
+
+
+def list_chats(user: User, title_query: str, cursor: str) -> ChatPageSchema:
+    query = select(Chat).filter_by(user_id=user.id, deleted_at=None)
+    if title_query:
+        query = query.where(Chat.search_title.contains(fold_text(title_query), autoescape=True))
+    if cursor:
+        query = query.where(tuple_(Chat.updated_at, Chat.id) < decode_cursor(cursor, _CHAT_KEY))
+    query = query.order_by(Chat.updated_at.desc(), Chat.id.desc()).limit(PAGE_SIZE + 1)
+    chats = db.session.scalars(query).all()
+    page = chats[:PAGE_SIZE]
+    has_more = len(chats) > PAGE_SIZE
+    next_cursor = encode_cursor((page[-1].updated_at, page[-1].id)) if has_more else None
+    return ChatPageSchema(items=page, next_cursor=next_cursor)
+
+
+def list_messages(chat: Chat, cursor: str) -> MessagePageSchema:
+    query = select(Message).filter_by(chat_id=chat.id, is_superseded=False)
+    if cursor:
+        query = query.where(Message.sequence_number < decode_cursor(cursor, _MESSAGE_KEY))
+    query = query.order_by(Message.sequence_number.desc()).limit(PAGE_SIZE + 1)
+    messages = db.session.scalars(query).all()
+    page = messages[:PAGE_SIZE]
+    has_more = len(messages) > PAGE_SIZE
+    next_cursor = encode_cursor(page[-1].sequence_number) if has_more else None
+    return MessagePageSchema(items=page, next_cursor=next_cursor)
+
+
+def rename_chat(chat: Chat, title: str) -> None:
+    _set_title(chat, title)
+    chat.title_edited = True
+    db.session.commit()
+    notify_change(chat.user_id, "chats")
+
+
+def delete_chat(chat: Chat) -> None:
+    """Hide the chat at once; `purge_deleted_chats` removes its rows later."""
+    chat.deleted_at = get_current_time()
+    db.session.commit()
+    notify_change(chat.user_id, "chats")
+
+
+def record_question(chat: Chat, question: Message) -> None:
+    """Index a new question and show it in the chat list. The caller locks `chat` and commits."""
+    text = collapse_whitespace(question.text)
+    question.search_text = fold_text(text)
+    if chat.last_mode is None and not chat.title_edited:
+        _set_title(chat, truncate_graphemes(text, AUTOMATIC_TITLE_LENGTH).rstrip() or PHOTO_LABEL)
+    chat.last_mode = question.mode
+    _set_preview(chat, text or PHOTO_LABEL)
+
+
+def record_answer(chat: Chat, answer: Message) -> None:
+    """Index an answer that has ended and show it in the chat list. The caller commits."""
+    text = convert_to_plain_text(answer.text)
+    answer.search_text = fold_text(text)
+    if answer.mode is Mode.IMAGE and answer.attachment_id:
+        _set_preview(chat, IMAGE_LABEL)
+    elif answer.solution and answer.is_verified:
+        _set_preview(chat, f"Answer: {answer.solution['answerText']}")
+    elif text:
+        _set_preview(chat, text)
+
+
+def _set_title(chat: Chat, title: str) -> None:
+    chat.title = title
+    chat.search_title = fold_text(title)
+
+
+def _set_preview(chat: Chat, text: str) -> None:
+    chat.preview = truncate_graphemes(text, PREVIEW_LENGTH)
+    chat.updated_at = get_current_time()

@@ -1,0 +1,1 @@
+"""The support editors' web console."""

@@ -1,0 +1,5 @@
+"""Routes for feedback."""
+
+from apiflask import APIBlueprint
+
+blueprint = APIBlueprint("feedback", __name__)

@@ -1,0 +1,26 @@
+"""Decides which preview features a user has."""
+
+from sqlalchemy import select
+
+from lemma.accounts.models import User
+from lemma.billing.models import Plan
+from lemma.database import db
+from lemma.errors import ApiError, ErrorCode
+from lemma.flags.models import FeatureFlag, FeatureKey
+
+
+def list_available_features(user: User) -> list[FeatureKey]:
+    """Return the features that `user` may turn on."""
+    query = select(FeatureFlag.key).where(FeatureFlag.enabled).order_by(FeatureFlag.key)
+    if user.plan is not Plan.PREMIUM:
+        query = query.where(~FeatureFlag.premium_only)
+    return list(db.session.scalars(query))
+
+
+def is_feature_active(user: User, key: FeatureKey) -> bool:
+    return key in user.selected_features and key in list_available_features(user)
+
+
+def require_feature(user: User, key: FeatureKey) -> None:
+    if not is_feature_active(user, key):
+        raise ApiError(403, ErrorCode.FEATURE_UNAVAILABLE, f"feature {key} is not active")

@@ -1,0 +1,5 @@
+"""Routes for help."""
+
+from apiflask import APIBlueprint
+
+blueprint = APIBlueprint("help", __name__)

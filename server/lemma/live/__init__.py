@@ -1,0 +1,1 @@
+"""Change notifications to a user's devices, over Socket.IO."""

@@ -1,0 +1,1 @@
+"""Photos, voice recordings and generated images."""

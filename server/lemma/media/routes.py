@@ -1,0 +1,5 @@
+"""Routes for media."""
+
+from apiflask import APIBlueprint
+
+blueprint = APIBlueprint("media", __name__)

@@ -1,0 +1,56 @@
+"""The Celery application: queues, task routing and the periodic schedule."""
+
+from datetime import timedelta
+from enum import StrEnum
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from lemma.settings import Settings
+
+
+class Queue(StrEnum):
+    PREMIUM = "premium"
+    FREE = "free"
+    MAINTENANCE = "maintenance"
+
+
+_TASK_INTERVALS = {
+    "lemma.answers.tasks.expire_stale_answers": timedelta(seconds=5),
+    "lemma.chats.tasks.purge_deleted_chats": timedelta(minutes=15),
+    "lemma.media.tasks.purge_unused_attachments": timedelta(minutes=15),
+}
+
+
+def register_celery(app: Flask, settings: Settings) -> None:
+    """Create the Celery application that `shared_task` binds to; tasks run in `app`'s context."""
+
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery("lemma", task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=settings.redis_url,
+        result_backend=settings.redis_url,
+        result_backend_thread_safe=True,
+        result_expires=60,
+        task_ignore_result=True,
+        task_default_queue=Queue.MAINTENANCE.value,
+        # With a prefetch limit or late acknowledgement, thread slots sit idle for seconds.
+        worker_prefetch_multiplier=0,
+        task_acks_late=False,
+        imports=[name.rpartition(".")[0] for name in _TASK_INTERVALS],
+        beat_schedule={
+            name: {
+                "task": name,
+                "schedule": interval,
+                "options": {"expires": interval.total_seconds()},
+            }
+            for name, interval in _TASK_INTERVALS.items()
+        },
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery

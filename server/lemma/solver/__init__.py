@@ -1,0 +1,1 @@
+"""Exact math. Import `pool` and `results` from outside; neither loads SymPy in the caller."""
