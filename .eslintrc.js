@@ -23,7 +23,6 @@ const DEVICE_LIBRARIES = [
   '@react-native-clipboard/clipboard',
   '@react-native-community/netinfo',
   '@react-native-google-signin/google-signin',
-  'react-native-config',
   'react-native-image-crop-picker',
   'react-native-image-picker',
   'react-native-keychain',

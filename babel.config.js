@@ -1,5 +1,13 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as name`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+const { readBuildConfig } = require('./scripts/build-config');
+
+module.exports = api => {
+  const buildConfig = readBuildConfig({ isRelease: api.env('production') });
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      // zod uses `export * as name`, which the React Native preset does not transform.
+      '@babel/plugin-transform-export-namespace-from',
+      ['transform-define', { BUILD_CONFIG: buildConfig }],
+    ],
+  };
 };

@@ -1,6 +1,7 @@
 export type * from './ads';
 export type * from './billing';
 export type * from './clipboard';
+export * from './fileNames';
 export type * from './fileStore';
 export type * from './identity';
 export type * from './network';

@@ -15,8 +15,7 @@ export interface RecordingListener {
 
 /** `empty` means that the recording was too short to produce a file. */
 export type RecordingResult =
-  | { status: 'recorded'; file: LocalFile; durationMs: number }
-  | { status: 'empty' };
+  { status: 'recorded'; file: LocalFile; durationMs: number } | { status: 'empty' };
 
 /** A recording in progress. Call exactly one of its methods. */
 export interface Recording {
@@ -27,8 +26,7 @@ export interface Recording {
 
 /** `unavailable` means that the microphone is missing or in use. */
 export type RecordingStart =
-  | { status: 'recording'; recording: Recording }
-  | { status: 'unavailable' };
+  { status: 'recording'; recording: Recording } | { status: 'unavailable' };
 
 /** Records m4a audio. The caller requests the `microphone` permission and limits the duration. */
 export interface Recorder {

@@ -1,0 +1,30 @@
+import { placeholderAdSlot } from '../../../src/ads/placeholderAdSlot';
+import { createHttpTransport } from '../../../src/api/transport';
+import { unavailableBilling } from '../../../src/billing/unavailableBilling';
+import type { AppServices } from '../../../src/services';
+import { createFileStore } from './fileStore';
+import { createIdentity } from './identity';
+import { photoPicker } from './photoPicker';
+import { recorder } from './recorder';
+import { keyValueStore, tokenStore } from './storage';
+import { clipboard, network, permissions, photoLibrary, share } from './system';
+
+/** Services for the browser preview: the real server, with browser stand-ins for the device. */
+export function createBrowserServices(apiUrl: string): AppServices {
+  return {
+    transport: createHttpTransport(apiUrl),
+    tokenStore,
+    keyValueStore,
+    network,
+    clipboard,
+    share,
+    permissions,
+    photoPicker,
+    recorder,
+    photoLibrary,
+    fileStore: createFileStore(apiUrl),
+    identity: createIdentity(apiUrl),
+    billing: unavailableBilling,
+    ads: placeholderAdSlot,
+  };
+}

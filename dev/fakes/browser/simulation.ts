@@ -1,0 +1,12 @@
+import type { PermissionName, PermissionStatus } from '../../../src/services';
+
+/** Set one with, for example, `localStorage['simulate.camera'] = 'denied'`. */
+interface Simulations extends Record<PermissionName, PermissionStatus> {
+  recording: 'silence' | 'interrupted' | 'unavailable';
+  identity: 'cancelled' | 'unavailable';
+  identityEmail: string;
+}
+
+export function getSimulation<K extends keyof Simulations>(name: K): Simulations[K] | null {
+  return localStorage.getItem(`simulate.${name}`) as Simulations[K] | null;
+}
