@@ -1,0 +1,7 @@
+export { useFontScale } from './appearance';
+export { DisplayFormula, measureFormulaWidth } from './formula/DisplayFormula';
+export { convertFormulaToText } from './formula/formulaText';
+export { Markdown } from './Markdown';
+export { convertToPlainText } from './plainText';
+export { SelectTextSheet } from './SelectTextSheet';
+export { matchFormula } from './syntax/formulaDelimiters';

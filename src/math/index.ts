@@ -1,0 +1,2 @@
+export { isMathAnswer, MathAnswer } from './MathAnswer';
+export { SymbolRow } from './SymbolRow';
