@@ -2,4 +2,6 @@
 
 from apiflask import APIBlueprint
 
+from lemma.console import models  # noqa: F401
+
 blueprint = APIBlueprint("console", __name__)
