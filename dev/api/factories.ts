@@ -1,0 +1,60 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { Chat, Message, User } from '../../src/api';
+
+export function createUser(fields: Partial<User> = {}): User {
+  return {
+    id: createUuid(),
+    email: null,
+    isAnonymous: !fields.email,
+    plan: 'free',
+    answerLanguage: 'en',
+    explanationLevel: 'standard',
+    aboutText: '',
+    previewFeatures: [],
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}
+
+export function createChat(fields: Partial<Chat> = {}): Chat {
+  const now = new Date().toISOString();
+  return {
+    id: createUuid(),
+    title: 'New chat',
+    titleEdited: false,
+    preview: '',
+    lastMode: null,
+    createdAt: now,
+    updatedAt: now,
+    ...fields,
+  };
+}
+
+/** A finished answer, unless `fields` says otherwise. */
+export function createMessage(fields: Partial<Message> = {}): Message {
+  return {
+    id: createUuid(),
+    chatId: createUuid(),
+    turnNumber: 1,
+    role: 'assistant',
+    mode: 'ask',
+    status: 'done',
+    text: '',
+    errorCode: null,
+    targetLanguage: null,
+    questionId: null,
+    replacesQuestionId: null,
+    attachmentId: fields.attachment?.id ?? null,
+    attachment: null,
+    photoTranscription: null,
+    solution: null,
+    stepCorrections: [],
+    isVerified: false,
+    isTruncated: false,
+    isVoiceNote: false,
+    hasFeedback: false,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}

@@ -1,0 +1,3 @@
+import type { InMemoryApi } from '../InMemoryApi';
+
+export function registerBillingRoutes(_api: InMemoryApi) {}

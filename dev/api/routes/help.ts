@@ -1,0 +1,3 @@
+import type { InMemoryApi } from '../InMemoryApi';
+
+export function registerHelpRoutes(_api: InMemoryApi) {}

@@ -1,0 +1,13 @@
+export { useApi } from './ApiContext';
+export type { ApiClient } from './client';
+export { useIsOnline } from './connectivity';
+export {
+  ApiError,
+  getErrorCodeMessage,
+  getErrorMessage,
+  hasErrorCode,
+  isConnectionError,
+  type ApiErrorCode,
+} from './errors';
+export { queryKeys } from './queryKeys';
+export type * from './types';

@@ -1,0 +1,27 @@
+/** The first element of a key is the resource that a change notification names. */
+export const queryKeys = {
+  user: ['account', 'user'],
+  subscription: ['account', 'subscription'],
+  usage: ['usage'],
+  /** The prefix of the list, each chat and each search. */
+  allChats: ['chats'],
+  /** Holds `InfiniteData<ChatPage>`. */
+  chatList: ['chats', 'list'],
+  chat: (chatId: string) => ['chats', 'detail', chatId] as const,
+  chatSearch: (query: string) => ['chats', 'titleSearch', query] as const,
+  messageSearch: (query: string) => ['chats', 'messageSearch', query] as const,
+  /** Holds `InfiniteData<MessagePage>`. */
+  messages: (chatId: string) => ['messages', chatId] as const,
+  help: ['help'],
+} as const;
+
+/** Queries under these prefixes are stored on the device for offline reading. */
+export const PERSISTED_KEY_PREFIXES = [
+  queryKeys.user,
+  queryKeys.subscription,
+  queryKeys.usage,
+  queryKeys.chatList,
+  ['chats', 'detail'],
+  ['messages'],
+  queryKeys.help,
+];

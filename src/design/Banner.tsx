@@ -1,0 +1,52 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Button } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { radii, sizes, spacing } from './tokens';
+import { tones, type Tone } from './tones';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconComponent;
+  action?: { label: string; onPress(): void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline notice with an optional action, such as Retry. */
+export function Banner({ message, tone = 'danger', icon, action, style }: BannerProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  const isProblem = tone === 'danger' || tone === 'warning';
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} color={foreground} />
+      <Text
+        role={isProblem ? 'alert' : undefined}
+        aria-live="polite"
+        variant="secondary"
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && <Button variant="text" isCompact style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { maxWidth: '40%', marginEnd: -spacing.sm },
+});

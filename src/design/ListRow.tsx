@@ -1,0 +1,137 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { sizes, spacing } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+}
+
+interface ListRowProps extends RowContentProps, Omit<TouchableProps, 'children' | 'disabled'> {
+  /** Shown before the text, such as an IconTile. It makes the title bold. */
+  leading?: ReactNode;
+  value?: string;
+  /** Shown after the text. A pressable row defaults to a chevron; pass null for nothing. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  isDestructive = false,
+  isDisabled = false,
+  style,
+  ...props
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+      <View style={styles.text}>
+        <Text variant={leading ? 'rowStrong' : 'row'} color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" color="textSubtle">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="secondary" color="textSubtle" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing === undefined && props.onPress ? (
+        <Icon icon={ChevronRight} color="textSubtle" size={18} />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+
+  if (!props.onPress) {
+    return <View style={[styles.row, style]}>{content}</View>;
+  }
+  return (
+    <Touchable
+      disabled={isDisabled}
+      style={[styles.row, isDisabled && styles.disabled, style]}
+      {...props}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onValueChange(value: boolean): void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onValueChange, isDisabled, ...content }: SwitchRowProps) {
+  return (
+    <ListRow
+      {...content}
+      trailing={
+        <Switch
+          aria-label={content.title}
+          value={value}
+          onValueChange={onValueChange}
+          disabled={isDisabled}
+        />
+      }
+    />
+  );
+}
+
+interface OptionRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress(): void;
+  isDisabled?: boolean;
+}
+
+/** A radio button as a row. Put the rows in a view with `role="radiogroup"`. */
+export function OptionRow({ isSelected, onPress, ...props }: OptionRowProps) {
+  return (
+    <ListRow
+      {...props}
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      trailing={
+        <View style={styles.checkmark}>{isSelected && <Icon icon={Check} color="accent" />}</View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  disabled: { opacity: 0.45 },
+  text: { flex: 1 },
+  value: { maxWidth: '45%' },
+  checkmark: { width: sizes.icon },
+});

@@ -1,0 +1,2 @@
+// Only the route types: domains import this module, and RootNavigator imports the screens.
+export { useAppNavigation, type RootStackParamList, type ScreenProps } from './routes';

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: { email?: string } | undefined;
+
+  ChatList: undefined;
+  /** `isNew` marks an id that the app has just generated, which the server does not have yet. */
+  Chat: { chatId: string; isNew?: boolean };
+  ImageViewer: { attachmentId: string; mimeType: string; prompt?: string };
+  Paywall: undefined;
+  Settings: undefined;
+  Subscription: undefined;
+  UpgradeAccount: undefined;
+
+  Help: undefined;
+  HelpArticle: { articleId: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RootStackParamList> {
+  return useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+}

@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from '../design';
+
+export function ChatScreen() {
+  return <Screen header={<ScreenHeader title="New chat" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from '../design';
+
+export function HelpArticleScreen() {
+  return <Screen header={<ScreenHeader title="Help" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from '../design';
+
+export function ImageViewerScreen() {
+  return <Screen header={<ScreenHeader title="Image" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, ScreenHeader } from '../design';
+
+export function UpgradeAccountScreen() {
+  return <Screen header={<ScreenHeader title="Create account" />} />;
+}
