@@ -9,6 +9,9 @@ const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = 'build/native';
 const MAX_BYTECODE_BYTES = 7_000_000;
 const API_URL = 'https://api.example.com';
+const DEBUG_ENTRY = 'dev/phone/index.tsx';
+// The flags of a release build, which moves debug information into a source map.
+const HERMESC_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 const HERMESC = {
   darwin: 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',
   linux: 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
@@ -26,47 +29,41 @@ function runReactNative(command, options = {}) {
   return runCommand('node_modules/.bin/react-native', [command, ...args]);
 }
 
-async function readJson(file) {
-  return JSON.parse(await readFile(file, 'utf8'));
-}
-
-async function checkReleaseBundle(platform) {
-  const bundleFile = `${OUTPUT_DIRECTORY}/${platform}.js`;
+/** Bundles as Gradle and Xcode do for a release, and lists the bundle's modules from dev/. */
+async function createBundle(platform, entryFile, bundleFile) {
   const sourceMapFile = `${bundleFile}.map`;
-  const bytecodeFile = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
-  // As in Gradle and Xcode: hermesc minifies, and moves debug information to a source map.
   await runReactNative('bundle', {
     platform,
     dev: false,
     minify: false,
-    'entry-file': 'index.js',
+    'entry-file': entryFile,
     'bundle-output': bundleFile,
     'sourcemap-output': sourceMapFile,
   });
-  const hermesFlags = ['-O', '-w', '-emit-binary', '-output-source-map'];
-  await runCommand(HERMESC, [...hermesFlags, '-out', bytecodeFile, bundleFile]);
+  const { sections } = JSON.parse(await readFile(sourceMapFile, 'utf8'));
+  const modules = sections.flatMap(({ map }) => map.sources).map(file => path.relative('.', file));
+  return { devModules: modules.filter(file => file.startsWith('dev/')) };
+}
 
-  const { sources } = await readJson(sourceMapFile);
-  const modules = sources.map(source => path.relative('.', source));
-  assert(modules.includes('src/App.tsx'), `${sourceMapFile} does not list src/App.tsx`);
-  const devModules = modules.filter(module => module.startsWith('dev/'));
+async function checkReleaseBundle(platform) {
+  const bundleFile = `${OUTPUT_DIRECTORY}/${platform}.js`;
+  const { devModules } = await createBundle(platform, 'index.js', bundleFile);
   assert.deepEqual(devModules, [], `${bundleFile} contains modules from dev/`);
   assert((await readFile(bundleFile)).includes(API_URL), `${bundleFile} lacks APP_API_URL`);
+
+  const bytecodeFile = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
+  await runCommand(HERMESC, [...HERMESC_FLAGS, '-out', bytecodeFile, bundleFile]);
   const { size } = await stat(bytecodeFile);
   assert(size < MAX_BYTECODE_BYTES, `${bytecodeFile} is ${size} bytes, over ${MAX_BYTECODE_BYTES}`);
   console.log(`${platform} release: ${(size / 1e6).toFixed(2)} MB of bytecode, no dev/ module`);
 }
 
-/** Bundles with `dev: false` to reuse the release transforms; only the imports matter here. */
+/** Also shows that the search for dev/ modules finds them when they are present. */
 async function checkDebugEntry(platform) {
-  await runReactNative('bundle', {
-    platform,
-    dev: false,
-    minify: false,
-    'entry-file': 'dev/phone/index.tsx',
-    'bundle-output': `${OUTPUT_DIRECTORY}/${platform}.debug.js`,
-  });
-  console.log(`${platform} debug entry: bundles`);
+  const bundleFile = `${OUTPUT_DIRECTORY}/${platform}.debug.js`;
+  const { devModules } = await createBundle(platform, DEBUG_ENTRY, bundleFile);
+  assert(devModules.includes(DEBUG_ENTRY), `the source map of ${bundleFile} lacks ${DEBUG_ENTRY}`);
+  console.log(`${platform} debug entry: bundles with ${devModules.length} dev/ modules`);
 }
 
 async function checkAutolinking() {

@@ -70,7 +70,8 @@ export function createFileStore(apiUrl: string): FileStore {
 
     async createUploadBody({ uri, name, mimeType }) {
       const body = new FormData();
-      body.append('file', { uri, name, type: mimeType });
+      // React Native streams a part with a `uri` from disk; the DOM typings lack that form.
+      body.append('file', { uri, name, type: mimeType } as unknown as Blob);
       return body;
     },
 
