@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Lemma</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../src/App';

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     paddingBottom: spacing.xxxl,
   },
-  text: { maxWidth: 300, gap: spacing.sm },
+  text: { maxWidth: 280, gap: spacing.sm },
   actions: { alignItems: 'center', gap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { Switch } from 'react-native-paper';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
+import { useTheme } from './theme';
 import { sizes, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -85,6 +86,7 @@ interface SwitchRowProps extends RowContentProps {
 }
 
 export function SwitchRow({ value, onValueChange, isDisabled, ...content }: SwitchRowProps) {
+  const { colors } = useTheme();
   return (
     <ListRow
       {...content}
@@ -94,6 +96,7 @@ export function SwitchRow({ value, onValueChange, isDisabled, ...content }: Swit
           value={value}
           onValueChange={onValueChange}
           disabled={isDisabled}
+          trackColor={{ true: colors.accentTrack, false: colors.border }}
         />
       }
     />

@@ -51,8 +51,13 @@ export function Overlay({
     >
       <Animated.View style={[styles.scrim, { opacity: progress }]} />
       <KeyboardSafeView style={!isVisible && styles.inert}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={() => onDismiss()}
+          style={StyleSheet.absoluteFill}
+        />
         {content}
-        <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={styles.backdrop} />
       </KeyboardSafeView>
       <ToastOutlet overlayId={id} />
     </Modal>
@@ -61,7 +66,5 @@ export function Overlay({
 
 const useStyles = createThemedStyles(colors => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  // Last in reading order, but drawn behind the content.
-  backdrop: { ...StyleSheet.absoluteFill, zIndex: -1 },
   inert: { pointerEvents: 'none' },
 }));
