@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLiveUpdates } from '../api/useLiveUpdates';
 import { useSession } from '../auth';
 import { useIsReducedMotion } from '../design';
+import { useHelpPrefetch } from '../help';
 import { ChatScreen } from '../screens/ChatScreen';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
@@ -25,6 +26,7 @@ export function RootNavigator() {
   const { session } = useSession();
   const isReducedMotion = useIsReducedMotion();
   useLiveUpdates(transport, session?.token ?? null);
+  useHelpPrefetch();
 
   // Every screen is a card: a native modal would cover the toast.
   return (

@@ -1,0 +1,101 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { createInMemoryApi, renderApp } from '../../dev/testing';
+import { ChatSectionList } from './ChatSectionList';
+
+function createApiWithChats(chatCount: number) {
+  const api = createInMemoryApi();
+  for (let index = 0; index < chatCount; index++) {
+    const updatedAt = new Date(Date.now() - index).toISOString();
+    api.addChat({ title: `Chat ${index}`, preview: `Preview ${index}`, updatedAt });
+  }
+  return api;
+}
+
+const scrollToEnd = () => act(() => screen.UNSAFE_getByType(ChatSectionList).props.onEndReached());
+const pullToRefresh = () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+test('an empty history offers a new chat, which is not created yet', async () => {
+  const { api, getCurrentRoute } = await renderApp();
+  await screen.findByText('No chats yet — ask your first question');
+
+  await userEvent.press(screen.getByRole('button', { name: 'New chat' }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Chat', params: { isNew: true } });
+  expect(api.chats.size).toBe(0);
+});
+
+test('a row shows the preview under its date and opens its chat', async () => {
+  const api = createApiWithChats(1);
+  const { getCurrentRoute } = await renderApp({ api });
+  await screen.findByRole('heading', { name: 'Today' });
+
+  await userEvent.press(screen.getByRole('button', { name: /^Chat 0, .*Preview 0$/ }));
+
+  expect(getCurrentRoute()?.params).toEqual({ chatId: [...api.chats.keys()][0] });
+});
+
+test('a skeleton shows until the chats arrive', async () => {
+  const api = createApiWithChats(1);
+  const releaseResponse = api.delayNext('get', '/chats');
+  await renderApp({ api });
+  expect(screen.getByRole('progressbar', { name: 'Loading chats' })).toBeOnTheScreen();
+
+  releaseResponse();
+
+  expect(await screen.findByText('Chat 0')).toBeVisible();
+});
+
+test('Retry loads the chats after a failure', async () => {
+  const api = createApiWithChats(1);
+  api.failNext('get', '/chats');
+  await renderApp({ api });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Chat 0')).toBeVisible();
+});
+
+test('pulling the list shows a chat made elsewhere', async () => {
+  const { api } = await renderApp({ api: createApiWithChats(1) });
+  await screen.findByText('Chat 0');
+  api.addChat({ title: 'From the tablet' });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('From the tablet')).toBeVisible();
+});
+
+test('a failed refresh keeps the chats and says so', async () => {
+  const { api } = await renderApp({ api: createApiWithChats(1) });
+  await screen.findByText('Chat 0');
+  api.failNext('get', '/chats');
+
+  await pullToRefresh();
+
+  expect(await screen.findByText("Couldn't refresh your chats.")).toBeVisible();
+  expect(screen.getByText('Chat 0')).toBeVisible();
+});
+
+test('a page of older chats that failed can be retried', async () => {
+  const { api } = await renderApp({ api: createApiWithChats(31) });
+  await screen.findByText('Chat 0');
+  api.failNext('get', '/chats');
+  await scrollToEnd();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(screen.queryByText("Couldn't load older chats.")).toBeNull());
+  expect(api.getRequests('get', '/chats').filter(({ query }) => query.cursor)).toHaveLength(2);
+});
+
+test('chats are listed after a restart without a network', async () => {
+  const { setOnline, restart } = await renderApp({ api: createApiWithChats(1) });
+  await screen.findByText('Chat 0');
+
+  await setOnline(false);
+  await restart();
+
+  expect(screen.getByText('Chat 0')).toBeVisible();
+});
