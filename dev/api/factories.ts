@@ -1,10 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Chat, Message, User } from '../../src/api';
+import type { Chat, Message, Solution, User } from '../../src/api';
 
 export function createUser(fields: Partial<User> = {}): User {
   return {
     id: createUuid(),
+    authId: fields.email ? `email:${fields.email}` : `guest:${createUuid()}`,
     email: null,
     isAnonymous: !fields.email,
     plan: 'free',
@@ -55,6 +56,24 @@ export function createMessage(fields: Partial<Message> = {}): Message {
     isVoiceNote: false,
     hasFeedback: false,
     createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}
+
+/** The solution of 3x − 4 = 11, unless `fields` says otherwise. */
+export function createSolution(fields: Partial<Solution> = {}): Solution {
+  return {
+    problemFormula: '3x - 4 = 11',
+    answerFormula: 'x = 5',
+    answerText: 'x = 5',
+    steps: [
+      { reason: 'Add 4 to both sides.', formula: '3x = 15' },
+      { reason: 'Divide both sides by 3.', formula: 'x = 5' },
+    ],
+    verification: 'Substituting the answer makes both sides equal.',
+    graph: null,
+    lineVerdicts: [],
+    hasPractice: true,
     ...fields,
   };
 }

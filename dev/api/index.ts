@@ -6,6 +6,7 @@ import { registerChatRoutes } from './routes/chats';
 import { registerFeedbackRoutes } from './routes/feedback';
 import { registerHelpRoutes } from './routes/help';
 import { registerMediaRoutes } from './routes/media';
+import { registerPracticeRoutes } from './routes/practice';
 
 export * from './factories';
 
@@ -13,6 +14,7 @@ export * from './factories';
 export function createInMemoryApi() {
   const api = new InMemoryApi();
   registerChatRoutes(api);
+  registerPracticeRoutes(api);
   return Object.assign(api, {
     accounts: registerAccountRoutes(api),
     answers: registerAnswerRoutes(api),

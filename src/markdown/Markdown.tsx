@@ -1,3 +1,4 @@
+import type MarkdownIt from 'markdown-it';
 import { memo, type ReactNode, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,7 @@ import { spacing, Text } from '../design';
 import { AppearanceContext, type AppearanceName, appearances } from './appearance';
 import { renderRules } from './renderRules';
 import { type Block, createBlockSplitter } from './syntax/blocks';
-import { markdownParser, streamingParser } from './syntax/parser';
+import { cutOffParser, markdownParser, streamingParser } from './syntax/parser';
 
 const renderer = new AstRenderer(renderRules, {});
 const EMPTY_BLOCK: Block = { source: '', offset: 0, type: 'paragraph_open', listNumber: null };
@@ -16,6 +17,8 @@ interface MarkdownProps {
   text: string;
   /** Hides unfinished syntax at the end of `text`, and shows a cursor there. */
   isStreaming?: boolean;
+  /** Hides unfinished syntax at the end of a `text` that was stopped or truncated. */
+  isCutOff?: boolean;
   appearance?: AppearanceName;
   /** Shown beside the first block; the other blocks keep the full width. */
   accessory?: ReactNode;
@@ -30,11 +33,13 @@ export const Markdown = memo(function MarkdownView(props: MarkdownProps) {
   );
 });
 
-function BlockList({ text, isStreaming = false, appearance = 'body', accessory }: MarkdownProps) {
+function BlockList({ text, isStreaming, isCutOff, appearance = 'body', accessory }: MarkdownProps) {
   const [splitBlocks] = useState(createBlockSplitter);
   const textBlocks = splitBlocks(text);
   const blocks = textBlocks.length > 0 ? textBlocks : [EMPTY_BLOCK];
   const { blockGap } = appearances[appearance];
+  const endedTextParser = isCutOff ? cutOffParser : markdownParser;
+  const lastBlockParser = isStreaming ? streamingParser : endedTextParser;
 
   return (
     <AppearanceContext value={appearances[appearance]}>
@@ -44,7 +49,7 @@ function BlockList({ text, isStreaming = false, appearance = 'body', accessory }
             key={index}
             source={block.source}
             marginTop={getGap(blocks[index - 1], block, blockGap)}
-            isStreaming={isStreaming && index === blocks.length - 1}
+            parser={index === blocks.length - 1 ? lastBlockParser : markdownParser}
             accessory={index === 0 && accessory}
           />
         ))}
@@ -68,23 +73,20 @@ function getGap(previousBlock: Block | undefined, block: Block, blockGap: number
 interface BlockViewProps {
   source: string;
   marginTop: number;
-  isStreaming: boolean;
+  parser: MarkdownIt;
   accessory: ReactNode;
 }
 
 const BlockView = memo(function BlockViewContent({
   source,
   marginTop,
-  isStreaming,
+  parser,
   accessory,
 }: BlockViewProps) {
   return (
-    <View style={[styles.block, { marginTop }]}>
+    <View style={[styles.block, !!accessory && styles.raised, { marginTop }]}>
       <View style={styles.content}>
-        <MarkdownDisplay
-          renderer={renderer}
-          markdownit={isStreaming ? streamingParser : markdownParser}
-        >
+        <MarkdownDisplay renderer={renderer} markdownit={parser}>
           {source}
         </MarkdownDisplay>
       </View>
@@ -95,5 +97,7 @@ const BlockView = memo(function BlockViewContent({
 
 const styles = StyleSheet.create({
   block: { flexDirection: 'row' },
+  // An accessory's touch target may overlap the next block.
+  raised: { zIndex: 1 },
   content: { flex: 1 },
 });

@@ -38,10 +38,11 @@ export function Table({ node, children }: NodeProps) {
     const characterCount = Math.min(Math.max(MIN_CHARACTER_COUNT, ...counts), MAX_CHARACTER_COUNT);
     return characterCount * CHARACTER_WIDTH * fontScale + 2 * spacing.md;
   });
+  const tableWidth = columnWidths.reduce((sum, width) => sum + width, 0);
   return (
     <View style={styles.frame}>
       <HorizontalScroll backgroundColor="surface">
-        <View role="table" style={styles.table}>
+        <View role="table" style={[styles.table, { width: tableWidth }]}>
           <ColumnWidthsContext value={columnWidths}>
             <AppearanceOverride override={CELL_APPEARANCE}>{children}</AppearanceOverride>
           </ColumnWidthsContext>

@@ -53,7 +53,12 @@ export function Cursor() {
 
 const useStyles = createThemedStyles(colors => ({
   strikethrough: { textDecorationLine: 'line-through' },
-  code: { fontFamily: fonts.mono, backgroundColor: colors.surfaceRaised, color: colors.text },
+  code: {
+    fontFamily: fonts.mono,
+    fontVariant: ['no-contextual'],
+    backgroundColor: colors.surfaceRaised,
+    color: colors.text,
+  },
   link: { color: colors.accent, textDecorationLine: 'underline' },
   cursor: { color: colors.accent, fontFamily: fonts.regular },
 }));

@@ -46,10 +46,13 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
   const { solution, stepCorrections, status } = message;
   const [revealedCount, setRevealedCount] = useState(0);
   const isStreaming = status === 'pending' || status === 'streaming';
+  const isCutOff = !isStreaming && (status !== 'done' || message.isTruncated);
   const { introduction, steps, finalAnswer, closingText } = parseAnswerStructure(
     message.text,
     isStreaming
   );
+  // An answer that ends the text may be incomplete, and a wrong answer is worse than none.
+  const isAnswerComplete = closingText !== '' || !(isStreaming || isCutOff);
   const isStepsStreaming = isStreaming && finalAnswer === null;
 
   // A reply with neither steps nor an answer, such as a question back, has nothing to hide.
@@ -65,13 +68,14 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
     <View style={styles.answer}>
       {solution && <Problem solution={solution} />}
       {!isConcealed && (introduction !== '' || isIntroductionStreaming) && (
-        <Markdown text={introduction} isStreaming={isIntroductionStreaming} />
+        <Markdown text={introduction} isStreaming={isIntroductionStreaming} isCutOff={isCutOff} />
       )}
       {visibleSteps.length > 0 && (
         <StepList
           steps={visibleSteps}
           corrections={stepCorrections}
           isStreaming={isStepsStreaming && visibleSteps.length === steps.length}
+          isCutOff={isCutOff}
           onExplainStep={isStreaming ? undefined : onExplainStep}
         />
       )}
@@ -91,10 +95,11 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
           {solution ? (
             <ExactAnswer solution={solution} isVerified={message.isVerified} />
           ) : (
-            !!finalAnswer &&
-            (!isStreaming || closingText !== '') && <ModelAnswer markdown={finalAnswer} />
+            !!finalAnswer && isAnswerComplete && <ModelAnswer markdown={finalAnswer} />
           )}
-          {closingText !== '' && <Markdown text={closingText} isStreaming={isStreaming} />}
+          {closingText !== '' && (
+            <Markdown text={closingText} isStreaming={isStreaming} isCutOff={isCutOff} />
+          )}
           {onPractice && solution?.hasPractice && status === 'done' && (
             <Button
               label="Practice a similar problem"

@@ -18,6 +18,8 @@ interface StepListProps {
   corrections?: StepCorrection[];
   /** Whether the last step is still arriving. */
   isStreaming?: boolean;
+  /** Whether the last step ended early. */
+  isCutOff?: boolean;
   /** Whether the list lies on a sheet or panel, not on the screen's background. */
   isOnSurface?: boolean;
   onExplainStep?: ExplainStepHandler;
@@ -27,6 +29,7 @@ export function StepList({
   steps,
   corrections = [],
   isStreaming = false,
+  isCutOff = false,
   isOnSurface = false,
   onExplainStep,
 }: StepListProps) {
@@ -43,6 +46,7 @@ export function StepList({
             corrections={stepCorrections.length > 0 ? stepCorrections : NO_CORRECTIONS}
             isLast={isLast}
             isStreaming={isStreaming && isLast}
+            isCutOff={isCutOff && isLast}
             isOnSurface={isOnSurface}
             onExplain={onExplainStep}
           />
@@ -58,6 +62,7 @@ interface StepProps {
   corrections: StepCorrection[];
   isLast: boolean;
   isStreaming: boolean;
+  isCutOff: boolean;
   isOnSurface: boolean;
   onExplain: ExplainStepHandler | undefined;
 }
@@ -68,6 +73,7 @@ const Step = memo(function StepView({
   corrections,
   isLast,
   isStreaming,
+  isCutOff,
   isOnSurface,
   onExplain,
 }: StepProps) {
@@ -115,6 +121,7 @@ const Step = memo(function StepView({
         <Markdown
           text={text}
           isStreaming={isStreaming}
+          isCutOff={isCutOff}
           appearance={isOnSurface ? 'panelStep' : 'step'}
           accessory={explainSlot}
         />

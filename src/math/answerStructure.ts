@@ -3,28 +3,30 @@ export interface AnswerStructure {
   introduction: string;
   /** The Markdown of each step, without its number. Steps are numbered by position. */
   steps: string[];
-  /** The Markdown after the "Answer:" marker, or null when there is no marker. */
+  /** The Markdown after the "Answer:" marker, or null unless there is exactly one marker. */
   finalAnswer: string | null;
   closingText: string;
 }
 
 const LABELED_STEP =
   /^ {0,3}(?:#+ +|[-*] +|\d+[.)] +)?(\*\*)?Step +\d+(?:(\*\*)? *[:.)–—-]|(\*\*)?$)(\*\*)? */i;
-const NUMBERED_STEP = /^ ?(?:#+ +)?(\*\*)?\d{1,2}[.)](\*\*)?(?: +|$)/;
+const NUMBERED_STEP = /^ ?(?:#+ +)?(\*\*)?\d{1,3}[.)](\*\*)?(?: +|$)/;
 const ANSWER_MARKER =
   /^ *(?:#+ +|[-*>] +|\d+[.)] +)?(\*\*)?(?:Final )?Answer(?:(\*\*)? *[:：]|(\*\*)?$)(\*\*)? */i;
 const CODE_FENCE = /^ *(```|~~~)/;
 const HORIZONTAL_RULE = /^ *([-*_] *){3,}$/;
 const MARKER_WORDS = ['answer', 'final answer', 'step '];
 
-/** Splits a model's `text` at its step markers and its last "Answer:" line. */
+/** Splits a model's `text` at its step markers and its "Answer:" line. */
 export function parseAnswerStructure(text: string, isStreaming: boolean): AnswerStructure {
   const lines = text.split(/\r?\n/);
   if (isStreaming && isPartialMarker(lines.at(-1) ?? '')) {
     lines.pop();
   }
   const proseLines = blankCodeLines(lines);
-  const answerIndex = findLineIndexes(proseLines, ANSWER_MARKER).at(-1) ?? -1;
+  // When each part of a problem has its own answer, none of them is the final one.
+  const answerIndexes = findLineIndexes(proseLines, ANSWER_MARKER);
+  const answerIndex = (answerIndexes.length === 1 ? answerIndexes[0] : undefined) ?? -1;
   // Under "Step 1:" headings, a numbered list belongs to its step.
   const stepMarker = proseLines.some(line => LABELED_STEP.test(line))
     ? LABELED_STEP
@@ -78,11 +80,15 @@ function findLineIndexes(lines: string[], pattern: RegExp): number[] {
   return [...lines.keys()].filter(index => pattern.test(lines[index] ?? ''));
 }
 
-/** The answer ends at the next step, or at the first blank line after its text. */
+/** The answer is the rest of its line. If it starts on a later line, it ends at a blank line. */
 function findAnswerEnd(lines: string[], answerIndex: number, stepIndexes: number[]): number {
+  const restOfLine = (lines[answerIndex] ?? '').trimEnd().replace(ANSWER_MARKER, '');
+  if (!['', '$$', '\\['].includes(restOfLine)) {
+    return answerIndex + 1;
+  }
   let hasText = false;
-  for (let index = answerIndex; index < lines.length; index += 1) {
-    const isBlank = (lines[index] ?? '').replace(ANSWER_MARKER, '').trim() === '';
+  for (let index = answerIndex + 1; index < lines.length; index += 1) {
+    const isBlank = lines[index]?.trim() === '';
     if (stepIndexes.includes(index) || (isBlank && hasText)) {
       return index;
     }

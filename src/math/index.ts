@@ -1,2 +1,3 @@
 export { isMathAnswer, MathAnswer } from './MathAnswer';
+export { PracticeSheet } from './practice/PracticeSheet';
 export { SymbolRow } from './SymbolRow';

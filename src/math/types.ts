@@ -6,5 +6,5 @@ export type StepCorrection = Schemas['StepCorrection'];
 
 export type MathMessage = Pick<
   Message,
-  'id' | 'mode' | 'text' | 'status' | 'solution' | 'isVerified' | 'stepCorrections'
+  'id' | 'mode' | 'text' | 'status' | 'solution' | 'isVerified' | 'isTruncated' | 'stepCorrections'
 >;

@@ -86,5 +86,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   language: { flex: 1 },
   content: { padding: spacing.md },
-  code: { writingDirection: 'ltr' },
+  // The font's ligatures would draw `->` as an arrow.
+  code: { writingDirection: 'ltr', fontVariant: ['no-contextual'] },
 }));

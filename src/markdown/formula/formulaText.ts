@@ -110,7 +110,7 @@ function formatRow(nodes: MmlNode[]): string {
     const nextNode = nodes[index + 1];
     const hasFactor = nextNode && /^[\p{L}\d(√]/u.test(formatNode(nextNode));
     const isAfterOperand = ENDS_WITH_OPERAND.test(row.replace(FUNCTION_APPLICATION, '('));
-    return hasFactor || row.endsWith('/')
+    return hasFactor || /[/÷] ?$/.test(row)
       ? `${row}(${text})`
       : row + (isAfterOperand ? ' ' : '') + text;
   }, '');
@@ -121,7 +121,10 @@ function formatSpace(node: MmlNode): string {
 }
 
 function formatOperator(operator: string, precedingText: string): string {
-  const isBinary = BINARY_OPERATOR.test(operator) && ENDS_WITH_OPERAND.test(precedingText);
+  const isAfterOpeningBar =
+    precedingText.endsWith('|') && precedingText.split('|').length % 2 === 0;
+  const isBinary =
+    BINARY_OPERATOR.test(operator) && ENDS_WITH_OPERAND.test(precedingText) && !isAfterOpeningBar;
   if (isBinary || RELATION.test(operator)) {
     return ` ${operator} `;
   }

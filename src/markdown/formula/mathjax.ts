@@ -41,15 +41,24 @@ const mathDocument = mathjax.document('', {
   OutputJax: new SVG({ fontCache: 'none' }),
 });
 
+/** Models write a bare `%`, which starts a TeX comment, and currency signs that MathJax rejects. */
+function normalizeLatex(latex: string): string {
+  return latex.replace(/\\text\s*\{[^{}]*\}|\\.|[%\u20a0-\u20bf]/g, match =>
+    match.length === 1 ? `\\text{${match}}` : match
+  );
+}
+
 /** Returns the MathML tree of `latex`. Throws on invalid input. */
 export function convertToMathTree(latex: string): MmlNode {
   texInput.reset();
-  return mathDocument.convert(latex, { end: STATE.CONVERT }) as MmlNode;
+  return mathDocument.convert(normalizeLatex(latex), { end: STATE.CONVERT }) as MmlNode;
 }
 
 /** Returns the `svg` element of `latex`, in units of 1/1000 em. Throws on invalid input. */
 export function convertToSvgTree(latex: string, isDisplay: boolean): LiteElement {
   texInput.reset();
-  const container = mathDocument.convert(latex, { display: isDisplay }) as LiteElement;
+  const container = mathDocument.convert(normalizeLatex(latex), {
+    display: isDisplay,
+  }) as LiteElement;
   return container.children[0] as LiteElement;
 }

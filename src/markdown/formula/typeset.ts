@@ -11,7 +11,7 @@ export const UNITS_PER_EM = 1000;
 const MAX_SEGMENT_WIDTH = 7 * UNITS_PER_EM;
 /** MathJax's bounds follow the font metrics, which italic glyphs and antialiasing exceed. */
 const PADDING = 40;
-const BREAK_OPERATORS = '=+−±×⋅<>≤≥≈≠⇒⟹,';
+const BREAK_OPERATORS = new Set('=+−±×⋅<>≤≥≈≠⇒⟹,');
 
 /** A horizontal range of a formula. Lengths are in units of 1/`UNITS_PER_EM` em. */
 export interface FormulaSegment {
@@ -65,11 +65,9 @@ function createFormula(latex: string, isDisplay: boolean): TypesetFormula | null
   };
 }
 
-/** Groups `terms` so that a line breaks where TeX would: after a binary operator or relation. */
+/** Groups `terms` into segments that are as wide as `MAX_SEGMENT_WIDTH` allows. */
 function groupTerms(terms: LiteElement[], formulaWidth: number): LiteElement[][] {
-  const breakIndexes = [...terms.keys()].filter(
-    index => index > 1 && isBreakOperator(terms[index - 1]) && !isSign(terms[index - 2])
-  );
+  const breakIndexes = findBreakIndexes(terms);
   const groups: LiteElement[][] = [];
   let startIndex = 0;
   breakIndexes.forEach((breakIndex, position) => {
@@ -87,18 +85,23 @@ function getOffset(term: LiteElement | undefined): number {
   return Number(/^translate\(([-\d.]+)/.exec(term?.attributes.transform ?? '')?.[1] ?? 0);
 }
 
-function getOperator(term: LiteElement | undefined): string | null {
+function getOperator(term: LiteElement): string {
   const codePoint =
-    term?.attributes['data-mml-node'] === 'mo' && getChildElements(term)[0]?.attributes['data-c'];
-  return codePoint ? String.fromCodePoint(parseInt(codePoint, 16)) : null;
+    term.attributes['data-mml-node'] === 'mo' && getChildElements(term)[0]?.attributes['data-c'];
+  return codePoint ? String.fromCodePoint(parseInt(codePoint, 16)) : '';
 }
 
-function isBreakOperator(term: LiteElement | undefined): boolean {
-  const operator = getOperator(term);
-  return operator !== null && BREAK_OPERATORS.includes(operator);
-}
-
-/** Whether an operator that follows `previousTerm` is a number's sign, as in "= −5" or "(−5)". */
-function isSign(previousTerm: LiteElement | undefined): boolean {
-  return isBreakOperator(previousTerm) || getOperator(previousTerm) === '(';
+/** A line may break after an operator that is outside brackets and is not the sign of "= −5". */
+function findBreakIndexes(terms: LiteElement[]): number[] {
+  const breakIndexes: number[] = [];
+  let bracketDepth = 0;
+  terms.slice(0, -1).forEach((term, index) => {
+    const operator = getOperator(term);
+    bracketDepth += Number(operator === '(') - Number(operator === ')');
+    const isAfterOperand = index !== (breakIndexes.at(-1) ?? 0);
+    if (BREAK_OPERATORS.has(operator) && bracketDepth <= 0 && isAfterOperand) {
+      breakIndexes.push(index + 1);
+    }
+  });
+  return breakIndexes;
 }

@@ -2,7 +2,7 @@ import MarkdownIt from 'markdown-it';
 import cjkFriendlyPlugin from 'markdown-it-cjk-friendly';
 
 import { formulaPlugin } from './formulaPlugin';
-import { streamingPlugin } from './streamingPlugin';
+import { cursorPlugin, incompleteTextPlugin } from './streamingPlugins';
 import { textPlugin } from './textPlugin';
 
 function createParser(): MarkdownIt {
@@ -22,4 +22,7 @@ function createParser(): MarkdownIt {
 export const markdownParser = createParser();
 
 /** Parses the last block of a text that is still arriving. */
-export const streamingParser = createParser().use(streamingPlugin);
+export const streamingParser = createParser().use(incompleteTextPlugin).use(cursorPlugin);
+
+/** Parses the last block of a text that ended early. */
+export const cutOffParser = createParser().use(incompleteTextPlugin);

@@ -6,20 +6,33 @@ import { matchFormula } from './formulaDelimiters';
 const INLINE_SYNTAX = /(`+)[^`]*(\1)?|\$|\\[^]?|\*\*/g;
 const PARTIAL_LINK = /\[([^\]]*)\]\([^)]*$/;
 
-/** Hides the unfinished syntax at the end of a streaming text, and adds a `cursor` token there. */
-export function streamingPlugin(parser: MarkdownIt): void {
+/** Hides the unfinished syntax at the end of a text that is streaming or was cut off. */
+export function incompleteTextPlugin(parser: MarkdownIt): void {
   parser.core.ruler.before('inline', 'complete_syntax', state => {
     const lastToken = findLastContentToken(state);
     if (lastToken?.type === 'inline') {
       lastToken.content = completeSyntax(lastToken.content);
     }
   });
+}
+
+/** Adds a `cursor` token to the end of the last paragraph, or in a paragraph of its own. */
+export function cursorPlugin(parser: MarkdownIt): void {
   parser.core.ruler.push('cursor', state => {
     const lastToken = findLastContentToken(state);
+    const cursor = new state.Token('cursor', '', 0);
+    if (lastToken?.children) {
+      lastToken.children.push(cursor);
+      return;
+    }
     if (lastToken?.type === 'fence') {
       lastToken.meta = { isStreaming: true };
     }
-    (lastToken?.children ?? state.tokens).push(new state.Token('cursor', '', 0));
+    state.tokens.push(
+      Object.assign(new state.Token('paragraph_open', 'p', 1), { block: true }),
+      cursor,
+      Object.assign(new state.Token('paragraph_close', 'p', -1), { block: true })
+    );
   });
 }
 
