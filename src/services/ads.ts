@@ -1,4 +1,4 @@
-export type AdPlacement = 'chatList' | 'thread';
+export type AdPlacement = 'list' | 'thread';
 
 export interface Ad {
   text: string;
