@@ -4,6 +4,7 @@ import os
 from pathlib import Path
 
 from dotenv import dotenv_values
+from joserfc.jwk import ECKey
 
 from lemma.settings import Settings
 
@@ -11,18 +12,26 @@ REPOSITORY_ROOT = Path(__file__).parent.parent.parent
 DEFAULT_API_PORT = 8000
 MODEL_PORT_OFFSET = 1
 MAIL_PORT_OFFSET = 2
+FAKE_CLIENT_ID = "com.example.lemma"
+RAISED_RATE_LIMIT = "10000 per minute"
 
 
 def load_variables() -> dict[str, str]:
     """Return the environment for the development processes."""
     configured = dotenv_values(REPOSITORY_ROOT / ".env") | os.environ
     variables = {name: value for name, value in configured.items() if value}
-    return create_default_variables(int(variables.get("API_PORT", DEFAULT_API_PORT))) | variables
+    defaults = create_default_variables(int(variables.get("API_PORT", DEFAULT_API_PORT)))
+    if "TEXT_MODEL_URL" in variables:
+        # A real text model classifies image prompts in place of the stand-in.
+        del defaults["MODERATION_MODEL_URL"], defaults["MODERATION_MODEL_NAME"]
+    return defaults | variables
 
 
 def create_default_variables(api_port: int) -> dict[str, str]:
     """Return defaults that point at the stand-ins, which listen on the ports after `api_port`."""
     model_url = f"http://127.0.0.1:{api_port + MODEL_PORT_OFFSET}/v1"
+    identity_url = f"http://127.0.0.1:{api_port}/dev/identity"
+    rate_limit_names = [name for name in Settings.model_fields if name.endswith("_rate_limit")]
     return {
         "API_HOST": "127.0.0.1",
         "API_PORT": str(api_port),
@@ -36,10 +45,19 @@ def create_default_variables(api_port: int) -> dict[str, str]:
         "SPEECH_MODEL_NAME": "stand-in",
         "IMAGE_MODEL_URL": model_url,
         "IMAGE_MODEL_NAME": "stand-in",
+        "MODERATION_MODEL_URL": model_url,
+        "MODERATION_MODEL_NAME": "stand-in",
         "MAIL_SERVER": "127.0.0.1",
         "MAIL_PORT": str(api_port + MAIL_PORT_OFFSET),
-        "GUEST_RATE_LIMIT": "10000 per minute",
-        "CONSOLE_LOGIN_RATE_LIMIT": "10000 per minute",
+        "MAIL_SECURITY": "none",
+        "GOOGLE_CLIENT_ID": FAKE_CLIENT_ID,
+        "GOOGLE_KEYS_URL": f"{identity_url}/keys",
+        "APPLE_CLIENT_ID": FAKE_CLIENT_ID,
+        "APPLE_AUTH_URL": identity_url,
+        "APPLE_TEAM_ID": "stand-in",
+        "APPLE_KEY_ID": "stand-in",
+        "APPLE_PRIVATE_KEY": ECKey.generate_key("P-256").as_pem(private=True).decode(),
+        **{name.upper(): RAISED_RATE_LIMIT for name in rate_limit_names},
     }
 
 

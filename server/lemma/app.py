@@ -81,7 +81,7 @@ def _register_extensions(app: APIFlask, settings: Settings) -> None:
 def _register_domains(app: APIFlask, settings: Settings) -> None:
     for routes in (health, chat_routes, usage_routes, feedback_routes, help_routes):
         app.register_blueprint(routes.blueprint)
-    register_accounts(app, settings)
+    register_accounts(app)
     register_answers(app, settings)
     register_billing(app)
     register_console(app, settings)

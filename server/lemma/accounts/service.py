@@ -1,22 +1,43 @@
-"""Creates and describes accounts."""
+"""Describes and updates accounts."""
 
 from lemma.accounts.models import User
-from lemma.accounts.schemas import PreviewFeatureSchema, SessionSchema, UserSchema
+from lemma.accounts.schemas import (
+    PreviewFeatureSchema,
+    SessionSchema,
+    UpdateAccountSchema,
+    UserSchema,
+)
 from lemma.accounts.sessions import create_session
 from lemma.database import db
-from lemma.flags.service import list_available_features
+from lemma.flags.service import list_available_features, select_feature
+from lemma.live.service import notify_change
 
 
-def create_guest() -> SessionSchema:
-    user = User()
+def start_session(user: User) -> SessionSchema:
     token = create_session(user)
     db.session.commit()
     return SessionSchema(token=token, user=serialize_user(user))
 
 
+def update_account(user: User, changes: UpdateAccountSchema) -> None:
+    # The lock keeps concurrent requests from overwriting each other's feature selection.
+    db.session.refresh(user, ["selected_features"], with_for_update={"key_share": True, "of": User})
+    for feature in changes.preview_features:
+        select_feature(user, feature.key, is_selected=feature.is_active)
+    if changes.answer_language is not None:
+        user.answer_language = changes.answer_language
+    if changes.explanation_level is not None:
+        user.explanation_level = changes.explanation_level
+    if changes.about_text is not None:
+        user.about_text = changes.about_text
+    db.session.commit()
+    notify_change(user.id, "account")
+
+
 def serialize_user(user: User) -> UserSchema:
     return UserSchema(
         id=user.id,
+        auth_id=user.auth_id,
         email=user.email,
         is_anonymous=user.is_anonymous,
         plan=user.plan,

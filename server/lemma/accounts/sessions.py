@@ -6,9 +6,11 @@ from apiflask import HTTPTokenAuth
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import InvalidTokenError
+from sqlalchemy import ColumnElement, delete
 
 from lemma.accounts.models import User, UserSession
 from lemma.database import db
+from lemma.live.service import disconnect_session
 
 token_auth = HTTPTokenAuth()
 
@@ -18,8 +20,21 @@ def create_session(user: User) -> str:
     session = UserSession(user=user)
     db.session.add(session)
     db.session.flush()
+    return create_token(session)
+
+
+def create_token(session: UserSession) -> str:
     token: str = create_access_token(identity=str(session.id))
     return token
+
+
+def end_sessions(condition: ColumnElement[bool]) -> None:
+    """Delete the sessions that match `condition`, commit, and close their sockets."""
+    statement = delete(UserSession).where(condition).returning(UserSession.id)
+    session_ids = db.session.scalars(statement).all()
+    db.session.commit()
+    for session_id in session_ids:
+        disconnect_session(session_id)
 
 
 def find_session(token: str) -> UserSession | None:

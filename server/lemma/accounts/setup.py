@@ -1,10 +1,13 @@
-"""Registers the account routes."""
+"""Registers the account routes, Flask-Mail and the feature flag commands."""
 
 from apiflask import APIFlask
 
 from lemma.accounts.routes import blueprint
-from lemma.settings import Settings
+from lemma.extensions import mail
+from lemma.flags.commands import flag_commands
 
 
-def register_accounts(app: APIFlask, settings: Settings) -> None:
+def register_accounts(app: APIFlask) -> None:
+    mail.init_app(app)
     app.register_blueprint(blueprint)
+    app.cli.add_command(flag_commands)

@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
+from sqlalchemy import true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lemma.database import Base, UserForeignKey, UuidPrimaryKey, get_current_time
@@ -38,11 +39,20 @@ class Subscription(Base):
     status: Mapped[SubscriptionStatus]
     interval: Mapped[BillingInterval]
     current_period_end: Mapped[datetime]
+    # False once the user has cancelled. The status stays active until the paid period ends.
+    will_renew: Mapped[bool] = mapped_column(server_default=true())
+
+    @property
+    def premium_until(self) -> datetime | None:
+        """When Premium ends unless the record changes. None for a status that grants nothing."""
+        match self.status:
+            case SubscriptionStatus.ACTIVE | SubscriptionStatus.TRIALING:
+                return self.current_period_end
+            case SubscriptionStatus.PAST_DUE:
+                return self.current_period_end + PAST_DUE_GRACE_PERIOD
+            case SubscriptionStatus.CANCELED | SubscriptionStatus.EXPIRED:
+                return None
 
     @property
     def grants_premium(self) -> bool:
-        now = get_current_time()
-        if self.status is SubscriptionStatus.PAST_DUE:
-            return now < self.current_period_end + PAST_DUE_GRACE_PERIOD
-        is_current = self.status in (SubscriptionStatus.ACTIVE, SubscriptionStatus.TRIALING)
-        return is_current and now < self.current_period_end
+        return self.premium_until is not None and get_current_time() < self.premium_until

@@ -2,6 +2,10 @@
 
 from apiflask import APIFlask
 
+from lemma.billing.commands import subscription_commands
+from lemma.billing.routes import blueprint
+
 
 def register_billing(app: APIFlask) -> None:
-    pass
+    app.register_blueprint(blueprint)
+    app.cli.add_command(subscription_commands)

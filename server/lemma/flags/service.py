@@ -24,3 +24,11 @@ def is_feature_active(user: User, key: FeatureKey) -> bool:
 def require_feature(user: User, key: FeatureKey) -> None:
     if not is_feature_active(user, key):
         raise ApiError(403, ErrorCode.FEATURE_UNAVAILABLE, f"feature {key} is not active")
+
+
+def select_feature(user: User, key: FeatureKey, *, is_selected: bool) -> None:
+    """Turn a feature on or off for `user`, in the current transaction."""
+    other_keys = [selected_key for selected_key in user.selected_features if selected_key != key]
+    user.selected_features = [*other_keys, key] if is_selected else other_keys
+    if is_selected:
+        require_feature(user, key)

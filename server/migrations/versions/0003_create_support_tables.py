@@ -7,7 +7,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "0003"
-down_revision = "0001"
+down_revision = "0002"
 
 ARTICLES_DIRECTORY = Path(__file__).parent.parent / "help_articles"
 
