@@ -7,6 +7,7 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask
 
+from lemma.billing.models import Plan
 from lemma.settings import Settings
 
 
@@ -15,6 +16,8 @@ class Queue(StrEnum):
     FREE = "free"
     MAINTENANCE = "maintenance"
 
+
+QUEUES_BY_PLAN = {Plan.PREMIUM: Queue.PREMIUM.value, Plan.FREE: Queue.FREE.value}
 
 _TASK_INTERVALS = {
     "lemma.answers.tasks.expire_stale_answers": timedelta(seconds=5),
@@ -34,9 +37,8 @@ def register_celery(app: Flask, settings: Settings) -> None:
     celery = Celery("lemma", task_cls=AppContextTask)
     celery.conf.update(
         broker_url=settings.redis_url,
-        result_backend=settings.redis_url,
+        # Otherwise each request's greenlet builds its own backend object when it enqueues.
         result_backend_thread_safe=True,
-        result_expires=60,
         task_ignore_result=True,
         task_default_queue=Queue.MAINTENANCE.value,
         # With a prefetch limit or late acknowledgement, thread slots sit idle for seconds.

@@ -1,21 +1,33 @@
 """The production entry for one queue's Celery worker: `python -m lemma.worker QUEUE`."""
 
 import argparse
+from contextlib import closing
+
+from flask import Flask
 
 from lemma.app import create_app
 from lemma.queues import Queue
 from lemma.settings import Settings
+from lemma.solver.pool import SolverPool
 
 MAINTENANCE_CONCURRENCY = 4
 
 
 def run_worker(queue: Queue, settings: Settings) -> None:
-    concurrency = {
-        Queue.PREMIUM: settings.premium_concurrency,
-        Queue.FREE: settings.free_concurrency,
-        Queue.MAINTENANCE: MAINTENANCE_CONCURRENCY,
-    }[queue]
-    create_app(settings).extensions["celery"].worker_main(
+    app = create_app(settings)
+    if queue is Queue.MAINTENANCE:
+        _consume_queue(app, queue, MAINTENANCE_CONCURRENCY)
+        return
+    is_premium = queue is Queue.PREMIUM
+    concurrency = settings.premium_concurrency if is_premium else settings.free_concurrency
+    with closing(SolverPool(settings.solver_process_count)) as solver:
+        solver.start()
+        app.extensions["solver"] = solver
+        _consume_queue(app, queue, concurrency)
+
+
+def _consume_queue(app: Flask, queue: Queue, concurrency: int) -> None:
+    app.extensions["celery"].worker_main(
         [
             "--quiet",
             "worker",

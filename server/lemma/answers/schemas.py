@@ -1,23 +1,28 @@
 """Request bodies and stream events of the answer routes."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, RootModel
+from pydantic import Field, RootModel, model_validator
 
 from lemma.chats.models import Mode
 from lemma.chats.schemas import MessageSchema
 from lemma.schemas import CleanText, LanguageCode, Schema, limit_length
-from lemma.solver.results import Solution
+from lemma.solver.results import AnswerVerdict, Solution
 
 MAX_QUESTION_LENGTH = 4000
+MAX_PRACTICE_TEXT_LENGTH = 500
+
+PracticeText = Annotated[CleanText, limit_length(min_length=1, max_length=MAX_PRACTICE_TEXT_LENGTH)]
 
 
 class SendQuestionSchema(Schema):
     id: UUID = Field(description="Repeating an id attaches to the same answer and counts once.")
     mode: Mode
     text: Annotated[CleanText, limit_length(max_length=MAX_QUESTION_LENGTH)]
-    target_language: LanguageCode | None = None
+    target_language: LanguageCode | None = Field(
+        default=None, description="For mode `translate`. Defaults to the user's answer language."
+    )
     attachment_id: UUID | None = None
     is_voice_note: bool = False
     starts_chat: bool = Field(
@@ -30,6 +35,26 @@ class SendQuestionSchema(Schema):
     is_continuation: bool = Field(
         default=False, description="Extend the truncated answer of `replacesQuestionId`."
     )
+
+    @model_validator(mode="after")
+    def validate_combination(self) -> Self:
+        if not self.text and not self.attachment_id:
+            raise ValueError("text is empty and attachmentId is null")
+        if self.mode is Mode.IMAGE and (self.attachment_id or self.is_continuation):
+            raise ValueError("mode image accepts neither attachmentId nor isContinuation")
+        if self.is_continuation and not self.replaces_question_id:
+            raise ValueError("isContinuation requires replacesQuestionId")
+        return self
+
+
+class CheckPracticeSchema(Schema):
+    problem: PracticeText = Field(description="The `text` of a practice problem.")
+    answer: PracticeText
+
+
+class PracticeResultSchema(Schema):
+    verdict: AnswerVerdict
+    solution: Solution
 
 
 class AcceptedEventSchema(Schema):

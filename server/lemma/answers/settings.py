@@ -1,11 +1,11 @@
 """Settings for the text model and the answer queues."""
 
-from pydantic import BaseModel, Field, SecretStr
+from pydantic import Field
+
+from lemma.inference.text_settings import TextModelSettings
 
 
-class AnswerSettings(BaseModel):
-    text_model_url: str
-    text_model_name: str
-    text_model_api_key: SecretStr | None = None
+class AnswerSettings(TextModelSettings):
     premium_concurrency: int = Field(default=20, ge=1)
     free_concurrency: int = Field(default=5, ge=1)
+    solver_process_count: int = Field(default=2, ge=1)

@@ -5,6 +5,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from lemma.accounts.sessions import get_current_user, token_auth
+from lemma.answers.service import stop_chat_answers
 from lemma.chats import search, service
 from lemma.chats.models import Chat
 from lemma.chats.schemas import (
@@ -61,7 +62,9 @@ def rename_chat(chat_id: UUID, json_data: RenameChatSchema) -> Chat:
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 def delete_chat(chat_id: UUID) -> None:
-    service.delete_chat(service.get_chat(get_current_user(), chat_id))
+    chat = service.get_chat(get_current_user(), chat_id)
+    service.delete_chat(chat)
+    stop_chat_answers(chat)
 
 
 @blueprint.get("/chats/<uuid:chat_id>/messages")

@@ -1,0 +1,1 @@
+"""A stand-in for an OpenAI-compatible model server, for development and tests."""

@@ -1,0 +1,52 @@
+"""The Redis stream that holds the events of one attempt at an answer."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+
+from lemma.answers.schemas import AcceptedEventSchema, AnswerEvent, EndEventSchema
+from lemma.chats.models import Message
+from lemma.extensions import get_redis
+
+START_ENTRY_ID = "0-0"
+MAX_LIFETIME = timedelta(hours=1)
+LIFETIME_AFTER_END = timedelta(minutes=5)
+
+
+@dataclass(frozen=True)
+class LogEntry:
+    id: str
+    event_type: str
+    event_json: str
+
+
+class EventLog:
+    """Only `create` creates the stream, so a stream that exists holds every event so far."""
+
+    def __init__(self, answer: Message) -> None:
+        self._redis = get_redis()
+        self._key = f"answer:{answer.id}:{answer.attempt_number}:events"
+
+    def create(self, event: AcceptedEventSchema) -> None:
+        pipeline = self._redis.pipeline(transaction=False)
+        pipeline.delete(self._key)
+        pipeline.xadd(self._key, {event.type: event.model_dump_json()})
+        pipeline.expire(self._key, MAX_LIFETIME)
+        pipeline.execute()
+
+    def append(self, event: AnswerEvent) -> bool:
+        """Return False if the stream no longer exists."""
+        fields = {event.type: event.model_dump_json()}
+        return self._redis.xadd(self._key, fields, nomkstream=True) is not None
+
+    def close(self, event: EndEventSchema) -> None:
+        self.append(event)
+        self._redis.expire(self._key, LIFETIME_AFTER_END)
+
+    def read(self, after_id: str = START_ENTRY_ID, block_ms: int | None = None) -> list[LogEntry]:
+        """Return the entries after `after_id`, waiting up to `block_ms` for the first."""
+        streams = self._redis.xread({self._key: after_id}, block=block_ms)
+        return [
+            LogEntry(entry_id, *fields.popitem())
+            for _, entries in streams
+            for entry_id, fields in entries
+        ]

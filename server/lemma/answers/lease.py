@@ -1,0 +1,31 @@
+"""The Redis key by which a worker holds an answer.
+
+The worker renews it from a timer. If it expires, the worker has died; if another process
+releases it, the worker aborts.
+"""
+
+from datetime import timedelta
+from uuid import UUID
+
+from lemma.extensions import get_redis
+
+LEASE_DURATION = timedelta(seconds=15)
+
+
+class Lease:
+    def __init__(self, answer_id: UUID, attempt_number: int) -> None:
+        self._redis = get_redis()
+        self._key = f"answer:{answer_id}:{attempt_number}:lease"
+
+    def acquire(self) -> bool:
+        return bool(self._redis.set(self._key, 1, ex=LEASE_DURATION, nx=True))
+
+    def renew(self) -> bool:
+        """Return False if the lease was lost."""
+        return bool(self._redis.expire(self._key, LEASE_DURATION))
+
+    def release(self) -> None:
+        self._redis.delete(self._key)
+
+    def is_held(self) -> bool:
+        return bool(self._redis.exists(self._key))

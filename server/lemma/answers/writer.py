@@ -1,0 +1,115 @@
+"""Publishes an answer while a worker generates it."""
+
+import logging
+from itertools import count
+from threading import Event, Lock, Thread
+from typing import Self
+
+from flask import current_app
+from redis import RedisError
+from sqlalchemy.exc import OperationalError
+
+from lemma.answers.content import AnswerContent
+from lemma.answers.event_log import EventLog
+from lemma.answers.lease import Lease
+from lemma.answers.lifecycle import store_checkpoint
+from lemma.answers.schemas import (
+    AnswerEvent,
+    DeltaEventSchema,
+    ReplaceEventSchema,
+    SolutionEventSchema,
+    TranscriptionEventSchema,
+)
+from lemma.chats.models import Message
+from lemma.inference.cancellation import Cancellation, CancelledError
+from lemma.solver.results import Solution
+
+TICK_SECONDS = 0.05
+TICKS_PER_LEASE_RENEWAL = 5
+TICKS_PER_CHECKPOINT = 50
+
+logger = logging.getLogger(__name__)
+
+
+class AnswerWriter:
+    """While open, a timer thread batches text, renews the lease and stores checkpoints.
+
+    It cancels `cancellation` once the answer is stopped, deleted or lost by Redis. Being a timer,
+    it also does so while the model is silent.
+    """
+
+    def __init__(self, answer: Message, lease: Lease) -> None:
+        self.cancellation = Cancellation()
+        # What has been published. `content.text` lags `_text` by up to one tick.
+        self.content = AnswerContent()
+        self._text = ""
+        self._answer = answer
+        self._lease = lease
+        self._event_log = EventLog(answer)
+        self._text_lock = Lock()
+        self._is_closed = Event()
+        self._app_context = current_app.app_context()
+        self._timer = Thread(target=self._run_timer)
+
+    def __enter__(self) -> Self:
+        self._timer.start()
+        return self
+
+    def __exit__(self, *_: object) -> None:
+        self._is_closed.set()
+        self._timer.join()
+        self._publish_text()
+
+    def write_transcription(self, text: str) -> None:
+        self._publish_event(TranscriptionEventSchema(text=text))
+        self.content.photo_transcription = text
+
+    def write_solution(self, solution: Solution) -> None:
+        self._publish_event(SolutionEventSchema(**dict(solution)))
+        self.content.solution = solution
+
+    def write_text(self, text: str) -> None:
+        """Set the whole text so far. The first text is published at once."""
+        self._text = text
+        if not self.content.text:
+            self._publish_text()
+
+    def _publish_text(self) -> None:
+        with self._text_lock:
+            text, published_text = self._text, self.content.text
+            if text == published_text:
+                return
+            if text.startswith(published_text):
+                self._publish_event(DeltaEventSchema(text=text.removeprefix(published_text)))
+            else:
+                self._publish_event(ReplaceEventSchema(text=text))
+            self.content.text = text
+
+    def _publish_event(self, event: AnswerEvent) -> None:
+        self.cancellation.raise_if_cancelled()
+        if not self._event_log.append(event):
+            raise CancelledError
+
+    def _run_timer(self) -> None:
+        with self._app_context:
+            try:
+                for tick_number in count(1):
+                    if self._is_closed.wait(TICK_SECONDS):
+                        return
+                    self._run_tick(tick_number)
+            except CancelledError:
+                self.cancellation.cancel()
+            except (RedisError, OperationalError) as error:
+                logger.error(
+                    "answer %s is interrupted by %s", self._answer.id, type(error).__name__
+                )
+                self.cancellation.cancel()
+
+    def _run_tick(self, tick_number: int) -> None:
+        self._publish_text()
+        if tick_number % TICKS_PER_LEASE_RENEWAL == 0 and not self._lease.renew():
+            raise CancelledError
+        if tick_number % TICKS_PER_CHECKPOINT == 0 and not store_checkpoint(
+            self._answer, self.content
+        ):
+            raise CancelledError
