@@ -7,6 +7,7 @@ const DOMAINS = [
   'history',
   'images',
   'math',
+  'media',
   'photo',
   'settings',
   'voice',

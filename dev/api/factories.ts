@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Chat, Message, Solution, User } from '../../src/api';
+import type { Attachment, Chat, Message, Solution, User } from '../../src/api';
 
 export function createUser(fields: Partial<User> = {}): User {
   return {
@@ -74,6 +74,20 @@ export function createSolution(fields: Partial<Solution> = {}): Solution {
     graph: null,
     lineVerdicts: [],
     hasPractice: true,
+    ...fields,
+  };
+}
+
+/** An uploaded photo, unless `fields` says otherwise. */
+export function createAttachment(fields: Partial<Attachment> = {}): Attachment {
+  return {
+    id: createUuid(),
+    kind: 'photo',
+    mimeType: 'image/jpeg',
+    width: 1600,
+    height: 1200,
+    durationSec: null,
+    sizeBytes: 240_000,
     ...fields,
   };
 }

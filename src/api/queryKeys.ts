@@ -13,6 +13,10 @@ export const queryKeys = {
   /** Holds `InfiniteData<MessagePage>`. */
   messages: (chatId: string) => ['messages', chatId] as const,
   help: ['help'],
+  mediaAvailability: ['media', 'availability'],
+  attachmentFile: (attachmentId: string) => ['media', 'file', attachmentId] as const,
+  photoUpload: (fileName: string) => ['media', 'upload', fileName] as const,
+  photoUploadProgress: (fileName: string) => ['media', 'uploadProgress', fileName] as const,
 } as const;
 
 /** Queries under these prefixes are stored on the device for offline reading. */

@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Attachment } from '../api';
+
 export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
@@ -12,7 +14,7 @@ export type RootStackParamList = {
   ChatList: undefined;
   /** `isNew` marks an id that the app has just generated, which the server does not have yet. */
   Chat: { chatId: string; isNew?: boolean };
-  ImageViewer: { attachmentId: string; mimeType: string; prompt?: string };
+  ImageViewer: { attachment: Attachment; prompt?: string };
   Paywall: undefined;
   Settings: undefined;
   Subscription: undefined;

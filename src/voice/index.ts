@@ -1,0 +1,2 @@
+export { VoiceButton } from './VoiceButton';
+export { VoiceNoteLabel } from './VoiceNoteLabel';
