@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
   cue: {
     position: 'absolute',
     top: 0,
-    right: 0,
+    // Covers the last pixel of the content when the frame's width is fractional.
+    right: -1,
     bottom: 0,
     width: CUE_WIDTH,
     alignItems: 'flex-end',

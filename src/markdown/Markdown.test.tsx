@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Image, Linking } from 'react-native';
+import { Image, Linking, StyleSheet } from 'react-native';
 
 import { renderWithProviders } from '../../dev/testing';
 import { fonts, palettes } from '../design';
@@ -133,6 +133,12 @@ describe('tables', () => {
     const scrollView = screen.getByTestId('horizontal-scroll');
     expect(scrollView).toContainElement(screen.getByText('R4C8'));
     expect(scrollView).not.toContainElement(screen.getByText('Results:'));
+  });
+
+  it('fits a table of short cells on a 320 dp screen', async () => {
+    await renderMarkdown('| x | y | Total |\n|-|-|-|\n| 1 | 20 | 21 |');
+    const { width } = StyleSheet.flatten(screen.UNSAFE_getByProps({ role: 'table' }).props.style);
+    expect(width).toBeLessThan(288);
   });
 
   it('shows no overflow cue when the table fits', async () => {

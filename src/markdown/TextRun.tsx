@@ -3,7 +3,7 @@ import type { ASTNode } from 'react-native-markdown-display';
 
 import { Text } from '../design';
 import { AppearanceContext, useAppearance } from './appearance';
-import { isAgainstLayout, isRightToLeft } from './direction';
+import { getWritingDirection, isAgainstLayout, isRightToLeft } from './direction';
 import { getRequiredLineHeight } from './formula/InlineFormula';
 import { formatInlineNodes } from './plainText';
 
@@ -37,7 +37,7 @@ export function TextRun({ node, children }: TextRunProps) {
           fontSize,
           lineHeight,
           textAlign,
-          writingDirection: isRtl ? 'rtl' : 'ltr',
+          writingDirection: getWritingDirection(isRtl),
         }}
       >
         {children}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, fonts, spacing, Text } from '../design';
 import { type Appearance, AppearanceContext, useAppearance, useFontScale } from './appearance';
-import { isAgainstLayout } from './direction';
+import { getWritingDirection, isAgainstLayout } from './direction';
 
 const LIST_MARKER_WIDTH = 24;
 const QUOTE_APPEARANCE = { color: 'textMuted' } as const;
@@ -68,7 +68,7 @@ export function ListItem({
       <Text
         color="textSubtle"
         align="center"
-        style={{ minWidth, fontSize, lineHeight, writingDirection: isRtl ? 'rtl' : 'ltr' }}
+        style={{ minWidth, fontSize, lineHeight, writingDirection: getWritingDirection(isRtl) }}
       >
         {marker}
       </Text>

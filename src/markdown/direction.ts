@@ -14,6 +14,10 @@ export function isAgainstLayout(isRtl: boolean): boolean {
   return isRtl !== Boolean(I18nManager.getConstants().isRTL);
 }
 
+export function getWritingDirection(isRtl: boolean): 'rtl' | 'ltr' {
+  return isRtl ? 'rtl' : 'ltr';
+}
+
 function findFirstLetter(node: ASTNode): string | undefined {
   return node.type === 'text'
     ? LETTER.exec(node.content)?.[0]

@@ -52,6 +52,8 @@ function formatListItem(item: ASTNode, marker: string): string {
 function formatInlineNode(node: ASTNode): string {
   const text = node.children.map(formatInlineNode).join('');
   switch (node.type) {
+    case 'textgroup':
+      return text;
     case 'softbreak':
       return '\n';
     case 'inline_formula':

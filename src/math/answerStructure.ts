@@ -110,5 +110,7 @@ function removeMarker(text: string, marker: RegExp): string {
 /** Removes the indentation that nested the lines of `text` in a list item. */
 function removeIndentation(text: string): string {
   const indentationWidth = /\n( *)\S/.exec(text)?.[1]?.length ?? 0;
-  return text.replace(new RegExp(`\\n {0,${indentationWidth}}`, 'g'), '\n').trim();
+  return text
+    .replace(/\n( +)/g, (_match, spaces: string) => `\n${spaces.slice(indentationWidth)}`)
+    .trim();
 }

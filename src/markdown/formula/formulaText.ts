@@ -57,6 +57,8 @@ function formatNode(node: MmlNode): string {
   switch (node.kind) {
     case 'mphantom':
       return '';
+    case 'mspace':
+      return parseFloat(String(node.attributes.get('width'))) > 0 ? ' ' : '';
     case 'msqrt':
       return `√${groupOperand(formatRow(getChildren(node)))}`;
     case 'mtable':
@@ -98,8 +100,9 @@ function formatLayout(node: MmlNode): string {
 }
 
 function formatRow(nodes: MmlNode[]): string {
+  const texts = nodes.map(formatNode);
   return nodes.reduce((row, node, index) => {
-    const text = node.kind === 'mspace' ? formatSpace(node) : formatNode(node);
+    const text = texts[index] ?? '';
     if (node.kind === 'mo') {
       return row + formatOperator(text, row);
     }
@@ -107,17 +110,12 @@ function formatRow(nodes: MmlNode[]): string {
       return row + text;
     }
     // Without a separator, 2½ would read "21/2", and ½x would read "1/2x".
-    const nextNode = nodes[index + 1];
-    const hasFactor = nextNode && /^[\p{L}\d(√]/u.test(formatNode(nextNode));
+    const hasFactor = /^[\p{L}\d(√]/u.test(texts[index + 1] ?? '');
     const isAfterOperand = ENDS_WITH_OPERAND.test(row.replace(FUNCTION_APPLICATION, '('));
     return hasFactor || /[/÷] ?$/.test(row)
       ? `${row}(${text})`
       : row + (isAfterOperand ? ' ' : '') + text;
   }, '');
-}
-
-function formatSpace(node: MmlNode): string {
-  return parseFloat(String(node.attributes.get('width'))) > 0 ? ' ' : '';
 }
 
 function formatOperator(operator: string, precedingText: string): string {

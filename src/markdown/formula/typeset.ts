@@ -11,6 +11,8 @@ export const UNITS_PER_EM = 1000;
 const MAX_SEGMENT_WIDTH = 7 * UNITS_PER_EM;
 /** MathJax's bounds follow the font metrics, which italic glyphs and antialiasing exceed. */
 const PADDING = 40;
+/** Android draws an SVG into one bitmap, and crashes when that exceeds 100 MB. */
+const MAX_AREA = 1500 * UNITS_PER_EM ** 2;
 const BREAK_OPERATORS = new Set('=+−±×⋅<>≤≥≈≠⇒⟹,');
 
 /** A horizontal range of a formula. Lengths are in units of 1/`UNITS_PER_EM` em. */
@@ -29,7 +31,7 @@ export interface TypesetFormula {
 
 const cache = new QuickLRU<string, TypesetFormula | null>({ maxSize: 500 });
 
-/** Returns the shapes of `latex`, or null when it is not valid TeX. */
+/** Returns the shapes of `latex`, or null when it is not valid TeX or is too large to draw. */
 export function typesetFormula(latex: string, isDisplay: boolean): TypesetFormula | null {
   const cacheKey = `${isDisplay}:${latex}`;
   let formula = cache.get(cacheKey);
@@ -48,7 +50,7 @@ function createFormula(latex: string, isDisplay: boolean): TypesetFormula | null
     return null;
   }
   const { y, width, height } = parseViewBox(svg);
-  if (!(width > 0 && height > 0)) {
+  if (!(width > 0 && height > 0 && width * height <= MAX_AREA)) {
     return null;
   }
   // The tree is svg > g (y-axis flip) > g (math) > one g for each top-level term.

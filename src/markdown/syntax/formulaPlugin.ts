@@ -2,6 +2,9 @@ import type { default as MarkdownIt, StateBlock, StateCore, StateInline } from '
 
 import { matchFormula } from './formulaDelimiters';
 
+/** Bounds the search for the closing delimiter of a display formula. */
+const MAX_FORMULA_LINE_COUNT = 100;
+
 /** Adds `inline_formula` and `display_formula` tokens, whose `content` is LaTeX. */
 export function formulaPlugin(parser: MarkdownIt): void {
   parser.block.ruler.before('table', 'display_formula', parseFormulaBlock, {
@@ -25,6 +28,7 @@ function parseFormulaBlock(
   if (!/^(\$\$|\\\[|\\begin)/.test(state.src.slice(startIndex, startIndex + 6))) {
     return false;
   }
+  const maxLine = Math.min(endLine, startLine + MAX_FORMULA_LINE_COUNT);
   let nextLine = startLine;
   let source = '';
   let match;
@@ -32,7 +36,7 @@ function parseFormulaBlock(
     nextLine += 1;
     source = state.getLines(startLine, nextLine, state.blkIndent, false).trim();
     match = matchFormula(source, 0);
-  } while (match?.status === 'unclosed' && nextLine < endLine && !state.isEmpty(nextLine));
+  } while (match?.status === 'unclosed' && nextLine < maxLine && !state.isEmpty(nextLine));
 
   if (!match) {
     return false;
