@@ -37,7 +37,7 @@ export interface RecordedRequest {
   body: unknown;
 }
 
-interface Route {
+interface RegisteredRoute {
   method: HttpMethod;
   path: string;
   pattern: RegExp;
@@ -47,7 +47,7 @@ interface Route {
 /** Matches requests to handlers that are typed from openapi.json, and injects failures. */
 export abstract class Router {
   readonly requests: RecordedRequest[] = [];
-  private readonly routes: Route[] = [];
+  private readonly routes: RegisteredRoute[] = [];
   private readonly interceptors: { method: string; path: string; run(): Promise<void> }[] = [];
 
   protected abstract authenticate(request: HttpRequest): User;
