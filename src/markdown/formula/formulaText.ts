@@ -49,6 +49,9 @@ function getChildren(node: MmlNode): MmlNode[] {
 }
 
 function formatNode(node: MmlNode): string {
+  if (node.kind === 'mspace') {
+    return parseFloat(String(node.attributes.get('width'))) > 0 ? ' ' : '';
+  }
   if (node.isToken) {
     const text = (node as AbstractMmlTokenNode).getText();
     const isNumberSet = node.attributes.get('mathvariant') === 'double-struck';
@@ -57,8 +60,6 @@ function formatNode(node: MmlNode): string {
   switch (node.kind) {
     case 'mphantom':
       return '';
-    case 'mspace':
-      return parseFloat(String(node.attributes.get('width'))) > 0 ? ' ' : '';
     case 'msqrt':
       return `√${groupOperand(formatRow(getChildren(node)))}`;
     case 'mtable':
