@@ -1,8 +1,9 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { AdBanner } from '../ads';
 import { IconButton, Screen, ScreenHeader, SearchField, spacing } from '../design';
 import {
   ChatActions,
@@ -47,19 +48,22 @@ export function ChatListScreen({ navigation }: ScreenProps<'ChatList'>) {
           style={styles.searchField}
         />
       )}
-      {searchText ? (
-        <ChatSearchResults
-          searchText={searchText}
-          cachedChats={list.chats}
-          onAction={actions.startAction}
-        />
-      ) : (
-        <ChatHistory
-          list={list}
-          onAction={actions.startAction}
-          onNewChat={() => navigation.navigate('Chat', { chatId: createUuid(), isNew: true })}
-        />
-      )}
+      <View style={styles.content}>
+        {searchText ? (
+          <ChatSearchResults
+            searchText={searchText}
+            cachedChats={list.chats}
+            onAction={actions.startAction}
+          />
+        ) : (
+          <ChatHistory
+            list={list}
+            onAction={actions.startAction}
+            onNewChat={() => navigation.navigate('Chat', { chatId: createUuid(), isNew: true })}
+          />
+        )}
+      </View>
+      <AdBanner placement="list" style={styles.ad} />
       <ChatActions actions={actions} />
     </Screen>
   );
@@ -67,4 +71,6 @@ export function ChatListScreen({ navigation }: ScreenProps<'ChatList'>) {
 
 const styles = StyleSheet.create({
   searchField: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  content: { flex: 1 },
+  ad: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
 });
