@@ -19,7 +19,7 @@ from lemma.extensions import jwt, limiter, migrate
 from lemma.feedback import routes as feedback_routes
 from lemma.help import routes as help_routes
 from lemma.live.setup import register_live_updates
-from lemma.media.setup import register_media
+from lemma.media import routes as media_routes
 from lemma.openapi import process_openapi_document
 from lemma.queues import register_celery
 from lemma.settings import Settings
@@ -79,10 +79,9 @@ def _register_extensions(app: APIFlask, settings: Settings) -> None:
 
 
 def _register_domains(app: APIFlask, settings: Settings) -> None:
-    for routes in (health, chat_routes, usage_routes, feedback_routes, help_routes):
+    for routes in (health, chat_routes, usage_routes, media_routes, feedback_routes, help_routes):
         app.register_blueprint(routes.blueprint)
     register_accounts(app)
     register_answers(app, settings)
     register_billing(app)
     register_console(app, settings)
-    register_media(app, settings)

@@ -12,7 +12,7 @@ from lemma.text import collapse_whitespace
 # Code is matched first, so that delimiters inside it stay literal. A single `$` opens a formula
 # only before a non-space, and closes it only after a non-space and not before a digit, so that
 # prices stay literal. An asterisk between two operands is multiplication, not emphasis.
-_CODE_OR_MATH = regex.compile(
+CODE_OR_MATH = regex.compile(
     r"""(?P<ticks>`+).*?(?P=ticks)
     | (?P<product_sign>(?<=[A-Za-z\d)])\*(?=[A-Za-z\d(]))
     | \$\$(?P<formula>.+?)\$\$
@@ -30,7 +30,7 @@ logging.getLogger("pylatexenc").setLevel(logging.ERROR)
 
 
 def convert_to_plain_text(markdown: str) -> str:
-    source = _CODE_OR_MATH.sub(_escape_math, markdown)
+    source = CODE_OR_MATH.sub(_escape_math, markdown)
     return collapse_whitespace(" ".join(map(_extract_text, _markdown.parse(source))))
 
 
