@@ -1,12 +1,9 @@
 // Packages that ship only ES modules or untranspiled source, by name prefix.
 const TRANSFORMED_PACKAGES = [
-  '@mdit',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
-  'devlop',
   'get-east-asian-width',
-  'lowlight',
   'lucide-react-native',
   'markdown-it',
   'quick-lru',

@@ -107,6 +107,12 @@ describe('code', () => {
     expect(screen.getByText('return')).toHaveStyle({ color: palettes.light.accent });
   });
 
+  it('keeps every character of highlighted code', async () => {
+    const code = `if (a < b && c > 'd') return "<span>&amp;";`;
+    await renderMarkdown(`~~~js\n${code}\n~~~`);
+    expect(screen.getByText(code)).toBeOnTheScreen();
+  });
+
   it('shows an unknown language without highlighting', async () => {
     await renderMarkdown('```cobol\nMOVE A TO B\n```');
     expect(screen.getByText('MOVE A TO B')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
-import type { RootContent } from 'hast';
+// lowlight would do the parsing below, but it makes Metro bundle all 190 languages (1.1 MB).
+import hljs from 'highlight.js/lib/core';
 import bash from 'highlight.js/lib/languages/bash';
 import cpp from 'highlight.js/lib/languages/cpp';
 import csharp from 'highlight.js/lib/languages/csharp';
@@ -11,7 +12,6 @@ import sql from 'highlight.js/lib/languages/sql';
 import typescript from 'highlight.js/lib/languages/typescript';
 import xml from 'highlight.js/lib/languages/xml';
 import yaml from 'highlight.js/lib/languages/yaml';
-import { createLowlight } from 'lowlight';
 
 import type { ColorName } from '../../design';
 
@@ -21,49 +21,53 @@ export interface CodeSpan {
 }
 
 const SCOPE_COLORS: Record<string, ColorName> = {
-  'hljs-keyword': 'accent',
-  'hljs-name': 'accent',
-  'hljs-attr': 'accent',
-  'hljs-type': 'accent',
-  'hljs-string': 'success',
-  'hljs-regexp': 'success',
-  'hljs-number': 'warning',
-  'hljs-literal': 'warning',
-  'hljs-built_in': 'warning',
-  'hljs-title': 'danger',
-  'hljs-comment': 'textSubtle',
-  'hljs-meta': 'textSubtle',
-  'hljs-subst': 'text',
+  keyword: 'accent',
+  name: 'accent',
+  attr: 'accent',
+  type: 'accent',
+  string: 'success',
+  regexp: 'success',
+  number: 'warning',
+  literal: 'warning',
+  built_in: 'warning',
+  title: 'danger',
+  comment: 'textSubtle',
+  meta: 'textSubtle',
+  subst: 'text',
 };
 
-const lowlight = createLowlight({
-  bash,
-  cpp,
-  csharp,
-  go,
-  java,
-  json,
-  python,
-  rust,
-  sql,
-  typescript,
-  xml,
-  yaml,
-});
-lowlight.registerAlias({ bash: ['shell'], cpp: ['c'], typescript: ['javascript', 'js', 'jsx'] });
+const LANGUAGES = { bash, cpp, csharp, go, java, json, python, rust, sql, typescript, xml, yaml };
+/** highlight.js's output holds only these: an opening tag with its scope, a closing tag, or text. */
+const HTML_TOKEN = /<span class="(?:hljs-)?([\w-]+)[^>]*>|<\/span>|([^<]+)/g;
+const ENTITIES: Record<string, string> = {
+  '&amp;': '&',
+  '&lt;': '<',
+  '&gt;': '>',
+  '&quot;': '"',
+  '&#x27;': "'",
+};
+
+Object.entries(LANGUAGES).forEach(([name, grammar]) => hljs.registerLanguage(name, grammar));
+hljs.registerAliases('shell', { languageName: 'bash' });
+hljs.registerAliases('c', { languageName: 'cpp' });
+hljs.registerAliases(['javascript', 'js', 'jsx'], { languageName: 'typescript' });
 
 /** Splits `code` into coloured spans. Code in an unknown `language` is one span. */
 export function highlightCode(code: string, language: string): CodeSpan[] {
-  if (!lowlight.registered(language)) {
+  if (!hljs.getLanguage(language)) {
     return [{ text: code, color: 'text' }];
   }
-  return lowlight.highlight(language, code).children.flatMap(node => flattenNode(node, 'text'));
-}
-
-function flattenNode(node: RootContent, parentColor: ColorName): CodeSpan[] {
-  if (node.type !== 'element') {
-    return node.type === 'text' ? [{ text: node.value, color: parentColor }] : [];
+  const spans: CodeSpan[] = [];
+  const colorStack: ColorName[] = [];
+  for (const [, scope, html] of hljs.highlight(code, { language }).value.matchAll(HTML_TOKEN)) {
+    const color = colorStack.at(-1) ?? 'text';
+    if (html) {
+      spans.push({ text: html.replace(/&[^;]+;/g, entity => ENTITIES[entity] ?? entity), color });
+    } else if (scope) {
+      colorStack.push(SCOPE_COLORS[scope] ?? color);
+    } else {
+      colorStack.pop();
+    }
   }
-  const [scope = ''] = node.properties.className as string[];
-  return node.children.flatMap(child => flattenNode(child, SCOPE_COLORS[scope] ?? parentColor));
+  return spans;
 }
