@@ -2,10 +2,10 @@
 import { AppRegistry, Platform } from 'react-native';
 
 import { name as appName } from '../../app.json';
-import { placeholderAdSlot } from '../../src/ads/placeholderAdSlot';
 import { App } from '../../src/App';
-import { unavailableBilling } from '../../src/billing/unavailableBilling';
 import { createNativeServices, getBuildConfig } from '../../src/native';
+import { createFakeAdSlot } from '../fakes/ads';
+import { createDevelopmentBilling } from '../fakes/billing';
 import { DevOverlay } from '../fakes/overlay';
 
 // The Android emulator reaches its host at 10.0.2.2. A real phone needs APP_API_URL.
@@ -15,8 +15,8 @@ const buildConfig = getBuildConfig();
 const apiUrl = buildConfig.apiUrl || LOCAL_API_URL;
 const services = {
   ...createNativeServices({ ...buildConfig, apiUrl }),
-  billing: unavailableBilling,
-  ads: placeholderAdSlot,
+  billing: createDevelopmentBilling(apiUrl),
+  ads: createFakeAdSlot(),
 };
 
 function Root() {

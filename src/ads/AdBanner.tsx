@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { queryKeys } from '../api';
 import { useUser } from '../auth';
 import {
   Badge,
@@ -31,7 +32,7 @@ export function AdBanner({ placement, style }: AdBannerProps) {
   const { fontScale } = useWindowDimensions();
   const isFreePlan = useUser().plan === 'free';
   const { data: result } = useQuery({
-    queryKey: ['ad', placement],
+    queryKey: queryKeys.ad(placement),
     queryFn: () => ads.loadAd(placement),
     enabled: isFreePlan,
   });

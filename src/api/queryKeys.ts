@@ -2,6 +2,9 @@
 export const queryKeys = {
   user: ['account', 'user'],
   subscription: ['account', 'subscription'],
+  entitlement: ['account', 'entitlement'],
+  billingPlans: ['billingPlans'],
+  ad: (placement: string) => ['ad', placement] as const,
   usage: ['usage'],
   /** The prefix of the list, each chat and each search. */
   allChats: ['chats'],

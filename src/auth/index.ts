@@ -1,3 +1,10 @@
+export { AiDisclosure } from './AiDisclosure';
+export { AuthLayout } from './AuthLayout';
+export { DeleteAccountDialog } from './DeleteAccountDialog';
+export { NewPasswordForm, ResetRequestForm } from './PasswordResetForms';
+export { RegistrationForm } from './RegistrationForm';
 export { SessionProvider, useAccountStore, useActiveSession, useSession } from './SessionProvider';
+export { SignInForm } from './SignInForm';
+export { SignOutDialog } from './SignOutDialog';
 export { useUsage } from './useUsage';
 export { useUser } from './useUser';

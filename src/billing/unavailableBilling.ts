@@ -6,4 +6,6 @@ export const unavailableBilling: BillingService = {
   purchase: async () => ({ status: 'unavailable' }),
   restore: async () => ({ status: 'notFound' }),
   getEntitlement: async () => ({ status: 'none' }),
+  setAutoRenew: async () => ({ status: 'unavailable' }),
+  updatePayment: async () => ({ status: 'unavailable' }),
 };

@@ -1,5 +1,18 @@
 import { Screen, ScreenHeader } from '../design';
+import {
+  AccountCard,
+  AccountSection,
+  PreferencesSection,
+  PreviewFeaturesSection,
+} from '../settings';
 
 export function SettingsScreen() {
-  return <Screen header={<ScreenHeader title="Settings" />} />;
+  return (
+    <Screen isScrollable header={<ScreenHeader title="Settings" />}>
+      <AccountCard />
+      <PreferencesSection />
+      <PreviewFeaturesSection />
+      <AccountSection />
+    </Screen>
+  );
 }

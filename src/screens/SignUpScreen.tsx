@@ -1,5 +1,16 @@
-import { Screen, ScreenHeader } from '../design';
+import { AiDisclosure, AuthLayout, RegistrationForm } from '../auth';
+import { Logo } from '../design';
+import type { ScreenProps } from '../navigation';
 
-export function SignUpScreen() {
-  return <Screen header={<ScreenHeader title="Create account" />} />;
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
+  return (
+    <AuthLayout
+      emblem={<Logo />}
+      title="Create your account"
+      subtitle="It’s free, and your chats follow you to every device."
+    >
+      <RegistrationForm onSignIn={() => navigation.goBack()} />
+      <AiDisclosure />
+    </AuthLayout>
+  );
 }

@@ -20,8 +20,10 @@ export type PurchaseResult =
 
 export type RestoreResult = { status: 'restored' } | { status: 'notFound' };
 
+export type AutoRenewResult = { status: 'updated' } | { status: 'unavailable' };
+
 /** The store's view of the subscription. The server alone decides the user's plan. */
-export type Entitlement = { status: 'active'; planId: string } | { status: 'none' };
+export type Entitlement = { status: 'active' } | { status: 'none' };
 
 export interface BillingService {
   /** An empty list means that purchases are not available. */
@@ -30,4 +32,8 @@ export interface BillingService {
   purchase(plan: BillingPlan, session: BillingSession): Promise<PurchaseResult>;
   restore(session: BillingSession): Promise<RestoreResult>;
   getEntitlement(session: BillingSession): Promise<Entitlement>;
+  /** Cancels or resumes renewal at the store, which then informs the server. */
+  setAutoRenew(isEnabled: boolean, session: BillingSession): Promise<AutoRenewResult>;
+  /** Opens checkout to settle a failed renewal. */
+  updatePayment(session: BillingSession): Promise<PurchaseResult>;
 }

@@ -1,11 +1,13 @@
-import { placeholderAdSlot } from '../../../src/ads/placeholderAdSlot';
 import { createHttpTransport } from '../../../src/api/transport';
 import { unavailableBilling } from '../../../src/billing/unavailableBilling';
 import type { AppServices } from '../../../src/services';
+import { createFakeAdSlot } from '../ads';
+import { createDevelopmentBilling } from '../billing';
 import { createFileStore } from './fileStore';
 import { createIdentity } from './identity';
 import { photoPicker } from './photoPicker';
 import { recorder } from './recorder';
+import { getSimulation } from './simulation';
 import { keyValueStore, tokenStore } from './storage';
 import { clipboard, network, permissions, photoLibrary, share } from './system';
 
@@ -24,7 +26,10 @@ export function createBrowserServices(apiUrl: string): AppServices {
     photoLibrary,
     fileStore: createFileStore(apiUrl),
     identity: createIdentity(apiUrl),
-    billing: unavailableBilling,
-    ads: placeholderAdSlot,
+    billing:
+      getSimulation('billing') === 'unavailable'
+        ? unavailableBilling
+        : createDevelopmentBilling(apiUrl),
+    ads: createFakeAdSlot(() => getSimulation('ads') === 'failed'),
   };
 }

@@ -5,6 +5,8 @@ interface Simulations extends Record<PermissionName, PermissionStatus> {
   recording: 'silence' | 'interrupted' | 'unavailable';
   identity: 'cancelled' | 'unavailable';
   identityEmail: string;
+  ads: 'failed';
+  billing: 'unavailable';
 }
 
 export function getSimulation<K extends keyof Simulations>(name: K): Simulations[K] | null {

@@ -1,0 +1,24 @@
+import { Banner } from '../design';
+import { useAppNavigation } from '../navigation';
+
+const MESSAGES: Partial<Record<string, string>> = {
+  declined: 'The payment was declined, and you weren’t charged. Try another payment method.',
+  unavailable: 'The store isn’t available right now. Try again later.',
+};
+const FAILURE_MESSAGE = 'Couldn’t finish with the store. Check your connection and try again.';
+
+interface PurchaseProblemBannerProps {
+  /** The state of a call to the store. */
+  mutation: { data?: { status: string }; isError: boolean };
+}
+
+/** Renders nothing after a success, or after the user has cancelled. */
+export function PurchaseProblemBanner({ mutation }: PurchaseProblemBannerProps) {
+  const navigation = useAppNavigation();
+  const message = mutation.isError ? FAILURE_MESSAGE : MESSAGES[mutation.data?.status ?? ''];
+  if (!message) {
+    return null;
+  }
+  const openHelp = () => navigation.navigate('HelpArticle', { articleId: 'purchase-problems' });
+  return <Banner message={message} action={{ label: 'Get help', onPress: openHelp }} />;
+}

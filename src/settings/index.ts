@@ -1,0 +1,4 @@
+export { AccountCard } from './AccountCard';
+export { AccountSection } from './AccountSection';
+export { PreferencesSection } from './PreferencesSection';
+export { PreviewFeaturesSection } from './PreviewFeaturesSection';
