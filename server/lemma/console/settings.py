@@ -1,7 +1,10 @@
 """Settings for the support console."""
 
-from pydantic import BaseModel
+from pydantic import BaseModel, EmailStr
 
 
 class ConsoleSettings(BaseModel):
-    console_login_rate_limit: str = "10 per minute"
+    # Counts failed sign-ins, per client address and per email.
+    console_login_rate_limit: str = "10 per 5 minutes; 100 per day"
+    console_cookie_secure: bool = True
+    support_email: EmailStr | None = None

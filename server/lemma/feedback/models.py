@@ -4,9 +4,9 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
-from lemma.chats.models import Message, Mode
+from lemma.chats.models import Mode
 from lemma.database import Base, Timestamp, UserForeignKey, UuidPrimaryKey
 
 
@@ -42,5 +42,3 @@ class Feedback(Base):
     # A copy of the answer's mode, so that the console filters and counts without a join.
     mode: Mapped[Mode]
     created_at: Mapped[Timestamp]
-
-    message: Mapped[Message] = relationship()
