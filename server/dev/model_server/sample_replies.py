@@ -3,10 +3,9 @@
 import re
 
 from dev.model_server import sample_edits
-from dev.model_server.media import classify_prompt, read_photo_text
+from dev.model_server.media import read_photo_text
 from lemma.answers import prompts
 from lemma.chats.models import Mode
-from lemma.inference.moderation import CLASSIFIER_INSTRUCTIONS
 from lemma.inference.text import PromptMessage
 
 SAMPLE_NOTE = "*This is a sample answer from the stand-in model.*"
@@ -44,8 +43,6 @@ UNREADABLE_PHOTO_SAMPLE = "I couldn't read this photo. Please take a clearer one
 
 def create_sample_reply(messages: list[PromptMessage]) -> str:
     system_prompt, question = messages[0].text, messages[-1]
-    if system_prompt == CLASSIFIER_INSTRUCTIONS:
-        return classify_prompt(question.text)
     if question.text == prompts.CONTINUATION_REQUEST:
         return CONTINUATION_SAMPLE
     if solution := _find_enclosed_text("solution", system_prompt):

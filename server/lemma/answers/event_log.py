@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Any
 
 from lemma.answers.schemas import AcceptedEventSchema, AnswerEvent, EndEventSchema
 from lemma.chats.models import Message
@@ -35,8 +36,10 @@ class EventLog:
 
     def append(self, event: AnswerEvent) -> bool:
         """Return False if the stream no longer exists."""
-        fields = {event.type: event.model_dump_json()}
-        return self._redis.xadd(self._key, fields, nomkstream=True) is not None
+        entry_id = self._redis.xadd(
+            self._key, {event.type: event.model_dump_json()}, nomkstream=True
+        )
+        return entry_id is not None
 
     def close(self, event: EndEventSchema) -> None:
         self.append(event)
@@ -44,7 +47,7 @@ class EventLog:
 
     def read(self, after_id: str = START_ENTRY_ID, block_ms: int | None = None) -> list[LogEntry]:
         """Return the entries after `after_id`, waiting up to `block_ms` for the first."""
-        streams = self._redis.xread({self._key: after_id}, block=block_ms)
+        streams: Any = self._redis.xread({self._key: after_id}, block=block_ms)
         return [
             LogEntry(entry_id, *fields.popitem())
             for _, entries in streams

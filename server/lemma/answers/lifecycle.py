@@ -37,7 +37,8 @@ def lock_user(user_id: UUID) -> None:
 
 
 def has_queue_timeout_elapsed(answer: Message) -> bool:
-    assert answer.queued_at and answer.queued_plan, f"answer {answer.id} was never queued"  # noqa: PT018
+    if answer.queued_at is None or answer.queued_plan is None:
+        raise ValueError(f"answer {answer.id} has no queued_at or queued_plan")
     return get_current_time() - answer.queued_at >= QUEUE_TIMEOUTS[answer.queued_plan]
 
 

@@ -4,8 +4,10 @@ import re
 
 from lemma.solver.results import Solution
 
-# Models also put the marker in bold or in a heading.
-_ANSWER_MARKER = re.compile(r"^[#*_ \t]*Answer[*_ ]*:", re.MULTILINE)
+# Models also put the marker in bold, in a heading or in a list.
+_ANSWER_MARKER = re.compile(
+    r"^[-#*>.)\d \t]*(?:Final )?Answer[* ]*[:：]", re.IGNORECASE | re.MULTILINE
+)
 
 
 def format_solution(solution: Solution) -> str:
@@ -17,6 +19,6 @@ def format_solution(solution: Solution) -> str:
 
 
 def find_final_answer(text: str) -> str | None:
-    """Return all that follows the last marker, so that a later retraction is not overlooked."""
-    *preceding_parts, final_answer = _ANSWER_MARKER.split(text)
-    return final_answer.strip("*_ \t\n") if preceding_parts else None
+    """Return all that follows the first marker, so that a second answer is not overlooked."""
+    marker = _ANSWER_MARKER.search(text)
+    return text[marker.end() :].strip("* \t\n") if marker else None

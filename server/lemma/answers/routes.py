@@ -1,5 +1,6 @@
 """Routes for asking, following, stopping and retrying, and for practice."""
 
+from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -17,7 +18,7 @@ from lemma.solver.results import PracticeProblem
 
 blueprint = APIBlueprint("answers", __name__)
 
-_EVENT_STREAM_RESPONSES = {
+_EVENT_STREAM_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {
         "description": "Server-sent events, each with an `id` line and one JSON `data` line.",
         "content": {"text/event-stream": {"schema": {"$ref": "#/components/schemas/AnswerEvent"}}},

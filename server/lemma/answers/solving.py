@@ -1,14 +1,11 @@
 """The answer worker's solver pool, and the problem text that it gets."""
 
-from typing import TYPE_CHECKING
-
 from flask import current_app
 
-if TYPE_CHECKING:
-    from lemma.solver.pool import SolverPool
+from lemma.solver.pool import SolverPool
 
 
-def get_solver() -> "SolverPool":
+def get_solver() -> SolverPool:
     """Only the processes of the answer queues have a pool: see `lemma.worker`."""
     solver: SolverPool = current_app.extensions["solver"]
     return solver
