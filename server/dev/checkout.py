@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 
 from lemma.accounts.models import User
 from lemma.accounts.sessions import get_current_user, token_auth
@@ -43,19 +43,19 @@ def create_subscription(user: User, interval: BillingInterval) -> Subscription:
 @blueprint.post("/payments")
 @blueprint.auth_required(token_auth)
 @blueprint.input(PaymentSchema)
-@blueprint.output(EmptySchema, status_code=204)
-def create_payment(json_data: PaymentSchema) -> None:
+def create_payment(json_data: PaymentSchema) -> tuple[str, int]:
     user = get_current_user()
     save_subscription(user, create_subscription(user, json_data.interval))
+    return "", 204
 
 
 @blueprint.post("/renewal")
 @blueprint.auth_required(token_auth)
 @blueprint.input(RenewalSchema)
-@blueprint.output(EmptySchema, status_code=204)
-def set_renewal(json_data: RenewalSchema) -> None:
+def set_renewal(json_data: RenewalSchema) -> tuple[str, int]:
     user = get_current_user()
     if user.subscription is None:
         raise NotFoundError("subscription of user", user.id)
     user.subscription.will_renew = json_data.will_renew
     save_subscription(user, user.subscription)
+    return "", 204

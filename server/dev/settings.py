@@ -47,6 +47,7 @@ def create_default_variables(api_port: int) -> dict[str, str]:
         "IMAGE_MODEL_NAME": "stand-in",
         "MODERATION_MODEL_URL": model_url,
         "MODERATION_MODEL_NAME": "stand-in",
+        "CONSOLE_COOKIE_SECURE": "false",
         "MAIL_SERVER": "127.0.0.1",
         "MAIL_PORT": str(api_port + MAIL_PORT_OFFSET),
         "MAIL_SECURITY": "none",

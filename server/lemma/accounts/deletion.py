@@ -6,6 +6,7 @@ from lemma.accounts.apple import revoke_apple_token
 from lemma.accounts.mail import send_deletion_mail
 from lemma.accounts.models import User, UserSession
 from lemma.accounts.sessions import end_sessions
+from lemma.answers.service import stop_user_answers
 from lemma.database import db
 from lemma.media.tasks import delete_user_files
 
@@ -13,6 +14,7 @@ from lemma.media.tasks import delete_user_files
 def delete_account(user: User) -> None:
     # Sessions end first, so that no new answer or upload starts during the deletion.
     end_sessions(UserSession.user_id == user.id)
+    stop_user_answers(user)
     # Every table that refers to a user cascades.
     db.session.execute(delete(User).filter_by(id=user.id))
     db.session.commit()

@@ -25,7 +25,8 @@ def notify_change(user_id: UUID, resource: Resource, chat_id: UUID | None = None
 def add_socket(session_id: UUID, socket_id: str) -> None:
     """Record the socket in Redis, so that any process can close it."""
     key = _format_sockets_key(session_id)
-    get_redis().pipeline().sadd(key, socket_id).expire(key, SOCKET_RECORD_LIFETIME).execute()
+    get_redis().sadd(key, socket_id)
+    get_redis().expire(key, SOCKET_RECORD_LIFETIME)
 
 
 def remove_socket(session_id: UUID, socket_id: str) -> None:
