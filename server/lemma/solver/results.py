@@ -2,10 +2,13 @@
 
 from typing import Literal
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+from pydantic.json_schema import SkipJsonSchema
 
 AnswerVerdict = Literal["correct", "incorrect", "unreadable"]
+# SymPy source: a value or a set, a list of roots, or the value of each unknown of a system.
+ExactAnswer = str | list[str] | dict[str, str] | None
 
 
 class Result(BaseModel):
@@ -79,6 +82,8 @@ class Solution(Result):
     graph: Graph | None
     line_verdicts: list[LineVerdict]
     has_practice: bool
+    # For benchmarks only: neither stored nor sent.
+    exact_answer: SkipJsonSchema[ExactAnswer] = Field(default=None, exclude=True)
 
 
 class StepCorrection(Result):

@@ -1,0 +1,1 @@
+"""Rewrites expressions one operation at a time, computing with SymPy."""

@@ -1,0 +1,41 @@
+"""Combines a sum of logarithms into one."""
+
+import math
+
+from lemma.solver.algebra.functions import get_logarithm_base
+from lemma.solver.syntax.nodes import (
+    Node,
+    Power,
+    Quotient,
+    create_product,
+    get_factors,
+    get_terms,
+    is_call,
+    split_sign,
+)
+from lemma.solver.syntax.numbers import create_number, get_rational
+
+LOGARITHM_RULES = (
+    "Combine the logarithms: a sum becomes a product, a difference a quotient "
+    "and a coefficient an exponent."
+)
+
+
+def combine_logarithms(node: Node) -> Node | None:
+    """Return None unless every term is a rational multiple of a logarithm in the same base."""
+    top, bottom, logarithms = list[Node](), list[Node](), list[Node]()
+    for sign, term in map(split_sign, get_terms(node)):
+        *multipliers, logarithm = get_factors(term)
+        coefficients = [get_rational(multiplier) or 0 for multiplier in multipliers]
+        exponent = sign * math.prod(coefficients)
+        if not exponent or not is_call(logarithm, "ln", "log"):
+            return None
+        argument = logarithm.children[0]
+        power = argument if abs(exponent) == 1 else Power(argument, create_number(abs(exponent)))
+        (top if exponent > 0 else bottom).append(power)
+        logarithms.append(logarithm)
+    if len(set(map(get_logarithm_base, logarithms))) > 1:
+        return None
+    product = create_product(top)
+    argument = Quotient(product, create_product(bottom)) if bottom else product
+    return logarithms[0].with_children([argument, *logarithms[0].children[1:]])

@@ -1,0 +1,54 @@
+"""Steps for quotients that hold sums, roots or imaginary numbers."""
+
+import sympy
+
+from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.derivation import Rewrite
+from lemma.solver.syntax.latex import format_inline
+from lemma.solver.syntax.nodes import Product, Quotient, Sum, apply_sign, create_sum
+
+
+def has_square_root(expression: Expression) -> bool:
+    return any(
+        factor == sympy.I or (factor.is_Pow and factor.exp.is_Rational and factor.exp.q == 2)
+        for factor in sympy.Mul.make_args(expression)
+    )
+
+
+def rationalize_denominator(node: Quotient, converter: Converter) -> Rewrite | None:
+    """Return the step that multiplies away a square root or i in the denominator, if any."""
+    top, bottom = map(converter.to_sympy, node.children)
+    if converter.root_notation != "radicals" and not bottom.is_number:
+        return None
+    terms = node.denominator.children if isinstance(node.denominator, Sum) else ()
+    if len(terms) == 2 and any(map(has_square_root, sympy.Add.make_args(bottom))):
+        multiplier = create_sum([terms[0], apply_sign(-1, terms[1])])
+        name = f"the conjugate {format_inline(multiplier)}"
+    elif has_square_root(bottom) and (top.is_Add or not has_square_root(top)):
+        roots = (
+            factor if factor == sympy.I else sympy.sqrt(factor.base)
+            for factor in sympy.Mul.make_args(bottom)
+            if has_square_root(factor)
+        )
+        multiplier = converter.to_node(sympy.Mul(*roots))
+        name = format_inline(multiplier)
+    else:
+        return None
+    result = Quotient(
+        Product((node.numerator, multiplier)), Product((node.denominator, multiplier))
+    )
+    return Rewrite(f"Multiply the numerator and the denominator by {name}.", result)
+
+
+def divide_expressions(node: Quotient, converter: Converter, splits: bool) -> list[Rewrite]:
+    top, bottom = map(converter.to_sympy, node.children)
+    if not bottom.is_Add:
+        terms = [converter.to_sympy(term) / bottom for term in node.numerator.children]
+        is_exact = all(sympy.fraction(term)[1] == 1 for term in terms)
+        if splits or is_exact or top.has(sympy.I):
+            reason = f"Divide each term by {format_inline(node.denominator)}."
+            return [Rewrite(reason, create_sum(map(converter.to_node, terms)))]
+    reduced = sympy.factor(top / bottom) if bottom.is_Add else sympy.expand(top / bottom)
+    result = converter.to_fraction_node(reduced)
+    is_unchanged = isinstance(result, Quotient) and converter.to_sympy(result.denominator) == bottom
+    return [Rewrite("" if is_unchanged else "Cancel common factors.", result)]

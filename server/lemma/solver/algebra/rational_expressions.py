@@ -1,0 +1,165 @@
+"""Steps that add, multiply, divide and reduce algebraic fractions."""
+
+import sympy
+
+from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.derivation import Derivation, Rewrite
+from lemma.solver.algebra.factoring import CONVERTER, create_factored_node
+from lemma.solver.algebra.simplifier import Simplifier
+from lemma.solver.syntax.latex import format_inline
+from lemma.solver.syntax.nodes import (
+    ONE,
+    Negation,
+    Node,
+    Power,
+    Product,
+    Quotient,
+    Sum,
+    apply_sign,
+    create_product,
+    find_variables,
+    get_terms,
+    split_sign,
+    walk_tree,
+)
+from lemma.solver.syntax.numbers import get_rational
+
+SIMPLIFIER = Simplifier(CONVERTER)
+
+
+def is_division(node: Node) -> bool:
+    if isinstance(node, Power):
+        return (get_rational(node.exponent) or 0) < 0
+    return isinstance(node, Quotient)
+
+
+def has_division(node: Node) -> bool:
+    return any(map(is_division, walk_tree(node)))
+
+
+def is_simple_fraction(node: Node) -> bool:
+    """Return whether `node` is a polynomial or a quotient of two."""
+    node = split_sign(node)[1]
+    parts = node.children if isinstance(node, Quotient) else (node,)
+    return not any(map(has_division, parts))
+
+
+def split_fraction(node: Node) -> tuple[int, Node, Node]:
+    """Return the sign, numerator and denominator of a simple fraction."""
+    sign, node = split_sign(node)
+    return (
+        (sign, node.numerator, node.denominator)
+        if isinstance(node, Quotient)
+        else (sign, node, ONE)
+    )
+
+
+def factor_polynomial(node: Node) -> Node:
+    """Factor `node`, keeping the form as written if it has no factors."""
+    if not find_variables(node):
+        return CONVERTER.to_node(CONVERTER.to_sympy(node))
+    factored = create_factored_node(CONVERTER.to_sympy(node))
+    is_irreducible = isinstance(factored, Sum) and len(factored.operands) == len(get_terms(node))
+    return node if is_irreducible else factored
+
+
+def derive_rational_form(node: Node) -> list[Rewrite]:
+    """Write `node` as one fraction in lowest terms."""
+    derivation = Derivation(node)
+    if not is_simple_fraction(node) and not isinstance(node, Negation):
+        derivation.derive_children(derive_operand)
+    current = derivation.current
+    if isinstance(current, Negation):
+        derivation.derive_children(derive_rational_form)
+    elif isinstance(current, Sum):
+        add_fractions(derivation)
+    elif isinstance(current, Power):
+        value = create_factored_node(CONVERTER.to_sympy(current))
+        is_reciprocal = is_division(current)
+        reason = (
+            "A negative exponent means the reciprocal." if is_reciprocal else "Apply the power."
+        )
+        derivation.add_change(reason, value)
+    else:
+        multiply_fractions(derivation)
+    derivation.add_change("", create_reduced_node(CONVERTER.to_sympy(node)))
+    return derivation.rewrites
+
+
+def derive_operand(node: Node) -> list[Rewrite]:
+    return [] if is_simple_fraction(node) else derive_rational_form(node)
+
+
+def create_reduced_node(value: Expression) -> Node:
+    """Write `value` in factored form, or expanded if it has no denominator."""
+    reduced = sympy.cancel(value)
+    is_polynomial = sympy.fraction(sympy.together(reduced))[1] == 1
+    return CONVERTER.to_node(reduced) if is_polynomial else create_factored_node(reduced)
+
+
+def map_fraction_parts(node: Node, includes_numerator: bool = True) -> Node:
+    sign, top, bottom = split_fraction(node)
+    top = factor_polynomial(top) if includes_numerator else top
+    return apply_sign(sign, top if bottom == ONE else Quotient(top, factor_polynomial(bottom)))
+
+
+def multiply_fractions(derivation: Derivation) -> None:
+    node = derivation.current
+    if isinstance(node, Quotient) and not is_simple_fraction(node):
+        sign, top, bottom = split_fraction(node.denominator)
+        node = Product((node.numerator, apply_sign(sign, Quotient(bottom, top))))
+        derivation.add_step("To divide, multiply by the reciprocal.", node)
+    if isinstance(node, Product):
+        factored = node.with_children([map_fraction_parts(factor) for factor in node.operands])
+        derivation.add_change("Factor the numerators and the denominators.", factored)
+        signs, tops, bottoms = zip(*map(split_fraction, factored.children), strict=True)
+        product = Quotient(create_product(tops), create_product(bottoms))
+        reason = "Multiply the numerators, and multiply the denominators."
+        derivation.add_step(reason, apply_sign((-1) ** signs.count(-1), product))
+    else:
+        derivation.add_change("Factor the numerator and the denominator.", map_fraction_parts(node))
+    cancel_factors(derivation)
+
+
+def cancel_factors(derivation: Derivation) -> None:
+    _, top, bottom = split_fraction(derivation.current)
+    common = sympy.gcd(CONVERTER.to_sympy(top), CONVERTER.to_sympy(bottom))
+    if common != 1:
+        reason = f"Cancel the common factor {format_inline(create_factored_node(common))}."
+        derivation.add_step(reason, create_reduced_node(CONVERTER.to_sympy(derivation.current)))
+
+
+def add_fractions(derivation: Derivation) -> None:
+    terms = derivation.current.children
+    denominators = [CONVERTER.to_sympy(split_fraction(term)[2]) for term in terms]
+    common_node = split_fraction(terms[0])[2]
+    if len(set(denominators)) > 1:
+        factored = Sum(tuple(map_fraction_parts(term, includes_numerator=False) for term in terms))
+        derivation.add_change("Factor the denominators.", factored)
+        common = sympy.lcm_list(denominators)
+        common_node = split_sign(create_factored_node(common))[1]
+        terms = tuple(extend_fraction(term, common_node) for term in terms)
+        reason = f"Write each term over the common denominator {format_inline(common_node)}."
+        derivation.add_step(reason, Sum(terms))
+    numerator = Sum(tuple(apply_sign(*split_fraction(term)[:2]) for term in terms))
+    derivation.add_step("Combine the numerators.", Quotient(numerator, common_node))
+    derivation.add_steps(SIMPLIFIER.derive_steps(numerator), lambda top: Quotient(top, common_node))
+    derivation.add_change("Factor.", map_fraction_parts(derivation.current))
+    cancel_factors(derivation)
+
+
+def extend_fraction(term: Node, denominator: Node) -> Node:
+    sign, top, bottom = split_fraction(term)
+    ratio = CONVERTER.to_sympy(denominator) / CONVERTER.to_sympy(bottom)
+    ratio_sign, multiplier = split_sign(create_factored_node(ratio))
+    return apply_sign(sign * ratio_sign, Quotient(multiply_numerator(top, multiplier), denominator))
+
+
+def multiply_numerator(numerator: Node, multiplier: Node, converter: Converter = CONVERTER) -> Node:
+    """Write the product with its monomial part first, as in 3x(x + 1)."""
+    factors = create_product([numerator, multiplier])
+    parts = factors.operands if isinstance(factors, Product) else (factors,)
+    brackets = [p for p in parts if any(isinstance(n, Sum) for n in walk_tree(p))]
+    monomial = sympy.Mul(*(CONVERTER.to_sympy(p) for p in parts if p not in brackets))
+    sign, monomial_node = split_sign(converter.to_node(monomial))
+    return apply_sign(sign, create_product([monomial_node, *brackets]))

@@ -1,0 +1,1 @@
+"""Steps that solve one equation or inequality for one variable."""

@@ -1,0 +1,1 @@
+"""Judges math that a student or a model wrote."""

@@ -1,0 +1,123 @@
+"""Reads a final answer as a model or a student writes it."""
+
+import re
+
+from lemma.solver.algebra.conversion import Expression
+from lemma.solver.algebra.real_sets import REAL_LINE, create_set
+from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.reading.normalization import normalize_numbers, normalize_text
+from lemma.solver.reading.segmentation import FUNCTION_RUN, read_formula
+from lemma.solver.syntax.nodes import (
+    Conjunction,
+    Constant,
+    Disjunction,
+    Node,
+    Relation,
+    Symbol,
+    replace_nodes,
+)
+
+NO_SOLUTION = re.compile(
+    r"(?i)(?:[a-z] ?[∈=] ?)?(?:∅|ø|\{ ?\})|none|empty set|(?:there (?:is|are) )?no (?:real )?(?:solution|root)s?"
+    r"|keine lösung|sin solución|no (?:hay|tiene) solución|(?:pas de|aucune) solution|sem solução"
+    r"|nessuna soluzione|нет решений|无解|解なし"
+)
+ALL_NUMBERS = re.compile(
+    r"(?i)(?:[a-z] ?∈ ?)?R|(?:all|any|every) (?:real )?(?:numbers?|values?(?: of [a-z])?)|all reals"
+    r"|infinitely many(?: solutions)?|identity"
+)
+AND_WORDS = frozenset(["and", "und", "et", "en", "y", "e", "и", "且", "∧"])
+WORD = re.compile(r"(?<![^\W\d_])[^\W\d_θ]+|[∨∧]")
+INTERVAL = re.compile(r"([(\[\]])(.+)[,;](.+)([)\]\[])|\{(.+)\}")
+
+
+def normalize_answer(text: str) -> str:
+    text = re.sub(r"^[\s*_]*(?:(?i:answer)[\s*]*:)?[\s*_]*|[\s*_.]*$", "", text)
+    text = re.sub(r"(?<=\d)(?:\\,|\\ )(?=\d{3})", "", text)
+    text = normalize_text(text.replace("&", " "))
+    text = re.sub(r"^[\s*]+|[\s*.]+$", "", text)
+    return re.sub(r"\b([a-z])_[({]?\d(?:, ?\d)?[)}]?", r"\1", text)
+
+
+def split_top_level(text: str, separators: str) -> list[str]:
+    parts, depth = [""], 0
+    for character in text:
+        depth += (character in "([{") - (character in ")]}")
+        if character in separators and depth == 0:
+            parts.append("")
+        else:
+            parts[-1] += character
+    return [part.strip() for part in parts if part.strip()]
+
+
+def replace_connectives(text: str, variables: list[str]) -> str:
+    """Replace each word between formulas, in any language, by "&" for "and" or by ";"."""
+
+    def replace_word(match: re.Match[str]) -> str:
+        word, before, after = match[0], match.string[: match.start()], match.string[match.end() :]
+        is_between = re.search(r"[\w)\]}|],?\s+$", before) and re.match(r"\s+[-\w(±]", after)
+        is_formula = FUNCTION_RUN.fullmatch(word) or set(word) <= {*variables, "e", "i", "C"}
+        # Spanish "o" and "y", Italian "e" and Polish "i" stand directly before a new relation.
+        is_letter = len(word) == 1 and is_between and re.match(r"\s+[a-z] ?[=<>]", after)
+        if not word.isascii() or is_letter or (is_between and not is_formula):
+            if not re.search(r"(?i)\b(?:not|nicht|no|pas|except|but)\b", word):
+                return " & " if word.lower() in AND_WORDS else " ; "
+        return word
+
+    return WORD.sub(replace_word, text)
+
+
+def parse_item(text: str, variables: list[str]) -> Node:
+    """Parse one value or relation, without the approximation that may follow it."""
+    text = (
+        re.sub(r"(?<=[^\s=]) ?\(? ?~[^=~]*$", "", text)
+        if re.search(r"[^a-z\s] ?\(? ?~|[a-z]{2} ?~|=.*~|^e ?~", text)
+        else text
+    )
+    node = read_formula(normalize_numbers(text.strip()))
+    constants: dict[Node, Node] = {Symbol(n): Constant(n) for n in "ei" if n not in variables}
+    return replace_nodes(node, constants)
+
+
+def read_items(text: str, variables: list[str], splits_commas: bool) -> list[Node]:
+    """Read a list such as "x = 1 or x = 4", "{1, 4}" or "x = 2 ± √3"."""
+    text = re.sub(r"^(?:[A-Za-z] ?[∈=] ?)?\{(.*)\}$", r"\1", text, flags=re.DOTALL)
+    if not splits_commas:
+        text = re.sub(r"(?<=\d),(?=\d)", "\0", text)
+    parts = split_top_level(replace_connectives(text, variables), ",;&\n")
+    signed = [part.replace("±", sign) for part in parts for sign in ("+-" if "±" in part else "+")]
+    return [parse_item(part.replace("\0", ","), variables) for part in signed]
+
+
+def read_real_set(text: str, variable: Symbol) -> Expression:
+    if ALL_NUMBERS.fullmatch(text):
+        return REAL_LINE
+    if NO_SOLUTION.fullmatch(text):
+        return create_set(Disjunction(()), variable)
+    text = re.sub(rf"^\{{ ?{variable.name} ?[|:](.*)\}}$", r"\1", text)
+    names = [variable.name]
+    if re.search("[<>]|!=", text):
+        alternatives = split_top_level(replace_connectives(text, names), ",;\n")
+        conjunctions = (
+            Conjunction(tuple(parse_item(part, names) for part in alternative.split("&")))
+            for alternative in alternatives
+        )
+        return create_set(Disjunction(tuple(conjunctions)), variable)
+    text = re.sub(r"(?i)\b(?:inf(?:inity)?|oo)\b", "∞", re.sub(r"^[A-Za-z] ?∈ ?", "", text))
+    parts = re.split(r"∪|(?<=[)\]}]) ?(?:U|u|or) ?(?=[(\[{])", text)
+    return create_set(
+        Disjunction(tuple(read_interval(p.strip(), variable) for p in parts)), variable
+    )
+
+
+def read_interval(text: str, variable: Symbol) -> Node:
+    match = INTERVAL.fullmatch(text)
+    if match is None:
+        item = parse_item(text, [variable.name])
+        if not isinstance(item, Relation):
+            raise UnsupportedProblemError(f"text {text!r} is not an interval")
+        return item
+    if match[5]:
+        return Relation((variable, parse_item(match[5], [])), ("=",))
+    operators = ("<=" if match[1] == "[" else "<", "<=" if match[4] == "]" else "<")
+    return Relation((parse_item(match[2], []), variable, parse_item(match[3], [])), operators)

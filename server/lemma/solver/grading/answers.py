@@ -1,0 +1,154 @@
+"""Compares a written final answer with the solver's."""
+
+import re
+
+from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.grading.answer_reading import (
+    NO_SOLUTION,
+    normalize_answer,
+    parse_item,
+    read_items,
+    read_real_set,
+    split_top_level,
+)
+from lemma.solver.grading.forms import has_form
+from lemma.solver.outcome import (
+    Answer,
+    AntiderivativeAnswer,
+    Form,
+    RealSetAnswer,
+    RootsAnswer,
+    SystemAnswer,
+    ValueAnswer,
+)
+from lemma.solver.reading.unit_names import find_unit
+from lemma.solver.syntax.nodes import (
+    ZERO,
+    Constant,
+    Node,
+    Relation,
+    Symbol,
+    Verbatim,
+    contains_node,
+    find_variables,
+    get_terms,
+    replace_nodes,
+    split_sign,
+)
+from lemma.solver.syntax.numbers import get_rational
+from lemma.solver.verification.calculus import have_equal_derivatives
+from lemma.solver.verification.comparison import are_equivalent
+
+NO_LIMIT = re.compile(r"(?i)(?:the limit )?does ?n[o']t exist|dne|no limit")
+VALUE_LABEL = re.compile(
+    r"(?i)^(?:[a-z]'+(?:\([-\w.]+\))?|[a-z]\([a-z]\)|d(?:\^\S+)? ?[a-z]? ?/ ?d[^=]*|(?:lim|∫|gc[df]|hcf|lc[md])[^=]*) ?="
+)
+
+
+def is_answer_correct(answer: Answer, text: str) -> bool:
+    """Raise `UnsupportedProblemError` if `text` cannot be read as an answer of this type."""
+    text = normalize_answer(text)
+    match answer:
+        case ValueAnswer():
+            return is_value_correct(answer, text)
+        case AntiderivativeAnswer():
+            return is_antiderivative_correct(answer, text)
+        case RootsAnswer():
+            return are_roots_correct(answer, text)
+        case SystemAnswer():
+            return is_system_correct(answer, text)
+    assert isinstance(answer, RealSetAnswer)
+    difference = read_real_set(text, answer.variable).symmetric_difference(answer.solutions)
+    return bool(difference.is_empty)
+
+
+def get_written_values(item: Node, allowed_label: Node | None = None) -> tuple[Node, ...]:
+    """Return the sides of `a = b = c`, without a leading label such as `x`."""
+    if not isinstance(item, Relation):
+        return (item,)
+    if set(item.operators) != {"="}:
+        raise UnsupportedProblemError(f"item {item} is not an exact value")
+    return item.operands[1:] if item.left == allowed_label else item.operands
+
+
+def is_value_correct(answer: ValueAnswer, text: str) -> bool:
+    expected = answer.value
+    if isinstance(expected, Verbatim) or NO_LIMIT.fullmatch(text):
+        return isinstance(expected, Verbatim) and NO_LIMIT.fullmatch(text) is not None
+    text = VALUE_LABEL.sub("", text)
+    if answer.unit:
+        match = re.fullmatch(r"(?:.*=)?([-+\d\s.,/()*^{}]+(?:pi)?[\d\s/()]*)(.*)", text)
+        unit = match[2].strip() if match else ""
+        expected_unit = answer.unit.text.strip()
+        if not match or (
+            unit not in ("", expected_unit) and find_unit(unit) != (find_unit(expected_unit) or "")
+        ):
+            return False
+        text = match[1]
+    variables = find_variables(expected)
+    item = parse_item(re.sub(r"(?i)\binf(?:inity)?\b", "∞", text), variables)
+    label = item.children[0] if isinstance(item, Relation) else None
+    is_label = isinstance(label, Symbol) and label.name not in variables
+    values = get_written_values(item, label if is_label else None)
+    if contains_node(expected, Constant("oo")):
+        return values == (expected,)
+    return all(are_equivalent(expected, value, answer.is_positive) for value in values) and any(
+        has_form(value, expected, answer.form)
+        for value in values[-1:]
+        + values[1:-1]
+        + values[:1] * (get_rational(values[-1]) is not None)
+    )
+
+
+def is_antiderivative_correct(answer: AntiderivativeAnswer, text: str) -> bool:
+    variables = find_variables(answer.value, answer.variable)
+    written = parse_item(VALUE_LABEL.sub("", text), variables)
+    constants = [Symbol(name) for name in "CcKk" if name not in variables]
+    has_constant = any(split_sign(term)[1] in constants for term in get_terms(written))
+    value = replace_nodes(written, dict.fromkeys(constants, ZERO))
+    return has_constant and have_equal_derivatives(answer.value, value, answer.variable.name)
+
+
+def is_same_root(expected: Node, values: tuple[Node, ...]) -> bool:
+    form = Form.ANY if get_rational(expected) is None else Form.SIMPLIFIED
+    return all(are_equivalent(expected, value) for value in values) and any(
+        has_form(value, expected, form) for value in values
+    )
+
+
+def are_roots_correct(answer: RootsAnswer, text: str) -> bool:
+    if NO_SOLUTION.fullmatch(text):
+        return not answer.roots
+    variables = find_variables(*answer.roots, answer.variable or ZERO)
+    # "1,4" is two roots where two are expected, and otherwise a decimal.
+    splits_commas = (
+        len(answer.roots) > 1 and re.fullmatch(r"[^ ;]*(?: ?= ?[^ ;]*)?", text) is not None
+    )
+    items = read_items(text, variables, splits_commas and text.count(",") == len(answer.roots) - 1)
+    written = [get_written_values(item, answer.variable) for item in items]
+    matches = [[is_same_root(root, values) for root in answer.roots] for values in written]
+    return bool(written) and all(map(any, matches)) and all(map(any, zip(*matches, strict=True)))
+
+
+def is_system_correct(answer: SystemAnswer, text: str) -> bool:
+    if NO_SOLUTION.fullmatch(text):
+        return False
+    names = sorted(answer.values)
+    ordered_tuple = re.fullmatch(r"(?:\(([a-z, ]+)\) ?= ?)?\((.*[,;].*)\)", text)
+    if ordered_tuple:
+        labels = re.findall("[a-z]", ordered_tuple[1] or "") or names
+        parts = split_top_level(ordered_tuple[2], ";" if ";" in text else ",")
+        if len(parts) != len(labels):
+            return False
+        text = "; ".join(f"{label} = {part}" for label, part in zip(labels, parts, strict=True))
+    elif "=" not in text and len(answer.requested) == 1:
+        text = f"{answer.requested[0]} = {text}"
+    given = set()
+    for item in read_items(text, names, splits_commas=False):
+        label = item.children[0] if isinstance(item, Relation) else None
+        if not isinstance(label, Symbol) or label.name not in answer.values:
+            raise UnsupportedProblemError(f"item {item} does not give the value of an unknown")
+        if not is_same_root(answer.values[label.name], get_written_values(item, label)):
+            return False
+        given.add(label.name)
+    return given >= set(answer.requested)

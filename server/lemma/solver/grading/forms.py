@@ -1,0 +1,122 @@
+"""Decides whether a value is written in the form that a problem asks for."""
+
+import math
+
+import sympy
+
+from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.quotients import has_square_root
+from lemma.solver.outcome import Form
+from lemma.solver.syntax.nodes import (
+    Negation,
+    Node,
+    Number,
+    Power,
+    Product,
+    Quotient,
+    Sum,
+    find_variables,
+    get_terms,
+    is_call,
+    split_sign,
+    walk_tree,
+)
+from lemma.solver.syntax.numbers import get_integer, get_rational
+
+CONVERTER = Converter()
+
+
+def has_form(written: Node, expected: Node, form: Form) -> bool:
+    """`written` and `expected` have the same value, and `expected` is in `form`."""
+    if form is Form.ANY or written == expected:
+        return True
+    if form is Form.FACTORED:
+        return is_factored(written)
+    if form is Form.EXACT_NOTATION:
+        is_same_kind = type(split_sign(written)[1]) is type(split_sign(expected)[1])
+        return is_same_kind and list_numbers(written) == list_numbers(expected)
+    if get_rational(expected) is not None:
+        return is_reduced_number(written)
+    terms = get_terms(written)
+    if form is Form.EXPANDED and any(isinstance(n, Sum) for t in terms for n in walk_tree(t)):
+        return False
+    return is_simplified(written, expected)
+
+
+def list_numbers(node: Node) -> list[Node]:
+    return [part for part in walk_tree(node) if isinstance(part, Number)]
+
+
+def is_reduced_number(node: Node) -> bool:
+    node = node.operand if isinstance(node, Negation) else node
+    if is_call(node, "mixed"):
+        node = node.children[1]
+    if isinstance(node, Quotient):
+        top, bottom = map(get_integer, node.children)
+        return bool(top and bottom and abs(bottom) > 1 and math.gcd(top, bottom) == 1)
+    return isinstance(node, Number)
+
+
+def is_factored(node: Node) -> bool:
+    if isinstance(node, Negation | Product | Power | Quotient):
+        return all(map(is_factored, node.children))
+    if not isinstance(node, Sum):
+        return True
+    polynomial = sympy.expand(CONVERTER.to_sympy(node))
+    if not find_variables(node):
+        return False
+    content, factors = sympy.factor_list(polynomial)
+    is_collected = len(node.operands) == len(sympy.Add.make_args(polynomial))
+    return is_collected and abs(content.p) == 1 and [count for _, count in factors] == [1]
+
+
+def measure_size(node: Node) -> tuple[int, int]:
+    """Return the count of operands, and the total size of the numbers under roots."""
+    nodes = list(walk_tree(node))
+    radicands = (n.children[0] for n in nodes if is_call(n, "root"))
+    radicand_size = sum(int(get_rational(n) or 0) for r in radicands for n in list_numbers(r))
+    return sum(not n.children for n in nodes), radicand_size
+
+
+def is_simplified(written: Node, expected: Node) -> bool:
+    """Accept a form that is no larger than the solver's, or than a standard rewrite of it."""
+    for node in walk_tree(written):
+        if isinstance(node, Quotient) and has_square_root(CONVERTER.to_sympy(node.denominator)):
+            return False
+        if get_rational(node) is not None and not is_reduced_number(node):
+            return False
+    value = CONVERTER.to_sympy(expected)
+    rewrites = [sympy.expand(value), sympy.together(value)]
+    references = [expected, *map(Converter(root_notation="radicals").to_node, rewrites)]
+    if value.free_symbols and value.is_rational_function():
+        top, bottom = sympy.fraction(sympy.together(value))
+        numerator = CONVERTER.to_node(sympy.expand(top))
+        denominators = [] if bottom == 1 else [bottom, sympy.expand(bottom)]
+        references += [Quotient(numerator, CONVERTER.to_node(d)) for d in denominators]
+        if not bottom.is_number:
+            references.pop(1)
+        if has_common_factor(written) or (
+            bottom == 1 and has_brackets(written) > has_brackets(expected)
+        ):
+            return False
+    size = measure_size(written)
+    # A coefficient may be written as a fraction with numerator 1, which adds one operand a term.
+    allowance = sum(
+        isinstance(n, Quotient) and get_integer(n.numerator) == 1 for n in walk_tree(written)
+    )
+    return any(
+        size[0] - allowance <= limit[0] and size[1] <= limit[1]
+        for limit in map(measure_size, references)
+    )
+
+
+def has_brackets(node: Node) -> bool:
+    return any(isinstance(part, Sum) for child in node.children for part in walk_tree(child))
+
+
+def has_common_factor(node: Node) -> bool:
+    fraction = split_sign(node)[1]
+    if not isinstance(fraction, Quotient):
+        return False
+    top, bottom = map(CONVERTER.to_sympy, fraction.children)
+    return not (top.is_polynomial() and bottom.is_polynomial()) or sympy.gcd(top, bottom) != 1

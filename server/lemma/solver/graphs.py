@@ -1,0 +1,197 @@
+"""Samples the curves of equations, inequalities and two-variable systems."""
+
+import itertools
+import math
+
+from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.real_sets import get_components
+from lemma.solver.results import Coordinate, Curve, Graph, GraphInterval, GraphPoint
+from lemma.solver.syntax.latex import format_latex
+from lemma.solver.syntax.nodes import ZERO, Node, Relation, Symbol, find_variables, walk_tree
+from lemma.solver.syntax.plain_text import format_text
+from lemma.solver.verification.evaluation import FLOAT, Function, evaluate_function
+
+SAMPLE_COUNT = 100
+MAX_COORDINATE = 1e9
+JUMP_BISECTION_COUNT = 12
+Range = tuple[float, float]
+
+
+def plot_equation(equation: Relation, variable: Symbol, roots: dict[Node, float]) -> Graph | None:
+    marks = [
+        (x, FLOAT.evaluate_node(equation.right, {variable.name: x}), format_text(root), True)
+        for root, x in roots.items()
+    ]
+    return plot_sides(list(equation.operands), variable, marks, [])
+
+
+def plot_inequality(
+    statement: Node, variable: Symbol, solutions: Expression, converter: Converter
+) -> Graph | None:
+    relations = [node for node in walk_tree(statement) if isinstance(node, Relation)]
+    sides = list(dict.fromkeys(side for relation in relations for side in relation.operands))
+    parts = get_components(solutions)
+    ends = sorted({end for part in parts for end in (part.inf, part.sup) if end.is_finite})
+    marks: list[tuple[float, float | None, str, bool]] = [
+        (float(end), 0.0, format_text(converter.to_fraction_node(end)), end in solutions)
+        for end in ends
+    ]
+    return plot_sides(sides, variable, marks, [(float(p.inf), float(p.sup)) for p in parts])
+
+
+def plot_sides(
+    sides: list[Node],
+    variable: Symbol,
+    marks: list[tuple[float, float | None, str, bool]],
+    intervals: list[Range],
+) -> Graph | None:
+    """Plot y = side for each side. `marks` holds (x, y, label, is_included)."""
+    points = [
+        GraphPoint(x=x, y=float(y.real), label=label, is_included=is_included)
+        for x, y, label, is_included in marks
+        if y is not None
+    ]
+    if any(not abs(value) < MAX_COORDINATE for point in points for value in (point.x, point.y)):
+        return None
+    x_range = pad_range([point.x for point in points] or [-3.0, 3.0])
+    sides = [side for side in sides if side != ZERO]
+    functions = [FLOAT.compile_node(side) for side in sides]
+    samples = [sample_function(function, variable.name, x_range) for function in functions]
+    heights = [trim_outliers([y for segment in s for _, y in segment]) for s in samples]
+    if not all(heights):
+        return None
+    y_range = pad_heights([0.0, *itertools.chain(*heights), *(point.y for point in points)])
+    name = "f(y)" if variable.name == "y" else "y"
+    curves = [
+        create_curve(f"{name} = {format_latex(side)}", segments, x_range, y_range)
+        for side, segments in zip(sides, samples, strict=True)
+    ]
+    clipped = [
+        GraphInterval(start=max(start, x_range[0]), end=min(end, x_range[1]))
+        for start, end in intervals
+        if start < end
+    ]
+    return create_graph(x_range, y_range, curves, points, clipped)
+
+
+def plot_system(
+    equations: list[Relation], rows: list[list[Expression]], values: dict[str, Node] | None
+) -> Graph | None:
+    """Plot two lines. Each of `rows` holds a, b and c of ax + by = c."""
+    nodes = [values[name] for name in find_variables(*equations)] if values else []
+    x, y = [float(FLOAT.evaluate_node(node) or 0) for node in nodes] or (0.0, 0.0)
+    if max(abs(x), abs(y)) > MAX_COORDINATE:
+        return None
+    x_range, y_range = pad_range([x, 0]), pad_range([y, 0])
+    lines = []
+    for a, b, c in ([float(value) for value in row] for row in rows):
+        if not (a or b):
+            return None
+        ends = [(e, (c - a * e) / b) for e in x_range] if b else [(c / a, e) for e in y_range]
+        lines.append([Coordinate(x=round(end[0], 6), y=round(end[1], 6)) for end in ends])
+    if not values:
+        x_range = pad_heights([end.x for line in lines for end in line])
+        y_range = pad_heights([end.y for line in lines for end in line])
+    curves = [
+        Curve(formula=format_latex(equation), segments=[line])
+        for equation, line in zip(equations, lines, strict=True)
+    ]
+    label = f"({', '.join(map(format_text, nodes))})"
+    points = [GraphPoint(x=x, y=y, label=label, is_included=True)] if values else []
+    return create_graph(x_range, y_range, curves, points, [])
+
+
+def create_graph(
+    x_range: Range,
+    y_range: Range,
+    curves: list[Curve],
+    points: list[GraphPoint],
+    intervals: list[GraphInterval],
+) -> Graph:
+    return Graph(
+        x_min=x_range[0],
+        x_max=x_range[1],
+        y_min=y_range[0],
+        y_max=y_range[1],
+        curves=curves,
+        points=points,
+        intervals=intervals,
+    )
+
+
+def pad_range(values: list[float]) -> Range:
+    """Return a range around `values` that also shows the origin if that is near."""
+    low, high = min(values), max(values)
+    margin = max((high - low) / 2, 2.0) if high > low else max(abs(low) * 1.2, 3.0)
+    return math.floor(low - margin), math.ceil(high + margin)
+
+
+def pad_heights(values: list[float]) -> Range:
+    low, high = min(values), max(values)
+    margin = (high - low) / 10 or 1.0
+    return float(f"{low - margin:.4g}"), float(f"{high + margin:.4g}")
+
+
+def trim_outliers(heights: list[float]) -> list[float]:
+    """Drop the heights farthest from the median, so that a pole does not flatten the curve."""
+    heights = sorted(heights)
+    median = heights[len(heights) // 2] if heights else 0
+    heights.sort(key=lambda height: abs(height - median))
+    return heights[: math.ceil(len(heights) * 0.85)]
+
+
+def evaluate_height(function: Function, name: str, x: float) -> float | None:
+    y = evaluate_function(function, {name: x})
+    return float(y.real) if y is not None and not y.imag and abs(y) < 1e100 else None
+
+
+def sample_function(function: Function, name: str, x_range: Range) -> list[list[Range]]:
+    step = (x_range[1] - x_range[0]) / SAMPLE_COUNT
+    positions = [x_range[0] + index * step for index in range(SAMPLE_COUNT + 1)]
+    heights = [evaluate_height(function, name, x) for x in positions]
+    changes = [
+        abs(b - a) for a, b in itertools.pairwise(heights) if a is not None and b is not None
+    ]
+    typical_change = sorted(changes)[len(changes) // 2] if changes else 0
+    segments: list[list[Range]] = [[]]
+    for x, y in zip(positions, heights, strict=True):
+        previous = segments[-1][-1] if segments[-1] else None
+        is_steep = previous and y is not None and abs(y - previous[1]) > 3 * typical_change
+        if y is None or (previous and is_steep and has_jump(function, name, previous, (x, y))):
+            segments.append([])
+        if y is not None:
+            segments[-1].append((x, y))
+    return [segment for segment in segments if len(segment) > 1]
+
+
+def has_jump(function: Function, name: str, left: Range, right: Range) -> bool:
+    """Bisect towards the larger change: it shrinks on a continuous curve, but not at a pole."""
+    initial_change = abs(right[1] - left[1])
+    for _ in range(JUMP_BISECTION_COUNT):
+        x = (left[0] + right[0]) / 2
+        y = evaluate_height(function, name, x)
+        if y is None:
+            return True
+        left, right = (left, (x, y)) if abs(y - left[1]) > abs(y - right[1]) else ((x, y), right)
+        if abs(right[1] - left[1]) < initial_change * 0.4:
+            return False
+    return True
+
+
+def create_curve(
+    formula: str, segments: list[list[Range]], x_range: Range, y_range: Range
+) -> Curve:
+    """Round to the resolution of a screen, and limit heights to one graph beyond its edges."""
+    (low, high), height = y_range, y_range[1] - y_range[0]
+    x_digits, y_digits = (3 - math.floor(math.log10(b - a)) for a, b in (x_range, y_range))
+
+    def create_coordinates(segment: list[Range]) -> list[Coordinate]:
+        is_level = len({y for _, y in segment}) == 1
+        return [
+            Coordinate(
+                x=round(x, x_digits), y=round(min(max(y, low - height), high + height), y_digits)
+            )
+            for x, y in ([segment[0], segment[-1]] if is_level else segment)
+        ]
+
+    return Curve(formula=formula, segments=[create_coordinates(segment) for segment in segments])

@@ -1,0 +1,211 @@
+"""Evaluates, simplifies, expands and factors one expression."""
+
+import itertools
+from dataclasses import replace
+
+import sympy
+
+from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.derivation import Derivation, Rewrite
+from lemma.solver.algebra.factoring import derive_factorization
+from lemma.solver.algebra.logarithms import LOGARITHM_RULES, combine_logarithms
+from lemma.solver.algebra.long_division import derive_long_division
+from lemma.solver.algebra.rational_expressions import derive_rational_form, is_division
+from lemma.solver.algebra.simplifier import Simplifier
+from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.kinds.number_formats import apply_format
+from lemma.solver.outcome import Form, Outcome, ValueAnswer
+from lemma.solver.reading.interpretation import TRIGONOMETRIC_FUNCTIONS
+from lemma.solver.reading.request import FORMAT_OPTIONS, Option, Request, Task
+from lemma.solver.syntax.nodes import (
+    Call,
+    Constant,
+    Node,
+    Power,
+    Quotient,
+    Sum,
+    Symbol,
+    contains_call,
+    create_call,
+    find_variables,
+    get_terms,
+    is_call,
+    split_sign,
+    walk_tree,
+)
+from lemma.solver.syntax.numbers import (
+    contains_decimal,
+    count_decimal_places,
+    get_integer,
+    get_rational,
+)
+from lemma.solver.verification.comparison import are_equivalent, require_verified
+from lemma.solver.verification.evaluation import COMPLEX
+
+NUMBER_VERIFICATION = "The problem was worked out a second way, numerically, and the values match."
+EXPRESSION_VERIFICATION = "The problem and the answer were evaluated at several values and match."
+POSITIVE_VERIFICATION = (
+    "The problem and the answer were evaluated at several positive values and match."
+)
+
+
+def simplify_expression(request: Request) -> Outcome:
+    problem, options = request.formulas[0], request.options
+    has_variables = bool(find_variables(problem))
+    if not has_variables and COMPLEX.evaluate_node(problem) is None:
+        raise UnsupportedProblemError("the expression is undefined or too large")
+    if has_variables and (contains_call(problem, "ln", "log") or options & FORMAT_OPTIONS):
+        raise UnsupportedProblemError("the wanted form of the expression is not supported")
+    derivation = Derivation(problem)
+    derivation.add_steps(derive_simplification(problem, request.task, options))
+    is_positive = Option.POSITIVE in options or has_variable_exponent(problem)
+    if has_variables and not is_positive:
+        derivation = restore_absolute_values(problem, derivation)
+    require_verified(are_equivalent(problem, derivation.current, is_positive), "values differ")
+    form = Form.EXPANDED if request.task is Task.EXPAND else Form.SIMPLIFIED
+    answer = ValueAnswer(derivation.current, form, is_positive=is_positive)
+    if options & FORMAT_OPTIONS:
+        answer = apply_format(derivation, options)
+    elif not has_variables:
+        is_division_only = isinstance(problem, Quotient) and get_rational(problem) is not None
+        answer = replace(answer, shows_decimal=is_division_only or contains_decimal(problem))
+    if not any(rewrite.reason for rewrite in derivation.rewrites):
+        reject_non_problem(problem, options)
+    verification = POSITIVE_VERIFICATION if is_positive else EXPRESSION_VERIFICATION
+    return Outcome(
+        problem, derivation.rewrites, answer, verification if has_variables else NUMBER_VERIFICATION
+    )
+
+
+def reject_non_problem(problem: Node, options: frozenset[Option]) -> None:
+    """Reject an expression with nothing to do, unless its decimal value is informative."""
+    is_literal = not split_sign(problem)[1].children or is_call(problem, "degrees")
+    is_unrequested = Option.IMPLICIT in options and bool(find_variables(problem))
+    if is_literal or is_unrequested or (find_variables(problem) and isinstance(problem, Sum)):
+        raise UnsupportedProblemError("the expression has nothing to simplify")
+
+
+def has_variable_exponent(node: Node) -> bool:
+    return any(isinstance(n, Power) and find_variables(n.exponent) for n in walk_tree(node))
+
+
+def choose_converter(problem: Node, options: frozenset[Option]) -> Converter:
+    nodes = list(walk_tree(problem))
+    quotients = [node for node in nodes if isinstance(node, Quotient)]
+    fractions = [get_rational(node) for node in quotients if not node.is_inline]
+    is_decimal = contains_decimal(problem) or contains_call(problem, "percent")
+    repeats = any(value and count_decimal_places(value) is None for value in fractions)
+    prefers_decimal = (is_decimal or Option.DECIMAL in options) and not repeats
+    prefers_decimal |= bool(quotients) and not fractions and not find_variables(problem)
+    powers = [n for n in nodes if isinstance(n, Power) and get_integer(n.exponent) is None]
+    roots = [n for n in nodes if is_call(n, "root")]
+    bases = [n.children[0] for n in (*powers, *roots) if find_variables(n)]
+    has_sum_base = any(isinstance(part, Sum) for base in bases for part in walk_tree(base))
+    return Converter(
+        prefers_decimal and Option.FRACTION not in options,
+        is_positive=Option.POSITIVE in options or (bool(bases) and not has_sum_base),
+        root_notation="exponents" if powers and bases and not roots else "radicals",
+    )
+
+
+def derive_simplification(problem: Node, task: Task, options: frozenset[Option]) -> list[Rewrite]:
+    converter, derivation = choose_converter(problem, options), Derivation(problem)
+    is_division_task = Option.DIVISION in options and isinstance(problem, Quotient)
+    if is_division_task and (rewrites := derive_long_division(problem)):
+        return rewrites
+    splits = task is Task.EXPAND or (is_division_task and is_monomial_division(problem))
+    if not splits and is_algebraic_fraction(problem):
+        return derive_rational_form(problem)
+    if isinstance(problem, Sum) and (combined := combine_logarithms(problem)):
+        derivation.add_step(LOGARITHM_RULES, combined)
+    derivation.apply_deriver(Simplifier(converter, splits).derive_steps)
+    if find_variables(problem) and contains_call(problem, *TRIGONOMETRIC_FUNCTIONS):
+        value = converter.to_sympy(derivation.current)
+        if task is Task.EXPAND:
+            raise UnsupportedProblemError("expanding trigonometric functions is not supported")
+        if sympy.count_ops(simplified := sympy.trigsimp(value)) < sympy.count_ops(value):
+            derivation.add_step("Apply trigonometric identities.", converter.to_node(simplified))
+    if isinstance(derivation.current, Sum):
+        derivation.add_change("", converter.to_node(converter.to_sympy(derivation.current)))
+    return derivation.rewrites
+
+
+def is_monomial_division(problem: Node) -> bool:
+    top, bottom = problem.children
+    parts = [*get_terms(top), bottom]
+    return not any(
+        isinstance(node, Sum) or is_division(node) for p in parts for node in walk_tree(p)
+    )
+
+
+def is_algebraic_fraction(problem: Node) -> bool:
+    """Return whether `problem` should become one fraction of polynomials."""
+    nodes = list(walk_tree(problem))
+    has_other_parts = any(
+        isinstance(n, Call | Constant) or (isinstance(n, Power) and get_integer(n.exponent) is None)
+        for n in nodes
+    )
+    if has_other_parts or not any(isinstance(n, Sum) and find_variables(n) for n in nodes):
+        return False
+    divisors = (n.children[isinstance(n, Quotient)] for n in nodes if is_division(n))
+    terms = [split_sign(term)[1] for term in get_terms(problem)]
+    are_fractions = len(terms) > 1 and all(isinstance(term, Quotient) for term in terms)
+    return bool(find_variables(*divisors)) or are_fractions
+
+
+def restore_absolute_values(problem: Node, derivation: Derivation) -> Derivation:
+    """Correct steps that took even roots as if every variable were positive."""
+    if not any(is_call(n, "root") or isinstance(n, Power) for n in walk_tree(problem)):
+        return derivation
+    if not choose_converter(problem, frozenset()).is_positive:
+        return derivation
+    names = find_variables(problem)
+    subsets = [s for size in range(len(names) + 1) for s in itertools.combinations(names, size)]
+    corrected, has_note = Derivation(problem), False
+    for rewrite in derivation.rewrites:
+        candidates = (add_absolute_values(rewrite.result, subset) for subset in subsets)
+        result = next((c for c in candidates if are_equivalent(problem, c)), rewrite.result)
+        reason = rewrite.reason
+        if reason and result != rewrite.result and not has_note:
+            reason += " An even root is never negative, so use absolute value bars."
+            has_note = True
+        corrected.add_step(reason, result)
+    return corrected
+
+
+def add_absolute_values(node: Node, names: tuple[str, ...]) -> Node:
+    base, exponent = (
+        (node.base, get_integer(node.exponent)) if isinstance(node, Power) else (node, 1)
+    )
+    if isinstance(base, Symbol) and base.name in names:
+        if exponent is None:
+            return node.with_children([create_call("abs", base), node.children[1]])
+        return create_call("abs", node) if exponent % 2 else node
+    if is_call(node, "root", "abs"):
+        return node
+    return node.with_children([add_absolute_values(child, names) for child in node.children])
+
+
+def factor_expression(request: Request) -> Outcome:
+    problem, converter = request.formulas[0], Converter()
+    polynomial = sympy.expand(converter.to_sympy(problem))
+    if not polynomial.is_Add or not polynomial.is_polynomial() or polynomial.is_number:
+        raise UnsupportedProblemError(f"expression {polynomial} is not a polynomial with terms")
+    if not all(
+        term.as_coeff_Mul()[1].free_symbols or term.is_Rational for term in polynomial.args
+    ) or contains_call(problem, "root"):
+        raise UnsupportedProblemError("the polynomial has irrational coefficients")
+    derivation = Derivation(problem)
+    expanded = converter.to_node(polynomial)
+    if any(isinstance(node, Sum) for term in problem.children for node in walk_tree(term)):
+        derivation.add_step("Multiply out the brackets and combine like terms.", expanded)
+    elif len(get_terms(problem)) > len(polynomial.args):
+        derivation.add_step("Combine like terms.", expanded)
+    factorization = derive_factorization(expanded)
+    derivation.add_steps(factorization)
+    if not factorization:
+        reason = "No two polynomials with rational coefficients multiply to this, so it is prime."
+        derivation.add_step(reason, expanded)
+    require_verified(are_equivalent(problem, derivation.current), "factors differ from the problem")
+    answer = ValueAnswer(derivation.current, Form.FACTORED)
+    return Outcome(problem, derivation.rewrites, answer, EXPRESSION_VERIFICATION)

@@ -1,0 +1,141 @@
+"""Formats an `Outcome` as the plain data that leaves the solver process."""
+
+from fractions import Fraction
+
+from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.derivation import Derivation
+from lemma.solver.algebra.real_sets import create_interval_node, create_set_statement, format_set
+from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.outcome import (
+    Answer,
+    AntiderivativeAnswer,
+    Outcome,
+    RealSetAnswer,
+    RootsAnswer,
+    SystemAnswer,
+    ValueAnswer,
+)
+from lemma.solver.results import ExactAnswer, Solution, Step
+from lemma.solver.syntax.latex import format_latex
+from lemma.solver.syntax.nodes import (
+    Node,
+    Relation,
+    Sum,
+    Symbol,
+    Verbatim,
+    create_disjunction,
+    create_relation,
+    find_variables,
+    is_call,
+)
+from lemma.solver.syntax.numbers import (
+    count_decimal_places,
+    create_number,
+    get_rational,
+    round_half_up,
+)
+from lemma.solver.syntax.plain_text import format_sympy, format_text
+from lemma.solver.verification.evaluation import REAL
+
+APPROXIMATION_PLACE_COUNT = 4
+MAX_STEP_COUNT = 60
+MAX_FORMULA_LENGTH = 1200
+
+
+def create_solution(outcome: Outcome) -> Solution:
+    answer = create_answer_node(outcome.answer)
+    derivation = Derivation(outcome.problem)
+    derivation.add_steps(outcome.rewrites)
+    steps = [
+        Step(reason=rewrite.reason, formula=format_latex(rewrite.result))
+        for rewrite in derivation.rewrites
+        if rewrite.reason
+    ] or [Step(reason="This is already in its simplest form.", formula=format_latex(answer))]
+    if len(steps) > MAX_STEP_COUNT or any(len(s.formula) > MAX_FORMULA_LENGTH for s in steps):
+        raise UnsupportedProblemError("the steps are too long to show")
+    return Solution(
+        problem_formula=format_latex(outcome.problem),
+        answer_formula=format_latex(answer),
+        answer_text=format_text(answer),
+        steps=steps,
+        verification=outcome.verification,
+        graph=outcome.graph,
+        line_verdicts=outcome.line_verdicts,
+        has_practice=outcome.has_practice,
+        exact_answer=create_exact_answer(outcome.answer),
+    )
+
+
+def create_list_node(items: list[Node]) -> Node:
+    return Verbatim(r",\; ".join(map(format_latex, items)), ", ".join(map(format_text, items)))
+
+
+def create_answer_node(answer: Answer) -> Node:
+    match answer:
+        case ValueAnswer(value, unit=Verbatim(latex, text)):
+            return Verbatim(format_latex(value) + latex, format_text(value) + text)
+        case ValueAnswer(value):
+            return append_decimal([value], answer.shows_decimal)
+        case AntiderivativeAnswer(value):
+            return Sum((value, Symbol("C")))
+        case RootsAnswer(None, roots):
+            return create_list_node(list(roots))
+        case RootsAnswer(Symbol() as variable, (root,)):
+            return append_decimal([variable, root])
+        case RootsAnswer(Symbol() as variable, roots):
+            return create_disjunction(create_relation(variable, root) for root in roots)
+        case SystemAnswer(values, requested):
+            return create_list_node([create_relation(Symbol(n), values[n]) for n in requested])
+    assert isinstance(answer, RealSetAnswer)
+    converter = Converter(answer.prefers_decimal)
+    if answer.uses_intervals and not answer.solutions.is_empty:
+        return create_interval_node(answer.solutions, converter)
+    return create_set_statement(answer.variable, answer.solutions, converter)
+
+
+def append_decimal(sides: list[Node], includes_rationals: bool = False) -> Node:
+    """Join `sides` with equals signs, and follow an irrational last side with its decimal."""
+    operators, value = ["="] * (len(sides) - 1), sides[-1]
+    if decimal := find_decimal(value, includes_rationals):
+        sides, operators = [*sides, decimal[1]], [*operators, decimal[0]]
+    return Relation(tuple(sides), tuple(operators)) if operators else value
+
+
+def find_decimal(value: Node, includes_rationals: bool) -> tuple[str, Node] | None:
+    if (rational := get_rational(value)) is not None:
+        if (
+            not includes_rationals
+            or create_number(rational, prefers_decimal=True) == value
+            and count_decimal_places(rational) is not None
+        ):
+            return None
+        if count_decimal_places(rational) is not None:
+            return "=", create_number(rational, prefers_decimal=True)
+    elif find_variables(value) or isinstance(value, Verbatim) or is_call(value, "mixed", "percent"):
+        return None
+    number = REAL.evaluate_node(value)
+    if number is None or number.imag or not 0.01 < abs(number) < 1e9:
+        return None
+    if rational is None and Converter().to_sympy(value).is_Rational:
+        return None
+    rounded = round_half_up(Fraction(float(number.real)), APPROXIMATION_PLACE_COUNT)
+    return "~", create_number(rounded, prefers_decimal=True)
+
+
+def create_exact_answer(answer: Answer) -> ExactAnswer:
+    match answer:
+        case ValueAnswer(Verbatim()):
+            return None
+        case ValueAnswer(value) if is_call(value, "mixed", "percent"):
+            exact = value.children[0] if is_call(value, "percent") else value
+            return str(Converter().to_sympy(exact))
+        case ValueAnswer(value) | AntiderivativeAnswer(value):
+            return format_sympy(value)
+        case RootsAnswer(_, (root,), is_selection=True):
+            return format_sympy(root)
+        case RootsAnswer(_, roots):
+            return [format_sympy(root) for root in roots]
+        case SystemAnswer(values):
+            return {name: format_sympy(value) for name, value in values.items()}
+    assert isinstance(answer, RealSetAnswer)
+    return format_set(answer.solutions)

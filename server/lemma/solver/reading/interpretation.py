@@ -1,0 +1,87 @@
+"""Resolves what depends on the task: whether e and i are constants, and the unit of an angle."""
+
+import re
+from dataclasses import replace
+
+from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.reading.request import FORMAT_OPTIONS, Option, Request, Task
+from lemma.solver.syntax.nodes import (
+    Constant,
+    Node,
+    Sum,
+    Symbol,
+    contains_call,
+    create_call,
+    find_variables,
+    is_call,
+    replace_nodes,
+    split_sign,
+    transform_tree,
+    walk_tree,
+)
+from lemma.solver.syntax.numbers import get_integer
+
+TRIGONOMETRIC_FUNCTIONS = ("sin", "cos", "tan", "sec", "csc", "cot")
+SUPPORTED_FORMATS = {
+    Task.SIMPLIFY: FORMAT_OPTIONS,
+    Task.SUBSTITUTE: FORMAT_OPTIONS,
+    Task.SOLVE: frozenset([Option.DECIMAL, Option.FRACTION]),
+    Task.PERCENT_RATE: frozenset([Option.PERCENT]),
+}
+
+
+def interpret_request(request: Request, message: str) -> Request:
+    formats = request.options & FORMAT_OPTIONS
+    if len(formats) > 1 or not formats <= SUPPORTED_FORMATS.get(request.task, frozenset()):
+        raise UnsupportedProblemError(f"formats {formats} do not apply to task {request.task}")
+    for node in (node for formula in request.formulas for node in walk_tree(formula)):
+        reject_ambiguous_node(node)
+    constants: dict[Node, Node] = {
+        Symbol(name): Constant(name) for name in find_constants(request, message)
+    }
+    formulas = (replace_nodes(formula, constants) for formula in request.formulas)
+    return replace(request, formulas=tuple(transform_tree(f, mark_degrees) for f in formulas))
+
+
+def reject_ambiguous_node(node: Node) -> None:
+    if is_call(node, "function"):
+        raise UnsupportedProblemError(f"node {node} applies an undefined function")
+    if isinstance(node, Sum):
+        # A calculator takes 80 + 20% as 96, and a textbook as 80.2.
+        percentages = [is_call(split_sign(term)[1], "percent") for term in node.operands]
+        if any(percentages) and not all(percentages):
+            raise UnsupportedProblemError("a percentage is added to a plain number")
+
+
+def find_constants(request: Request, message: str) -> set[str]:
+    names = set(find_variables(*request.formulas))
+    constants = {"e", "i"} - set(request.variables)
+    if request.task is Task.SUBSTITUTE:
+        return constants - set(find_variables(*(f.children[0] for f in request.formulas[1:])))
+    if request.task in (Task.SOLVE, Task.CHECK_WORK) and request.formulas[0].children:
+        is_euler = names != {"e"} and (
+            len(request.formulas) == 1 or request.task is Task.CHECK_WORK
+        )
+        return constants & {"e"} if is_euler else set()
+    # "Expand 3*i**2" and "Collect the terms in 2i" treat i as a polynomial's variable.
+    is_polynomial = request.task is Task.EXPAND and re.search(r"(?i)\*i|i\*|collect", message)
+    is_numeric = request.task in (Task.SIMPLIFY, Task.EXPAND) and names <= {"e", "i"}
+    has_logarithm = any(contains_call(formula, "ln") for formula in request.formulas)
+    is_imaginary = Option.COMPLEX in request.options or (
+        is_numeric and not is_polynomial and Option.POSITIVE not in request.options
+    )
+    if "i" in names and not is_imaginary and request.task is Task.SIMPLIFY and len(names) > 1:
+        raise UnsupportedProblemError("i may be a variable or the imaginary unit")
+    if request.task is Task.FACTOR and not has_logarithm:
+        return set()
+    return constants if is_imaginary else constants - {"i"}
+
+
+def mark_degrees(node: Node) -> Node:
+    """Read sin 30 as sin 30°: nobody asks for a whole multiple of 15 radians."""
+    if is_call(node, *TRIGONOMETRIC_FUNCTIONS) and (angle := get_integer(node.children[0])):
+        if angle % 15 == 0:
+            return node.with_children([create_call("degrees", node.children[0])])
+        if abs(angle) > 6:
+            raise UnsupportedProblemError(f"angle {angle} may be in degrees or in radians")
+    return node

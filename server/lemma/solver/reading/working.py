@@ -1,0 +1,108 @@
+"""Recognises several lines of a student's own working."""
+
+import re
+
+from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.reading.clauses import remove_clauses
+from lemma.solver.reading.request import Request, Task
+from lemma.solver.reading.segmentation import segment_text
+from lemma.solver.syntax.nodes import (
+    Node,
+    Relation,
+    Symbol,
+    create_disjunction,
+    find_variables,
+)
+
+CHECK_REQUEST = re.compile(
+    r"(?i)\b(?:(?:check|verify|mark|look at|review)(?: (?:my|this|these|the))?"
+    r"(?: (?:work(?:ing)?s?|steps|answer|solution|math|homework))?"
+    r"|(?:is|are) (?:this|that|it|these|my \w+)(?: steps)? (?:right|correct|ok|okay|wrong)"
+    r"|am i (?:right|correct)|did i (?:do|get|solve) (?:this|it|that) (?:right|correctly)"
+    r"|(?:where did i go|what did i do|what'?s|what is) wrong(?: here| with this)?"
+    r"|(?:find|where'?s|where is) (?:my|the) (?:mistake|error)"
+    r"|(?:here'?s |here is )?my (?:work(?:ing)?|steps|attempt)|i got)\b"
+)
+LINE_LABEL = re.compile(r"(?im)^ *(?:step |line )?\(?(?:\d{1,2}|[a-h])(?:\)|[.:](?= )) +")
+LINE = re.compile(
+    r"(?:so |then |therefore |thus |answer |solve |simplify |expand )*((?:[EVR]\d+ (?:or |and )?)*)"
+)
+
+
+def read_working(text: str) -> Request | None:
+    """Return a request to check `text`, or None if it is one problem, such as a system."""
+    text, request_count = CHECK_REQUEST.subn("\n", text)
+    if request_count:
+        text = re.sub(r"[;→]|,(?= ?so| ?then)| (?=so |then )", "\n", LINE_LABEL.sub("", text))
+    text = text.replace("=>", "\n")
+    if "\n" not in text and text.count("=") < 2:
+        return None
+    try:
+        lines = [line for part in text.split("\n") for line in read_line(part)]
+    except UnsupportedProblemError:
+        return None
+    if len(lines) == 1 and is_chain(lines[0]):
+        return Request(Task.CHECK_WORK, lines[0].children)
+    if len(lines) < 2 and not request_count:
+        return None
+    is_continued = re.search(r"\n *=", text) is not None
+    if is_continued or (request_count and not any(map(is_statement, lines))):
+        expressions = (
+            part for line in lines for part in (line.children if is_statement(line) else [line])
+        )
+        return Request(Task.CHECK_WORK, tuple(expressions))
+    if not lines or not all(map(is_statement, lines)):
+        return None
+    if len(lines) == 1:
+        is_numeric = not find_variables(*lines) and isinstance(lines[0], Relation)
+        is_claim = is_numeric and isinstance(lines[0], Relation) and lines[0].is_equation
+        return Request(Task.CHECK_WORK, lines[0].children) if is_claim else None
+    return Request(Task.CHECK_WORK, tuple(lines)) if is_working(lines, request_count > 0) else None
+
+
+def read_line(text: str) -> list[Node]:
+    """Return the line's statement, or nothing for a line of courtesy."""
+    text = text.strip().removeprefix("=")
+    if "±" in text:
+        text = f"{text.replace('±', '+')} or {text.replace('±', '-')}"
+    text = re.sub(r"^([a-z]) ?= ?([^=,]+?)(?:, | or )([^=a-z]+)$", r"\1 = \2 or \1 = \3", text)
+    sentence = segment_text(text)
+    template, options = remove_clauses(sentence.template)
+    if options or not LINE.fullmatch(template):
+        raise UnsupportedProblemError(f"line {text!r} is not a formula")
+    if len(sentence.formulas) > 1 and len(find_variables(*sentence.formulas)) > 1:
+        return list(sentence.formulas)
+    if "and " in template and not all(map(is_solved, sentence.formulas)):
+        raise UnsupportedProblemError(f"line {text!r} joins conditions")
+    return [create_disjunction(sentence.formulas)] if sentence.formulas else []
+
+
+def is_statement(line: Node) -> bool:
+    return isinstance(line, Relation) or any(isinstance(c, Relation) for c in line.children)
+
+
+def is_chain(line: Node) -> bool:
+    """Return whether `line` is numeric working on one line, such as 2+3*4 = 5*4 = 20."""
+    is_long = isinstance(line, Relation) and len(line.operators) > 1
+    return is_long and set(getattr(line, "operators", ())) == {"="} and not find_variables(line)
+
+
+def is_solved(line: Node) -> bool:
+    return (
+        isinstance(line, Relation)
+        and line.is_equation
+        and isinstance(line.left, Symbol)
+        and not find_variables(line.right)
+    )
+
+
+def is_working(lines: list[Node], is_requested: bool) -> bool:
+    """A system has as many equations as unknowns; working has more lines than that."""
+    variable_count = len(find_variables(*lines))
+    if variable_count != 1:
+        return 0 < variable_count < len(lines) and (is_requested or is_solved(lines[-1]))
+    kinds = {line.is_equation if isinstance(line, Relation) else None for line in lines} - {None}
+    starts_solved = isinstance(lines[0].children[0], Symbol) and not find_variables(
+        lines[0].children[-1]
+    )
+    return len(kinds) == 1 and not starts_solved

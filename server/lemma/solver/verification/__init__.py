@@ -1,0 +1,1 @@
+"""Numeric checks that evaluate the problem as written, independently of SymPy."""

@@ -1,0 +1,116 @@
+"""Numeric derivatives, integrals and limits of the problem as written."""
+
+import math
+
+from lemma.solver.syntax.nodes import Node, find_variables
+from lemma.solver.verification.comparison import are_functions_equal, is_close
+from lemma.solver.verification.evaluation import (
+    PRECISE_CONTEXT,
+    REAL,
+    Evaluator,
+    Function,
+    Point,
+    Scalar,
+    evaluate_function,
+)
+
+DIFFERENCE_STEP = PRECISE_CONTEXT.ldexp(1, -38)
+DERIVATIVE_TOLERANCE = 1e-12
+QUADRATURE_CONTEXT = PRECISE_CONTEXT.clone()
+QUADRATURE_CONTEXT.dps = 24
+QUADRATURE = Evaluator(QUADRATURE_CONTEXT, 1e-30)
+
+
+def compile_derivative(node: Node, name: str, order: int = 1) -> Function:
+    """Return the central difference of `node` by the variable `name`."""
+    function = REAL.compile_node(node)
+
+    def compute_difference(point: Point) -> Scalar:
+        terms = [
+            (-1) ** index
+            * math.comb(order, index)
+            * function({**point, name: point[name] + (order - 2 * index) * DIFFERENCE_STEP})
+            for index in range(order + 1)
+        ]
+        return REAL.add_terms(*terms) / (2 * DIFFERENCE_STEP) ** order
+
+    return compute_difference
+
+
+def is_derivative(candidate: Node, node: Node, name: str, order: int = 1) -> bool:
+    names = sorted({name, *find_variables(node, candidate)})
+    reference, function = compile_derivative(node, name, order), REAL.compile_node(candidate)
+    return are_functions_equal(reference, function, names, tolerance=DERIVATIVE_TOLERANCE)
+
+
+def is_antiderivative(candidate: Node, integrand: Node, name: str) -> bool:
+    """Other letters are taken as positive, as integral tables do."""
+    names = sorted({name, *find_variables(integrand, candidate)})
+
+    def make_parameters_positive(function: Function) -> Function:
+        return lambda point: function({n: v if n == name else abs(v) for n, v in point.items()})
+
+    reference = make_parameters_positive(REAL.compile_node(integrand))
+    derivative = make_parameters_positive(compile_derivative(candidate, name))
+    return are_functions_equal(reference, derivative, names, tolerance=DERIVATIVE_TOLERANCE)
+
+
+def have_equal_derivatives(expected: Node, written: Node, name: str) -> bool:
+    """Compare where `written` is defined, so that ln(x) passes for ln|x|."""
+    names = sorted({name, *find_variables(expected, written)})
+    derivatives = (compile_derivative(node, name) for node in (written, expected))
+    reference, candidate = derivatives
+    return are_functions_equal(reference, candidate, names, len(names) > 1, DERIVATIVE_TOLERANCE)
+
+
+def is_definite_integral(value: Node, integrand: Node, name: str, bounds: list[Node]) -> bool:
+    function = QUADRATURE.compile_node(integrand)
+    lower, upper, expected = (QUADRATURE.evaluate_node(node) for node in (*bounds, value))
+    if lower is None or upper is None or expected is None:
+        return False
+
+    def evaluate_integrand(x: Scalar) -> Scalar:
+        try:
+            return function({name: x})
+        except OverflowError:
+            return 0  # Far along an infinite interval; a divergent integral still fails below.
+
+    # An uneven split keeps the two sides of a pole from cancelling.
+    is_finite = QUADRATURE_CONTEXT.isfinite(upper - lower)
+    splits = [lower, lower + (upper - lower) * 0.382, upper] if is_finite else [lower, upper]
+    try:
+        actual, error = QUADRATURE_CONTEXT.quad(evaluate_integrand, splits, error=True, maxdegree=5)
+    except ArithmeticError:
+        return False
+    return bool(max(error, abs(actual - expected)) < 1e-9 * max(1, abs(expected)))
+
+
+def is_limit(value: Node, body: Node, name: str, target: Node, sides: tuple[int, ...]) -> bool:
+    """Approach `target` from each of `sides` (-1 or 1), with other letters at sample values."""
+    point = {
+        other: PRECISE_CONTEXT.mpf(1.37 + i) for i, other in enumerate(find_variables(body, target))
+    }
+    center, expected = REAL.evaluate_node(target, point), REAL.evaluate_node(value, point)
+    if center is None or expected is None:
+        return False
+    function = REAL.compile_node(body)
+    for side in sides:
+        if PRECISE_CONTEXT.isinf(center):
+            positions = [PRECISE_CONTEXT.sign(center) * 10**power for power in (2, 3, 12, 24)]
+        else:
+            positions = [
+                center + side * PRECISE_CONTEXT.mpf(10) ** -power for power in (2, 3, 10, 20)
+            ]
+        samples = [evaluate_function(function, {**point, name: x}) for x in positions]
+        if not is_approaching([sample for sample in samples if sample is not None], expected):
+            return False
+    return True
+
+
+def is_approaching(samples: list[Scalar], expected: Scalar) -> bool:
+    if len(samples) < 2:
+        return False
+    if PRECISE_CONTEXT.isinf(expected):
+        near, nearer = (sample * PRECISE_CONTEXT.sign(expected) for sample in samples[-2:])
+        return bool(nearer > 1.5 * near > 0 and nearer > 20)
+    return is_close(samples[-1], expected, 1e-8) or bool(abs(samples[-1] - expected) < 1e-9)
