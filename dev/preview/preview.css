@@ -49,3 +49,8 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text on phones. */
+textarea {
+  field-sizing: content;
+}

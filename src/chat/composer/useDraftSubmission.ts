@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { useStore } from 'zustand';
+
+import { usePhotoUploads } from '../../photo';
+import type { Conversation } from '../useConversation';
+import type { DraftStore } from './DraftStore';
+
+/** Sends the draft, and keeps the error of a send that failed until the draft changes. */
+export function useDraftSubmission(drafts: DraftStore, conversation: Conversation) {
+  const { chatId, history, sendQuestion } = conversation;
+  const { discardPhoto } = usePhotoUploads();
+  const [error, setError] = useState<unknown>(null);
+
+  // If only the response was lost, the question turns up in the thread and the draft is obsolete.
+  const isDelivered = useStore(
+    drafts.store,
+    ({ submission }) =>
+      !!submission && history.messages.some(({ id }) => id === submission.questionId)
+  );
+  useEffect(() => {
+    if (isDelivered) {
+      if (drafts.draft.photo) {
+        discardPhoto(drafts.draft.photo);
+      }
+      drafts.clear();
+    }
+  }, [isDelivered, drafts, discardPhoto]);
+
+  useEffect(
+    () => (error ? drafts.store.subscribe(() => setError(null)) : undefined),
+    [drafts, error]
+  );
+
+  function submitDraft(targetLanguage: string) {
+    const { text, mode, photo, isVoiceNote, edit, submission } = drafts.draft;
+    if (text.trim() === '' && !photo && !edit?.attachment) {
+      return;
+    }
+    const questionId = submission?.chatId === chatId ? submission.questionId : createUuid();
+    // Only the last turn can be replaced. If the chat has moved on, the edit is a new question.
+    const editedQuestion = history.messages.find(({ id }) => id === edit?.questionId);
+    const isLastTurn = editedQuestion?.turnNumber === history.messages.at(-1)?.turnNumber;
+    const question = {
+      id: questionId,
+      mode,
+      text: text.trim(),
+      targetLanguage: mode === 'translate' ? targetLanguage : null,
+      photo,
+      attachment: photo ? null : (edit?.attachment ?? null),
+      isVoiceNote,
+      replacesQuestionId: editedQuestion && isLastTurn ? editedQuestion.id : null,
+    };
+    Keyboard.dismiss();
+    drafts.submit({ chatId, questionId }, () => sendQuestion(question)).catch(setError);
+  }
+
+  return { submitDraft, error: isDelivered ? null : error, dismissError: () => setError(null) };
+}

@@ -1,0 +1,5 @@
+export { ChatBody } from './ChatBody';
+export { useDraftStore } from './composer/useDraftStore';
+export { ChatHeader } from './header/ChatHeader';
+export { ThreadSkeleton } from './thread/ThreadSkeleton';
+export { useConversation } from './useConversation';

@@ -1,0 +1,83 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { StyleSheet, View } from 'react-native';
+
+import type { Mode } from '../../api';
+import { Button, IconTile, Panel, spacing, Text } from '../../design';
+import { useAppNavigation } from '../../navigation';
+import type { ReachedLimit } from './useReachedLimit';
+
+const OTHER_KINDS = {
+  questions: { label: 'Create an image', mode: 'image' },
+  images: { label: 'Ask a question', mode: 'ask' },
+} as const;
+
+interface LimitCardProps {
+  limit: ReachedLimit;
+  /** The text that waits in the hidden composer. */
+  draftText: string;
+  onSelectMode(mode: Mode): void;
+}
+
+export function LimitCard({ limit, draftText, onSelectMode }: LimitCardProps) {
+  const navigation = useAppNavigation();
+  const otherKind = OTHER_KINDS[limit.kind];
+  const resetTime = limit.resetAt.toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+  const canUpgrade = limit.plan === 'free';
+
+  return (
+    <Panel style={styles.card}>
+      <View style={styles.summary}>
+        <IconTile icon={Hourglass} />
+        <View style={styles.text}>
+          <Text role="alert" aria-live="polite" variant="rowStrong">
+            {`You've used today's ${limit.count} ${limit.kind}`}
+          </Text>
+          <Text variant="secondary" color="textSubtle">
+            {`They reset at ${resetTime}, in ${formatDuration(limit.remainingMs)}`}
+          </Text>
+        </View>
+      </View>
+      {draftText.trim() !== '' && (
+        <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          {`Draft saved: ${draftText}`}
+        </Text>
+      )}
+      {(limit.isOtherKindAvailable || canUpgrade) && (
+        <View style={styles.actions}>
+          {limit.isOtherKindAvailable && (
+            <Button
+              label={otherKind.label}
+              variant="secondary"
+              isCompact
+              style={styles.action}
+              onPress={() => onSelectMode(otherKind.mode)}
+            />
+          )}
+          {canUpgrade && (
+            <Button
+              label="Get more"
+              isCompact
+              style={styles.action}
+              onPress={() => navigation.navigate('Paywall')}
+            />
+          )}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.ceil(durationMs / 60_000);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours && `${hours}\u00a0h`, minutes && `${minutes}\u00a0min`].filter(Boolean).join(' ');
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexBasis: 136 },
+});

@@ -1,0 +1,14 @@
+import type { Message } from '../../api';
+
+export function isInProgress({ status }: Message): boolean {
+  return status === 'pending' || status === 'streaming';
+}
+
+export function hasContent({ text, solution, attachment }: Message): boolean {
+  return text !== '' || solution !== null || attachment !== null;
+}
+
+/** Whether the text ends before the model finished it. */
+export function isCutOff({ status, isTruncated }: Message): boolean {
+  return status === 'failed' || status === 'stopped' || isTruncated;
+}

@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Message } from '../../api';
+import { spacing } from '../../design';
+import { PhotoTranscriptionCard } from '../../photo';
+import { isInProgress } from '../messages/answerStatus';
+import type { Question } from '../messages/question';
+import type { AnswerStream } from '../streaming/AnswerStream';
+import { AnswerActions } from './AnswerActions';
+import { AnswerBody } from './AnswerBody';
+import { AnswerNotice } from './AnswerNotice';
+import type { ThreadActionHandler } from './threadActions';
+import { TypingIndicator } from './TypingIndicator';
+
+interface AnswerRowProps {
+  /** Null until the server accepts the question. */
+  storedAnswer: Message | null;
+  question: Question | null;
+  isLastTurn: boolean;
+  stream: AnswerStream;
+  onAction: ThreadActionHandler;
+}
+
+export const AnswerRow = memo(function AnswerRowView(props: AnswerRowProps) {
+  const { storedAnswer, question, isLastTurn, stream, onAction } = props;
+  // For every other row the selector's result stays the same, so a chunk does not render it.
+  const answer = useStore(stream.store, streamed =>
+    storedAnswer && isInProgress(storedAnswer) && streamed?.id === storedAnswer.id
+      ? streamed
+      : storedAnswer
+  );
+  if (!answer) {
+    return (
+      <View testID="answer" style={styles.row}>
+        <TypingIndicator />
+      </View>
+    );
+  }
+
+  const hasEnded = !isInProgress(answer);
+  const replaceableQuestion = isLastTurn && hasEnded ? question : null;
+  const transcription = answer.photoTranscription;
+  // Without the photo, the corrected text is what gets solved.
+  const editTranscription = (asked: Question, text: string) => () =>
+    onAction({ type: 'edit', question: { ...asked, text, attachment: null } });
+
+  return (
+    <View testID="answer" style={styles.row}>
+      {!!transcription && (
+        <PhotoTranscriptionCard
+          text={transcription}
+          onEdit={
+            replaceableQuestion ? editTranscription(replaceableQuestion, transcription) : undefined
+          }
+        />
+      )}
+      <AnswerBody answer={answer} question={question} onAction={onAction} />
+      <AnswerNotice answer={answer} replaceableQuestion={replaceableQuestion} onAction={onAction} />
+      {hasEnded && (
+        <AnswerActions
+          answer={answer}
+          replaceableQuestion={replaceableQuestion}
+          onAction={onAction}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, paddingBottom: spacing.sm },
+});

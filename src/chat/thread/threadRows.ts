@@ -1,0 +1,100 @@
+import type { Message } from '../../api';
+import { hasContent, isInProgress } from '../messages/answerStatus';
+import type { Question } from '../messages/question';
+
+const ANSWERS_PER_AD = 5;
+
+export type ThreadRow =
+  | { type: 'question'; key: string; question: Question; isEditable: boolean }
+  | {
+      type: 'answer';
+      key: string;
+      /** Null until the server accepts the question. */
+      answer: Message | null;
+      /** Null if it is on a page that is not loaded. */
+      question: Question | null;
+      isLastTurn: boolean;
+    }
+  | { type: 'ad'; key: string };
+
+/** A question with its answer. Regenerate, edit and Continue each add an attempt to a turn. */
+interface Attempt {
+  question: Question | null;
+  answer: Message | null;
+}
+
+/** Lays out `messages` (oldest first), followed by a question that is being sent. */
+export function createThreadRows(
+  messages: Message[],
+  pendingQuestion: Question | null,
+  hasAds: boolean
+): ThreadRow[] {
+  const attempts = pairMessages(messages);
+  if (pendingQuestion && !messages.some(({ id }) => id === pendingQuestion.id)) {
+    attempts.push({ question: pendingQuestion, answer: null });
+  }
+  return groupByTurn(attempts).flatMap((turn, index, turns) =>
+    createTurnRows(selectVisibleAttempts(turn), index === turns.length - 1, hasAds)
+  );
+}
+
+function pairMessages(messages: Message[]): Attempt[] {
+  const attempts: Attempt[] = [];
+  for (const message of messages) {
+    const lastAttempt = attempts.at(-1);
+    if (message.role === 'user') {
+      attempts.push({ question: message, answer: null });
+    } else if (lastAttempt && !lastAttempt.answer) {
+      lastAttempt.answer = message;
+    } else {
+      attempts.push({ question: null, answer: message });
+    }
+  }
+  return attempts;
+}
+
+function groupByTurn(attempts: Attempt[]): Attempt[][] {
+  const turns: Attempt[][] = [];
+  for (const attempt of attempts) {
+    const lastTurn = turns.at(-1);
+    const replacedId = attempt.question?.replacesQuestionId;
+    if (replacedId && lastTurn?.some(({ question }) => question?.id === replacedId)) {
+      lastTurn.push(attempt);
+    } else {
+      turns.push([attempt]);
+    }
+  }
+  return turns;
+}
+
+/** The latest attempt hides the others, unless it ended without an answer to replace theirs. */
+function selectVisibleAttempts(turn: Attempt[]): Attempt[] {
+  const latest = turn.at(-1)!;
+  const answered = turn.filter(isAnswered).at(-1);
+  const isRunning = !latest.answer || isInProgress(latest.answer);
+  return isRunning || !answered || answered === latest ? [latest] : [answered, latest];
+}
+
+function isAnswered({ answer }: Attempt): boolean {
+  return answer !== null && answer.status !== 'failed' && hasContent(answer);
+}
+
+function createTurnRows(attempts: Attempt[], isLastTurn: boolean, hasAds: boolean): ThreadRow[] {
+  const rows: ThreadRow[] = [];
+  const hasEnded = attempts.every(({ answer }) => answer && !isInProgress(answer));
+  attempts.forEach(({ question, answer }, index) => {
+    const isRepeated = index > 0 && question?.text === attempts[0]?.question?.text;
+    if (question && !isRepeated) {
+      const isEditable = isLastTurn && hasEnded;
+      rows.push({ type: 'question', key: question.id, question, isEditable });
+    }
+    // The question's id keeps the key the same before and after the server accepts it.
+    const key = `answer:${question?.id ?? answer?.id}`;
+    rows.push({ type: 'answer', key, answer, question, isLastTurn });
+  });
+  const turnNumber = attempts.find(isAnswered)?.answer?.turnNumber;
+  if (hasAds && hasEnded && turnNumber && turnNumber % ANSWERS_PER_AD === 0) {
+    rows.push({ type: 'ad', key: `ad:${turnNumber}` });
+  }
+  return rows;
+}
