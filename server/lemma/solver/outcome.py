@@ -16,6 +16,7 @@ class Form(Enum):
     SIMPLIFIED = auto()
     EXPANDED = auto()
     FACTORED = auto()
+    PRIME_FACTORS = auto()
     EXACT_NOTATION = auto()  # As the solver writes it: a decimal, a mixed number and so on.
 
 

@@ -103,9 +103,8 @@ def append_decimal(sides: list[Node], includes_rationals: bool = False) -> Node:
 
 def find_decimal(value: Node, includes_rationals: bool) -> tuple[str, Node] | None:
     if (rational := get_rational(value)) is not None:
-        if (
-            not includes_rationals
-            or create_number(rational, prefers_decimal=True) == value
+        if not includes_rationals or (
+            create_number(rational, prefers_decimal=True) == value
             and count_decimal_places(rational) is not None
         ):
             return None

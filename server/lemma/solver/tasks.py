@@ -2,7 +2,9 @@
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.grading.answers import is_answer_correct
+from lemma.solver.grading.claims import find_false_claims
 from lemma.solver.kinds.dispatch import solve_request
+from lemma.solver.practice import create_similar_problem
 from lemma.solver.presentation import create_solution
 from lemma.solver.reading.reader import read_request
 from lemma.solver.results import AnswerVerdict, PracticeProblem, Solution, StepCorrection
@@ -24,8 +26,11 @@ def check_answer(problem_text: str, answer: str) -> AnswerVerdict:
 
 
 def find_step_corrections(answer_markdown: str) -> list[StepCorrection]:
-    return []
+    return find_false_claims(answer_markdown)
 
 
 def create_practice_problem(problem_text: str, seed: int) -> PracticeProblem | None:
-    return None
+    try:
+        return create_similar_problem(solve_request(read_request(problem_text)), seed)
+    except UnsupportedProblemError:
+        return None

@@ -16,6 +16,7 @@ from lemma.solver.syntax.nodes import (
     Quotient,
     Sum,
     find_variables,
+    get_factors,
     get_terms,
     is_call,
     split_sign,
@@ -32,6 +33,9 @@ def has_form(written: Node, expected: Node, form: Form) -> bool:
         return True
     if form is Form.FACTORED:
         return is_factored(written)
+    if form is Form.PRIME_FACTORS:
+        bases = (f.base if isinstance(f, Power) else f for f in get_factors(written))
+        return all(sympy.isprime(get_integer(base) or 1) for base in bases)
     if form is Form.EXACT_NOTATION:
         is_same_kind = type(split_sign(written)[1]) is type(split_sign(expected)[1])
         return is_same_kind and list_numbers(written) == list_numbers(expected)

@@ -2,21 +2,32 @@
 
 from collections.abc import Callable
 
-from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.kinds.expression import factor_expression, simplify_expression
-from lemma.solver.kinds.relations import solve_relations
+from lemma.solver.kinds import calculus, expression, integers, numeric, relations, units, working
 from lemma.solver.outcome import Outcome
 from lemma.solver.reading.request import Request, Task
 
 SOLVERS: dict[Task, Callable[[Request], Outcome]] = {
-    Task.SIMPLIFY: simplify_expression,
-    Task.EXPAND: simplify_expression,
-    Task.FACTOR: factor_expression,
-    Task.SOLVE: solve_relations,
+    Task.SIMPLIFY: expression.simplify_expression,
+    Task.EXPAND: expression.simplify_expression,
+    Task.FACTOR: expression.factor_expression,
+    Task.SUBSTITUTE: numeric.evaluate_at_values,
+    Task.ROUND: numeric.round_number,
+    Task.PERCENT_BASE: numeric.find_percent_base,
+    Task.PERCENT_RATE: numeric.find_percent_rate,
+    Task.SOLVE: relations.solve_relations,
+    Task.CHECK_WORK: working.check_working,
+    Task.DERIVATIVE: calculus.solve_derivative,
+    Task.INTEGRAL: calculus.solve_integral,
+    Task.LIMIT: calculus.solve_limit,
+    Task.GCD: integers.find_divisor_or_multiple,
+    Task.LCM: integers.find_divisor_or_multiple,
+    Task.COMMON_DENOMINATOR: integers.find_divisor_or_multiple,
+    Task.PRIME_FACTORS: integers.factor_integer,
+    Task.PRIME_FACTORIZATION: integers.factor_integer,
+    Task.REMAINDER: integers.find_remainder,
+    Task.CONVERT_UNITS: units.convert_units,
 }
 
 
 def solve_request(request: Request) -> Outcome:
-    if request.task not in SOLVERS:
-        raise UnsupportedProblemError(f"task {request.task} is not implemented")
     return SOLVERS[request.task](request)

@@ -19,12 +19,11 @@ from lemma.solver.syntax.nodes import (
     Conjunction,
     Node,
     Relation,
-    Sum,
     Symbol,
     contains_node,
     create_relation,
     find_variables,
-    replace_nodes,
+    substitute_values,
 )
 from lemma.solver.verification.comparison import compile_statement, require_verified
 from lemma.solver.verification.evaluation import REAL
@@ -108,7 +107,7 @@ class SystemDerivation:
             known = [
                 create_relation(*item) for item in values.items() if contains_node(pivot, item[0])
             ]
-            equation = substitute_values(pivot, values)
+            equation = substitute_into_equation(pivot, values)
             if known:
                 listed = " and ".join(map(format_inline, known))
                 self.derivation.add_step(
@@ -139,7 +138,7 @@ class SystemDerivation:
             others = [equation for equation in equations if equation is not pivot]
             label = f"Solve {format_inline(pivot)} for {format_inline(variable)}."
             solved = self.isolate_variable(pivot, variable, label)
-            others = [substitute_values(other, {variable: solved.right}) for other in others]
+            others = [substitute_into_equation(other, {variable: solved.right}) for other in others]
             reason = f"Substitute {format_inline(solved)} into the other equation"
             self.derivation.add_step(reason + "s" * (len(others) > 1) + ".", join_equations(others))
             return variable, solved, others
@@ -215,10 +214,6 @@ def join_equations(equations: list[Relation]) -> Node:
     return equations[0] if len(equations) == 1 else Conjunction(tuple(equations))
 
 
-def substitute_values(equation: Relation, values: dict[Node, Node]) -> Relation:
-    bracketed = {
-        variable: replace(value, is_bracketed=True) if isinstance(value, Sum) else value
-        for variable, value in values.items()
-    }
-    left, right = replace_nodes(equation, bracketed).children
+def substitute_into_equation(equation: Relation, values: dict[Node, Node]) -> Relation:
+    left, right = substitute_values(equation, values).children
     return create_relation(left, right)

@@ -53,7 +53,7 @@ PHRASES = [
     (r"(?<=[\w)] )cubed", "^3"),
     (r"(?<=[\d)] )factorial", "!"),
     (rf"factorial of {ATOM}", r"\1!"),
-    (rf"(?:the )?(?:negative|minus) (?=[\d(∞]|[a-z]\b)(?<!is negative )", "-"),
+    (r"(?:the )?(?:negative|minus) (?=[\d(∞]|[a-z]\b)(?<!is negative )", "-"),
     (
         rf"(?:the )?(?:square ?root|sqrt|(?<!cube )(?<!th )root(?= \d+\b(?! ?[a-z=])))(?: of)?{OPERAND}",
         "sqrt ",

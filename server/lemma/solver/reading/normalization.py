@@ -31,7 +31,7 @@ LATEX_COMMANDS = (
     | {"in": "∈", "cup": "∪", "lor": " or ", "vee": " or ", "land": " and ", "wedge": " and "}
     | {name: f" {name}" for name in ("sin", "cos", "tan", "sec", "csc", "cot", "ln", "log", "exp")}
     | {name: f" {name}" for name in ("arcsin", "arccos", "arctan", "sinh", "cosh", "tanh")}
-    | {"lim": " lim", "gcd": " gcd", "pi": " pi "}
+    | {"lim": " lim", "gcd": " gcd", "pi": " pi ", "mu": "μ"}
 )
 LATEX_STRUCTURE = re.compile(
     r"\\([dtc]?frac|sqrt|text(?:bf|rm|it)?|math(?:rm|bf|it|bb)|operatorname|boxed|mbox)(?![a-z])"

@@ -56,7 +56,7 @@ SYNONYMS = {
     "week": [],
     "month": [],
     "year": ["yr"],
-    "decade": [],
+    "decennium": ["decade"],
     "century": ["centuries"],
     "millennium": ["millennia"],
     "mile/hour": ["mph"],
@@ -100,4 +100,4 @@ def find_power_unit(text: str) -> str | None:
 def find_simple_unit(text: str) -> str | None:
     name = re.sub(r"^(?:° ?|degrees? |deg |us )(?=.)", "", text.lower())
     name = name.replace("metre", "meter").replace("litre", "liter").replace("gramme", "gram")
-    return SYMBOLS.get(text) or NAMES.get(name) or NAMES.get(name.removesuffix("s"))
+    return SYMBOLS.get(text.replace(" ", "")) or NAMES.get(name) or NAMES.get(name.removesuffix("s"))

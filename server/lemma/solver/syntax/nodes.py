@@ -226,6 +226,15 @@ def replace_nodes(node: Node, replacements: Mapping[Node, Node]) -> Node:
     return node.with_children([replace_nodes(child, replacements) for child in node.children])
 
 
+def substitute_values(node: Node, values: Mapping[Node, Node]) -> Node:
+    """Like `replace_nodes`, but a sum that is put in keeps its brackets."""
+    bracketed = {
+        target: replace(value, is_bracketed=True) if isinstance(value, Sum) else value
+        for target, value in values.items()
+    }
+    return replace_nodes(node, bracketed)
+
+
 def find_variables(*nodes: Node) -> list[str]:
     """Return the names of the symbols in `nodes`, in alphabetical order."""
     return sorted({n.name for node in nodes for n in walk_tree(node) if isinstance(n, Symbol)})

@@ -85,26 +85,21 @@ def is_definite_integral(value: Node, integrand: Node, name: str, bounds: list[N
     return bool(max(error, abs(actual - expected)) < 1e-9 * max(1, abs(expected)))
 
 
-def is_limit(value: Node, body: Node, name: str, target: Node, sides: tuple[int, ...]) -> bool:
-    """Approach `target` from each of `sides` (-1 or 1), with other letters at sample values."""
-    point = {
-        other: PRECISE_CONTEXT.mpf(1.37 + i) for i, other in enumerate(find_variables(body, target))
-    }
+def is_limit(value: Node, body: Node, name: str, target: Node, side: int) -> bool:
+    """Approach `target` from `side` (-1 or 1), with other letters at sample values."""
+    names = find_variables(body, target)
+    point = {other: PRECISE_CONTEXT.mpf(3.37 + index) for index, other in enumerate(names)}
     center, expected = REAL.evaluate_node(target, point), REAL.evaluate_node(value, point)
     if center is None or expected is None:
         return False
+    distances = [PRECISE_CONTEXT.mpf(10) ** power for power in (2, 3, 10, 20)]
+    if PRECISE_CONTEXT.isinf(center):
+        positions = [PRECISE_CONTEXT.sign(center) * distance for distance in distances]
+    else:
+        positions = [center + side / distance for distance in distances]
     function = REAL.compile_node(body)
-    for side in sides:
-        if PRECISE_CONTEXT.isinf(center):
-            positions = [PRECISE_CONTEXT.sign(center) * 10**power for power in (2, 3, 12, 24)]
-        else:
-            positions = [
-                center + side * PRECISE_CONTEXT.mpf(10) ** -power for power in (2, 3, 10, 20)
-            ]
-        samples = [evaluate_function(function, {**point, name: x}) for x in positions]
-        if not is_approaching([sample for sample in samples if sample is not None], expected):
-            return False
-    return True
+    samples = [evaluate_function(function, {**point, name: x}) for x in positions]
+    return is_approaching([sample for sample in samples if sample is not None], expected)
 
 
 def is_approaching(samples: list[Scalar], expected: Scalar) -> bool:

@@ -1,0 +1,1 @@
+"""Steps for derivatives, integrals and limits."""
