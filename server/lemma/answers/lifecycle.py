@@ -108,7 +108,7 @@ def notify_answer_change(answer: Message) -> None:
 def _store_outcome(
     answer: Message, status: MessageStatus, error_code: ErrorCode | None, content: AnswerContent
 ) -> None:
-    if content.is_chargeable and status is not MessageStatus.FAILED:
+    if status is MessageStatus.DONE or (status is MessageStatus.STOPPED and content.text):
         _supersede_other_turns(answer)
     if not content.is_chargeable and answer.charged_date:
         refund_quota(answer.user_id, answer.mode, answer.charged_date)

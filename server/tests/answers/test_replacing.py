@@ -108,6 +108,19 @@ def test_replacement_stopped_without_text_keeps_the_earlier_answer(client, first
     assert "First answer" in list_texts(client, first)
 
 
+def test_replacement_stopped_with_only_a_solution_keeps_the_earlier_answer(
+    client, model, first, start_worker
+):
+    model.add_reply(PAUSE)
+    second = send_question(client, "3x - 4 = 11", **create_replacement_fields(first))
+    start_worker()
+    second.read_until("solution")
+
+    client.post(f"/messages/{second.answer_id}/stop")
+
+    assert "First answer" in list_texts(client, first)
+
+
 def test_refuses_to_replace_an_earlier_turn(ask, client, model, first):
     model.add_reply("Yes.")
     ask("Really?", first.chat_id)
