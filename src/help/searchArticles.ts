@@ -2,7 +2,7 @@ import { convertToPlainText } from '../markdown';
 import { collapseWhitespace, foldText } from '../text';
 import type { HelpArticle } from './helpArticles';
 
-const SENTENCE = /[^.!?\n]+[.!?]*/g;
+const SENTENCE = /[^.!?•\n]+[.!?]*/g;
 
 export interface ArticleMatch {
   article: HelpArticle;

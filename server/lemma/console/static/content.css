@@ -185,6 +185,7 @@ pre,
 }
 
 math {
+  font-family: 'STIX Two Math', 'Cambria Math', 'Noto Sans Math', math;
   font-size: 1.1em;
 }
 

@@ -135,6 +135,17 @@
   outline-offset: -1px;
 }
 
+/* The browser's own arrow ignores the padding, so two gradients draw one. */
+.field select {
+  appearance: none;
+  background:
+    linear-gradient(45deg, transparent 50%, var(--text-subtle) 50%) right 21px center / 5px 5px
+      no-repeat,
+    linear-gradient(-45deg, transparent 50%, var(--text-subtle) 50%) right 16px center / 5px 5px
+      no-repeat,
+    var(--surface);
+}
+
 .field textarea {
   font: 0.875rem/1.6 var(--font-code);
   font-variant-ligatures: none;
@@ -142,6 +153,7 @@
 }
 
 .field [aria-invalid] {
+  outline-color: var(--danger);
   border-color: var(--danger);
 }
 

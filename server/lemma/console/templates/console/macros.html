@@ -6,7 +6,7 @@
     "forward": "m9 18 6-6-6-6",
     "add": "M5 12h14M12 5v14",
     "check": "M20 6 9 17l-5-5",
-    "alert": "M12 5v9M12 19h.01",
+    "alert": "M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20M12 8v4M12 16h.01",
   } %}
   <svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="{{ paths[name] }}"/></svg>
 {%- endmacro %}
