@@ -48,6 +48,7 @@ it.each([
   ['(2, -3)', '(2, −3)'],
   ['30^\\circ', '30°'],
   ['50% + 5€', '50% + 5€'],
+  ['\\begin{cases}x+y=3\\\\x-y=1\\end{cases}', 'x + y = 3\nx − y = 1'],
   ['\\boxed{x=5}', 'x = 5'],
   ['\\begin{pmatrix}1&2\\\\3&4\\end{pmatrix}', '(1, 2; 3, 4)'],
 ])('writes %s as %s', (latex, expectedText) => {

@@ -17,6 +17,7 @@ const INSETS = 60;
 /** The "Answer:" label, the status and the gaps beside them, at a font scale of 1. */
 const LABELS_WIDTH = 166;
 const CHARACTER_WIDTH = 9;
+const BEFORE_OR = /(?=\\text\{ ?or ?\})/;
 
 interface AnswerCardProps {
   answer: FinalAnswer;
@@ -38,7 +39,7 @@ export function AnswerCard({ answer, status, children }: AnswerCardProps) {
   const content = (
     <View aria-hidden style={isOneRow ? styles.inlineContent : styles.stackedContent}>
       {isFormula ? (
-        <DisplayFormula latex={answer.latex} backgroundColor="surface" />
+        <AnswerFormula latex={answer.latex} maxWidth={rowWidth / fontScale} />
       ) : (
         <Markdown text={answer.text} appearance="panel" />
       )}
@@ -58,6 +59,17 @@ export function AnswerCard({ answer, status, children }: AnswerCardProps) {
       {children}
     </Panel>
   );
+}
+
+/** A formula that is too wide wraps before each "or", so that no solution is out of view. */
+function AnswerFormula({ latex, maxWidth }: { latex: string; maxWidth: number }) {
+  const alternatives = latex.split(BEFORE_OR);
+  const shouldWrap =
+    measureFormulaWidth(latex) > maxWidth &&
+    alternatives.every(part => measureFormulaWidth(part) < Infinity);
+  return (shouldWrap ? alternatives : [latex]).map((part, index) => (
+    <DisplayFormula key={index} latex={part} backgroundColor="surface" />
+  ));
 }
 
 const styles = StyleSheet.create({

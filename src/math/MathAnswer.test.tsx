@@ -46,6 +46,14 @@ describe('the answer card', () => {
     expect(screen.queryByLabelText(/x = 6/)).toBeNull();
   });
 
+  it('puts each solution of a wide answer on its own line', async () => {
+    const answerFormula = [1, 2, 3, 4, 5].map(root => `x = ${root}000000`).join(' \\text{ or } ');
+    await renderAnswer({ solution: createSolution({ answerFormula }) });
+    expect(
+      screen.getByLabelText('or x = 5000000', { includeHiddenElements: true })
+    ).toBeOnTheScreen();
+  });
+
   it('has no Checked badge until the answer is verified', async () => {
     await renderAnswer({ status: 'streaming', isVerified: false });
     expect(screen.queryByText('Checked')).toBeNull();

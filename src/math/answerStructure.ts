@@ -1,5 +1,5 @@
 /** A math answer's Markdown, split into the parts that are laid out separately. */
-export interface AnswerStructure {
+interface AnswerStructure {
   introduction: string;
   /** The Markdown of each step, without its number. Steps are numbered by position. */
   steps: string[];

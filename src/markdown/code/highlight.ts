@@ -15,7 +15,7 @@ import yaml from 'highlight.js/lib/languages/yaml';
 
 import type { ColorName } from '../../design';
 
-export interface CodeSpan {
+interface CodeSpan {
   text: string;
   color: ColorName;
 }

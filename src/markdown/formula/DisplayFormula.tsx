@@ -40,11 +40,12 @@ export const DisplayFormula = memo(function DisplayFormulaView({
       </Text>
     );
   }
+  // Whole dp values keep this formula and the ones below it on the pixel grid.
   const frame = {
-    width: segment.width * scale,
-    height: (formula.ascent + formula.descent) * scale,
-    marginTop: Math.max(0, MIN_ASCENT - formula.ascent) * scale,
-    marginBottom: Math.max(0, MIN_DESCENT - formula.descent) * scale,
+    width: Math.ceil(segment.width * scale),
+    height: Math.ceil((formula.ascent + formula.descent) * scale),
+    marginTop: Math.round(Math.max(0, MIN_ASCENT - formula.ascent) * scale),
+    marginBottom: Math.round(Math.max(0, MIN_DESCENT - formula.descent) * scale),
   };
   return (
     <HorizontalScroll

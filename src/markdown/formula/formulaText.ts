@@ -105,7 +105,8 @@ function formatRow(nodes: MmlNode[]): string {
   return nodes.reduce((row, node, index) => {
     const text = texts[index] ?? '';
     if (node.kind === 'mo') {
-      return row + formatOperator(text, row);
+      const isCasesBrace = text === '{' && nodes[index + 1]?.kind === 'mtable';
+      return isCasesBrace ? row : row + formatOperator(text, row);
     }
     if (node.kind !== 'mfrac') {
       return row + text;

@@ -1,6 +1,6 @@
 /** Finds formulas in text: `$…$`, `$$…$$`, `\(…\)`, `\[…\]` and bare `\begin{…}` environments. */
 
-export type FormulaMatch =
+type FormulaMatch =
   | { status: 'closed'; latex: string; isDisplay: boolean; endIndex: number }
   | { status: 'unclosed'; latex: string; isDisplay: boolean };
 

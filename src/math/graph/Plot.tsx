@@ -55,11 +55,30 @@ export function Plot({ graph, width, height }: PlotProps) {
           strokeWidth={3.5}
         />
       ))}
+      {layout.points.map(({ x, y }, index) => (
+        <Path
+          key={index}
+          d={`M${x} ${y}V${origin.y}`}
+          stroke={colors.success}
+          strokeDasharray="3 3"
+        />
+      ))}
       <G fill="none" strokeWidth={2.25} strokeLinecap="round" strokeLinejoin="round">
         {layout.curvePaths.map((path, index) => (
           <Path key={index} d={path} stroke={colors[getCurveColor(index)]} />
         ))}
       </G>
+      {layout.crossedLabels.map(({ x, y, width: labelWidth, height: labelHeight }, index) => (
+        <Rect
+          key={index}
+          x={x}
+          y={y}
+          width={labelWidth}
+          height={labelHeight}
+          rx={4}
+          fill={colors.background}
+        />
+      ))}
       {layout.points.map(({ x, y, isIncluded }, index) => (
         <Circle
           key={index}

@@ -55,6 +55,13 @@ it('puts a label on the side that the curve leaves free', () => {
   expect(pointLabels[0]!.x).toBeLessThan(origin.x);
 });
 
+it('does not put a label nearer to another point than to its own', () => {
+  const points = [{ ...createPoint(1), label: '(3 − √13)/2' }, createPoint(4)];
+  const layout = layOutGraph({ points, curves: [] });
+  const [label] = layout.pointLabels;
+  expect(label!.x + label!.width).toBeLessThan(layout.points[1]!.x);
+});
+
 it('labels ticks with round numbers when the axes are out of view', () => {
   const { tickLabels } = layOutGraph({
     xMin: 0.12,
@@ -68,9 +75,13 @@ it('labels ticks with round numbers when the axes are out of view', () => {
     '0.3',
     '0.4',
     '0.5',
+    '1050',
     '1100',
+    '1150',
     '1200',
+    '1250',
     '1300',
+    '1350',
   ]);
 });
 

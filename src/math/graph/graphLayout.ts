@@ -10,14 +10,14 @@ import {
   type Point,
 } from './labelPlacement';
 
-const X_TICK_SPACING = 44;
-const Y_TICK_SPACING = 34;
+const X_TICK_SPACING = 34;
+const Y_TICK_SPACING = 24;
 const TICK_LABEL_GAP = 4;
 export const TICK_FONT_SIZE = 11;
 export const POINT_FONT_SIZE = 13;
 
 /** A graph in pixels, with the origin at the top left. */
-export interface GraphLayout {
+interface GraphLayout {
   /** Where the axes cross. A coordinate is outside the canvas when that axis is out of view. */
   origin: Point;
   gridXs: number[];
@@ -26,6 +26,8 @@ export interface GraphLayout {
   intervals: { startX: number; endX: number }[];
   points: (Point & { isIncluded: boolean })[];
   pointLabels: Label[];
+  /** The point labels that found no room clear of the curves, and need a backdrop. */
+  crossedLabels: Label[];
   tickLabels: Label[];
 }
 
@@ -56,6 +58,8 @@ export function computeGraphLayout(graph: Graph, width: number, height: number):
     POINT_FONT_SIZE
   );
 
+  const isOnCurve = (label: Label) => curves.flat().some(segment => doesLineCross(segment, label));
+
   const xTicks = computeTicks(graph.xMin, graph.xMax, width / X_TICK_SPACING);
   const yTicks = computeTicks(graph.yMin, graph.yMax, height / Y_TICK_SPACING);
   // Tick labels run along their axis, or along the nearest edge when the axis is out of view.
@@ -76,9 +80,7 @@ export function computeGraphLayout(graph: Graph, width: number, height: number):
     const { x, y } = label;
     const isInside = x >= 0 && y >= 0 && x + label.width <= width && y + label.height <= height;
     const obstacles = [...points.map(getPointBox), ...pointLabels, ...tickLabels];
-    const isCovered =
-      obstacles.some(box => doBoxesOverlap(box, label)) ||
-      curves.flat().some(segment => doesLineCross(segment, label));
+    const isCovered = obstacles.some(box => doBoxesOverlap(box, label)) || isOnCurve(label);
     if (label.value !== 0 && isInside && !isCovered) {
       tickLabels.push(label);
     }
@@ -95,6 +97,7 @@ export function computeGraphLayout(graph: Graph, width: number, height: number):
     })),
     points,
     pointLabels,
+    crossedLabels: pointLabels.filter(isOnCurve),
     tickLabels,
   };
 }

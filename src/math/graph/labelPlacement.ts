@@ -3,12 +3,12 @@ export interface Point {
   y: number;
 }
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
 
-export type Box = Point & Size;
+type Box = Point & Size;
 
 export interface Label extends Box {
   text: string;
@@ -29,7 +29,7 @@ const DIRECTIONS = [
   [-1, 0],
 ] as const;
 const DISTANCES = [7, 22];
-const COST = { overlap: 100, lineCrossing: 10, extraDistance: 3 };
+const COST = { overlap: 100, nearerPoint: 40, lineCrossing: 10, extraDistance: 3 };
 
 export function measureLabel(text: string, fontSize: number): Size & { text: string } {
   return { text, width: text.length * fontSize * CHARACTER_WIDTH + 4, height: fontSize + 4 };
@@ -73,6 +73,8 @@ export function placeLabels(
         const cost =
           obstacles.filter(box => doBoxesOverlap(box, label)).length * COST.overlap +
           polylines.filter(line => doesLineCross(line, label)).length * COST.lineCrossing +
+          points.filter(other => getDistance(other, label) < getDistance(point, label)).length *
+            COST.nearerPoint +
           distanceIndex * COST.extraDistance;
         return { label, cost };
       })
@@ -80,6 +82,13 @@ export function placeLabels(
     labels.push(candidates.reduce((best, other) => (other.cost < best.cost ? other : best)).label);
   }
   return labels;
+}
+
+function getDistance({ x, y }: Point, box: Box): number {
+  return Math.hypot(
+    x - clamp(x, box.x, box.x + box.width),
+    y - clamp(y, box.y, box.y + box.height)
+  );
 }
 
 export function clamp(value: number, min: number, max: number): number {
