@@ -6,10 +6,10 @@ from threading import Thread
 
 import httpx
 import pytest
-from lemma.solver.pool import SolverPool
 
 from dev.model_server.control import ScriptRegistry
 from dev.model_server.server import create_server
+from lemma.solver.pool import SolverPool
 from tests.answers.helpers import ScriptedModel, send_question
 
 
