@@ -4,10 +4,12 @@ import which from 'which';
 import { API_URL, ports, PREVIEW_URL } from './e2e/support/addresses';
 
 const outputDirectory = `${__dirname}/build/e2e-${ports.api}`;
-const previewOptions = `--outDir "${outputDirectory}/preview" --logLevel warn`;
+// Runs on different ports share no output directory, so Vite's per-project lock is not needed.
+const previewOptions = `--outDir "${outputDirectory}/preview" --logLevel warn --bypass-lock`;
 
 export default defineConfig({
   outputDir: `${outputDirectory}/results`,
+  globalSetup: './e2e/support/waitForWorkers.ts',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
