@@ -13,6 +13,10 @@ export interface AccountOptions {
   imagesUsed?: number;
   email?: string;
   password?: string;
+  subscriptionStatus?: Schemas['SubscriptionStatus'];
+  /** Days until the premium plan's period ends; negative for a period that has ended. */
+  remainingDays?: number;
+  previewFeatures?: Schemas['FeatureKey'][];
 }
 
 /** An account on the real server, for setting up a test's starting state through the API. */
