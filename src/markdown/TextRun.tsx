@@ -3,7 +3,7 @@ import type { ASTNode } from 'react-native-markdown-display';
 
 import { Text } from '../design';
 import { AppearanceContext, useAppearance } from './appearance';
-import { getWritingDirection, isAgainstLayout, isRightToLeft } from './direction';
+import { getDirectionStyle, getProse } from './direction';
 import { getRequiredLineHeight } from './formula/InlineFormula';
 import { formatInlineNodes } from './plainText';
 
@@ -22,8 +22,8 @@ export function TextRun({ node, children }: TextRunProps) {
     ...formulas.map(latex => getRequiredLineHeight(latex, fontSize))
   );
   const runAppearance = useMemo(() => ({ ...appearance, lineHeight }), [appearance, lineHeight]);
-  const isRtl = isRightToLeft(node);
-  const textAlign = appearance.textAlign ?? (isAgainstLayout(isRtl) ? 'right' : 'left');
+  const direction = getDirectionStyle(getProse(node));
+  const textAlign = appearance.textAlign ?? direction.textAlign;
 
   return (
     <AppearanceContext value={runAppearance}>
@@ -37,7 +37,7 @@ export function TextRun({ node, children }: TextRunProps) {
           fontSize,
           lineHeight,
           textAlign,
-          writingDirection: getWritingDirection(isRtl),
+          writingDirection: direction.writingDirection,
         }}
       >
         {children}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, fonts, spacing, Text } from '../design';
 import { type Appearance, AppearanceContext, useAppearance, useFontScale } from './appearance';
-import { getWritingDirection, isAgainstLayout } from './direction';
+import { getDirectionStyle, isAgainstLayout } from './direction';
 
 const LIST_MARKER_WIDTH = 24;
 const QUOTE_APPEARANCE = { color: 'textMuted' } as const;
@@ -43,10 +43,10 @@ export function Heading({ level, children }: ContainerProps & { level: number })
   );
 }
 
-export function Quote({ isRtl, children }: ContainerProps & { isRtl: boolean }) {
+export function Quote({ prose, children }: ContainerProps & { prose: string }) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, isAgainstLayout(isRtl) && styles.reversed]}>
+    <View style={[styles.row, isAgainstLayout(prose) && styles.reversed]}>
       <View style={styles.quoteBar} />
       <View style={[styles.stack, styles.fill]}>
         <AppearanceOverride override={QUOTE_APPEARANCE}>{children}</AppearanceOverride>
@@ -57,18 +57,23 @@ export function Quote({ isRtl, children }: ContainerProps & { isRtl: boolean }) 
 
 export function ListItem({
   marker,
-  isRtl,
+  prose,
   children,
-}: ContainerProps & { marker: string; isRtl: boolean }) {
+}: ContainerProps & { marker: string; prose: string }) {
   const styles = useStyles();
   const { fontSize, lineHeight } = useAppearance();
   const minWidth = LIST_MARKER_WIDTH * useFontScale();
   return (
-    <View style={[styles.row, styles.listItem, isAgainstLayout(isRtl) && styles.reversed]}>
+    <View style={[styles.row, styles.listItem, isAgainstLayout(prose) && styles.reversed]}>
       <Text
         color="textSubtle"
         align="center"
-        style={{ minWidth, fontSize, lineHeight, writingDirection: getWritingDirection(isRtl) }}
+        style={{
+          minWidth,
+          fontSize,
+          lineHeight,
+          writingDirection: getDirectionStyle(prose).writingDirection,
+        }}
       >
         {marker}
       </Text>

@@ -4,22 +4,24 @@ import type { ASTNode } from 'react-native-markdown-display';
 const LETTER = /\p{L}/u;
 const RTL_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-/** Whether the first letter of the prose in `node` belongs to a right-to-left script. */
-export function isRightToLeft(node: ASTNode): boolean {
-  return RTL_LETTER.test(findFirstLetter(node) ?? '');
+/** The alignment and direction of a paragraph, from the first letter of its `text`. */
+export function getDirectionStyle(text: string) {
+  return {
+    textAlign: isAgainstLayout(text) ? 'right' : 'left',
+    writingDirection: isRightToLeft(text) ? 'rtl' : 'ltr',
+  } as const;
 }
 
-/** Whether content in this direction runs against the app's layout, which mirrors left and right. */
-export function isAgainstLayout(isRtl: boolean): boolean {
-  return isRtl !== Boolean(I18nManager.getConstants().isRTL);
+/** Whether `text` runs against the app's layout, which mirrors left and right. */
+export function isAgainstLayout(text: string): boolean {
+  return isRightToLeft(text) !== Boolean(I18nManager.getConstants().isRTL);
 }
 
-export function getWritingDirection(isRtl: boolean): 'rtl' | 'ltr' {
-  return isRtl ? 'rtl' : 'ltr';
+/** The text of `node` without its formulas and code, which are always left-to-right. */
+export function getProse(node: ASTNode): string {
+  return node.type === 'text' ? node.content : node.children.map(getProse).join('');
 }
 
-function findFirstLetter(node: ASTNode): string | undefined {
-  return node.type === 'text'
-    ? LETTER.exec(node.content)?.[0]
-    : node.children.map(findFirstLetter).find(Boolean);
+function isRightToLeft(text: string): boolean {
+  return RTL_LETTER.test(LETTER.exec(text)?.[0] ?? '');
 }

@@ -1,4 +1,5 @@
 export { useFontScale } from './appearance';
+export { getDirectionStyle } from './direction';
 export { DisplayFormula, measureFormulaWidth } from './formula/DisplayFormula';
 export { convertFormulaToText } from './formula/formulaText';
 export { Markdown } from './Markdown';

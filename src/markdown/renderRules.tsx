@@ -9,7 +9,7 @@ import {
 import { useAppearance } from './appearance';
 import { CodeBlock } from './code/CodeBlock';
 import { Heading, HorizontalRule, ListItem, Quote, Stack } from './containers';
-import { isRightToLeft } from './direction';
+import { getProse } from './direction';
 import { DisplayFormula } from './formula/DisplayFormula';
 import { InlineFormula } from './formula/InlineFormula';
 import { getListMarker } from './plainText';
@@ -72,7 +72,7 @@ export const renderRules: RenderRules = {
     <ListItem
       key={node.index}
       marker={getListMarker(list as ASTNode, node.index)}
-      isRtl={isRightToLeft(node)}
+      prose={getProse(node)}
     >
       {children}
     </ListItem>
@@ -84,7 +84,7 @@ export const renderRules: RenderRules = {
   heading5: renderHeading,
   heading6: renderHeading,
   blockquote: (node, children) => (
-    <Quote key={node.index} isRtl={isRightToLeft(node)}>
+    <Quote key={node.index} prose={getProse(node)}>
       {children}
     </Quote>
   ),
