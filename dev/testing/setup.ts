@@ -27,3 +27,7 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: timer => clearTimeout(timer as number),
   clearInterval: timer => clearInterval(timer as number),
 });
+
+// FlashList sets state from an animation frame, also outside the test's act() scopes.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = callback => requestFrame(time => act(() => callback(time)));

@@ -1,7 +1,13 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 
-import { hasErrorCode } from '../api';
-import { ChatBody, ChatHeader, ThreadSkeleton, useConversation, useDraftStore } from '../chat';
+import {
+  ChatBody,
+  ChatHeader,
+  ThreadSkeleton,
+  useConversation,
+  useDraftStore,
+  useIsChatDeleted,
+} from '../chat';
 import { Button, EmptyState, ErrorState, Screen, ScreenHeader } from '../design';
 import { useChat } from '../history';
 import { useAppNavigation, type ScreenProps } from '../navigation';
@@ -17,9 +23,10 @@ function ChatPage({ chatId, isNew = false }: ScreenProps<'Chat'>['route']['param
   const isCreated = !isNew || chat !== undefined;
   const conversation = useConversation(chatId, isCreated);
   const drafts = useDraftStore(isCreated ? chatId : null, chat?.lastMode ?? null);
+  const isDeleted = useIsChatDeleted(chatId);
   const { history } = conversation;
 
-  if (hasErrorCode(history.error, 'not_found')) {
+  if (isDeleted) {
     return (
       <Screen header={<ScreenHeader />}>
         <EmptyState

@@ -18,7 +18,7 @@ import {
   TextField,
   useToast,
 } from '../../design';
-import { useThumbsDown, type FeedbackDetails } from './useThumbsDown';
+import { useFeedback, type FeedbackDetails } from './useFeedback';
 
 const MAX_COMMENT_LENGTH = 500;
 
@@ -38,11 +38,11 @@ interface FeedbackSheetProps {
 /** Asks for the optional reason of a thumbs down that has already been recorded. */
 export function FeedbackSheet({ answer, onDismiss }: FeedbackSheetProps) {
   const { showToast } = useToast();
-  const recordThumbsDown = useThumbsDown();
+  const { sendFeedback } = useFeedback();
   // By answer id, so that a comment is still there after an accidental dismissal.
   const [comments, setComments] = useState<Record<string, string>>({});
   const { mutate, variables, isPending, error, reset } = useMutation({
-    mutationFn: async (details: FeedbackDetails) => answer && recordThumbsDown(answer, details),
+    mutationFn: async (details: FeedbackDetails) => answer && sendFeedback(answer, details),
     onSuccess() {
       showToast('Thanks for your feedback');
       onDismiss();

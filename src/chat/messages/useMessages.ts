@@ -1,8 +1,13 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 
 import { queryKeys, useApi, type ApiClient, type MessagePage } from '../../api';
-import { flattenMessagePages, shareUnchangedMessages, type MessagePages } from './messageCache';
+import {
+  dropOldestPages,
+  flattenMessagePages,
+  shareUnchangedMessages,
+  type MessagePages,
+} from './messageCache';
 
 export type MessageHistory = ReturnType<typeof useMessages>;
 
@@ -19,6 +24,7 @@ export function fetchMessagePage(
 /** The loaded messages of a chat, oldest first. Nothing is requested until `isCreated`. */
 export function useMessages(chatId: string, isCreated: boolean) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     queryKey: queryKeys.messages(chatId),
     queryFn: ({ pageParam, signal }) => fetchMessagePage(api, chatId, pageParam, signal),
@@ -30,6 +36,8 @@ export function useMessages(chatId: string, isCreated: boolean) {
   });
   const data = query.data as MessagePages | undefined;
   const messages = useMemo(() => flattenMessagePages(data), [data]);
+
+  useEffect(() => () => dropOldestPages(queryClient, chatId), [queryClient, chatId]);
 
   async function loadEarlierPage() {
     // A query runs one fetch at a time, and cancelling a refetch would lose the newest messages.

@@ -2,8 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner, Button, createThemedStyles, Panel, sizes, spacing, Text } from '../../design';
-import { convertToPlainText } from '../../markdown';
-import { getDirectionStyle } from '../textDirection';
+import { convertToPlainText, getDirectionStyle } from '../../markdown';
 import { findMissingValues } from './missingValues';
 import { diffWords, type DiffSegment } from './wordDiff';
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorCodeMessage, useIsOnline, type Message } from '../../api';
 import { Banner, Icon, spacing, Text, type IconComponent } from '../../design';
+import { HelpLink } from '../../help';
 import { isInProgress } from '../messages/answerStatus';
 import type { Question } from '../messages/question';
 import type { ThreadAction, ThreadActionHandler } from './threadActions';
@@ -40,7 +41,16 @@ export function AnswerNotice({
     const action = PERMANENT_ERROR_CODES.includes(answer.errorCode)
       ? createAction('Edit', question && { type: 'edit', question })
       : createAction('Retry', question && { type: 'retry', answer });
-    return <Banner message={getErrorCodeMessage(answer.errorCode)} action={action} />;
+    return (
+      <View>
+        <Banner message={getErrorCodeMessage(answer.errorCode)} action={action} />
+        <HelpLink
+          articleId={answer.mode === 'image' ? 'image-problems' : 'failed-answer'}
+          label="Get help"
+          style={styles.helpLink}
+        />
+      </View>
+    );
   }
   if (answer.status === 'stopped') {
     return <StatusLine icon={CircleStop} text="You stopped this answer" />;
@@ -71,4 +81,5 @@ function StatusLine({ icon, text }: { icon: IconComponent; text: string }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  helpLink: { alignSelf: 'flex-start', marginStart: -spacing.sm, marginBottom: -spacing.sm },
 });

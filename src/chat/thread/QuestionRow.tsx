@@ -4,11 +4,10 @@ import { View } from 'react-native';
 
 import { Button, createThemedStyles, IconButton, radii, spacing, Text } from '../../design';
 import { getLanguageName } from '../../languages';
-
+import { getDirectionStyle } from '../../markdown';
 import { MessagePhoto, PendingPhoto } from '../../photo';
 import { VoiceNoteLabel } from '../../voice';
 import type { Question } from '../messages/question';
-import { getDirectionStyle } from '../textDirection';
 import type { ThreadActionHandler } from './threadActions';
 
 /** A pasted document is collapsed, so that it does not push its answer off the screen. */

@@ -8,7 +8,7 @@ import { convertToPlainText, SelectTextSheet } from '../../markdown';
 import { PracticeSheet } from '../../math';
 import { useServices } from '../../services';
 import { FeedbackSheet } from '../feedback/FeedbackSheet';
-import { useThumbsDown } from '../feedback/useThumbsDown';
+import { useFeedback } from '../feedback/useFeedback';
 import type { Question } from '../messages/question';
 import type { Conversation } from '../useConversation';
 import type { ThreadAction, ThreadActionHandler } from './threadActions';
@@ -20,7 +20,7 @@ export function useThreadActions(conversation: Conversation, onEdit: (question: 
   const { clipboard, share } = useServices();
   const { showToast, showErrorToast } = useToast();
   const shareImage = useShareImage();
-  const recordThumbsDown = useThumbsDown();
+  const { recordThumbsDown } = useFeedback();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
 
   async function runAction(action: ThreadAction) {

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Account } from '../support/account';
+import { ChatPage } from '../support/chat';
+import { PAUSE, scriptModel } from '../support/model';
+import { expect, test as base } from '../support/test';
+
+const WORDS = Array.from({ length: 100 }, (_value, index) => `word${index + 1} `);
+const LINES = Array.from({ length: 80 }, (_value, index) => `Line ${index + 1}.\n\n`);
+
+const test = base.extend<{ account: Account; chat: ChatPage; question: string }>({
+  account: async ({ createAccount }, provide) => provide(await createAccount()),
+  async chat({ page, account }, provide) {
+    await account.openApp(page);
+    const chat = new ChatPage(page);
+    await chat.openNew();
+    await provide(chat);
+  },
+  // Unique, so that no other test takes this test's scripted reply.
+  question: ({ account }, provide) => provide(`Count ${account.session.user.id.slice(0, 8)}`),
+});
+
+async function getQuestionsUsed(account: Account): Promise<number> {
+  return (await (await account.callApi('GET', '/usage')).json()).questionsUsed;
+}
+
+test('Stop keeps the partial answer', async ({ chat, request, question }) => {
+  await scriptModel(request, { match: question, chunks: ['The start', PAUSE, ' and the rest'] });
+  await chat.send(question);
+  await expect(chat.lastAnswer).toContainText('The start');
+
+  await chat.getButton('Stop').click();
+
+  await expect(chat.lastAnswer).toHaveText('The startYou stopped this answer');
+});
+
+test('Retry answers a failed question, which counts once', async ({
+  chat,
+  request,
+  question,
+  account,
+}) => {
+  await scriptModel(request, { match: question, chunks: ['Half'], finishReason: null });
+  await chat.ask(question);
+  await scriptModel(request, { match: question, chunks: ['The whole answer'] });
+
+  await chat.getButton('Retry').click();
+
+  await expect(chat.lastAnswer).toHaveText('The whole answer');
+  expect(await getQuestionsUsed(account)).toBe(1);
+});
+
+for (const interruption of ['the network is lost', 'the app restarts']) {
+  test(`shows each word once after ${interruption}`, async ({
+    page,
+    chat,
+    request,
+    question,
+    account,
+  }) => {
+    const chunks = [...WORDS.slice(0, 20), PAUSE, ...WORDS.slice(20)];
+    const script = await scriptModel(request, { match: question, chunks });
+    await chat.send(question);
+    await expect(chat.lastAnswer).toContainText('word20');
+
+    if (interruption === 'the app restarts') {
+      await page.reload();
+      await chat.open(question);
+      await expect(chat.lastAnswer).toContainText('word20');
+      await script.resume();
+    } else {
+      await page.context().setOffline(true);
+      await expect(chat.lastAnswer).toContainText("Continues when you're back online");
+      await script.resume();
+      await page.context().setOffline(false);
+    }
+
+    await chat.waitForAnswer();
+    await expect(chat.lastAnswer).toHaveText(WORDS.join('').trim());
+    expect(await getQuestionsUsed(account)).toBe(1);
+  });
+}
+
+test('Continue extends an answer that reached the output limit', async ({
+  chat,
+  request,
+  question,
+}) => {
+  await scriptModel(request, { match: question, chunks: ['Divide both'], finishReason: 'length' });
+  await chat.ask(question);
+
+  await chat.getButton('Continue').click();
+
+  await expect(chat.getButton('Continue')).toBeHidden();
+  await chat.waitForAnswer();
+  await expect(chat.answers).toHaveText([/^Divide both.+/]);
+});
+
+test('follows a stream only while the reader is at the bottom', async ({
+  page,
+  chat,
+  request,
+  question,
+}) => {
+  const chunks = [...LINES.slice(0, 30), PAUSE, ...LINES.slice(30)];
+  const script = await scriptModel(request, { match: question, chunks, delayMs: 10 });
+  await chat.send(question);
+  await expect(page.getByText('Line 30.')).toBeInViewport();
+  const thirdLine = page.getByText('Line 3.');
+  await thirdLine.scrollIntoViewIfNeeded();
+  await chat.getButton('Jump to latest').waitFor();
+  const position = await thirdLine.boundingBox();
+
+  await script.resume();
+  await chat.waitForAnswer();
+
+  expect(await thirdLine.boundingBox()).toEqual(position);
+  await chat.getButton('Jump to latest').click();
+  await expect(page.getByText('Line 80.')).toBeInViewport();
+});
+
+base(
+  'opens a long chat at its end and pages back to its start',
+  async ({ page, createAccount }) => {
+    const account = await createAccount({ plan: 'premium' });
+    const chatId = randomUUID();
+    for (let number = 1; number <= 20; number++) {
+      await account.askQuestion(`${number} + 1`, 'math', chatId);
+    }
+    await account.openApp(page);
+    const chat = new ChatPage(page);
+
+    await chat.open('1 + 1');
+
+    await expect(page.getByRole('heading', { name: 'Answer: 21' })).toBeInViewport();
+    await expect(async () => {
+      await page.getByTestId('thread').evaluate(list => list.scrollBy(0, -2000));
+      await expect(chat.questions.getByText('1 + 1', { exact: true })).toBeInViewport({
+        timeout: 200,
+      });
+    }).toPass({ intervals: [0] });
+  }
+);

@@ -1,0 +1,156 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createInMemoryApi, createSolution } from '../../../dev/testing';
+import {
+  addTurn,
+  getComposerField,
+  pressButton,
+  renderChat,
+  SEND_ROUTE,
+  sendText,
+} from '../../../dev/testing/chat';
+import type { Message } from '../../api';
+
+async function renderTurn(fields: Partial<Message>, questionText = 'Question') {
+  const api = createInMemoryApi();
+  const answer = addTurn(api, questionText, fields);
+  const app = await renderChat({ api, chatId: answer.chatId });
+  const getSentBody = () => api.getRequests('post', SEND_ROUTE).at(-1)?.body;
+  return { ...app, answer, getSentBody };
+}
+
+test('keeps the asterisks of a product in both bubbles', async () => {
+  await renderTurn({ text: '7*8*9 = 504' }, '7*8*9');
+
+  expect(screen.getByText('7*8*9')).toBeOnTheScreen();
+  expect(screen.getByText('7*8*9 = 504')).toBeOnTheScreen();
+});
+
+test('copies and shares text without Markdown markers', async () => {
+  const { services } = await renderTurn({ text: 'Dear Sam,\n\nSee you **Friday**.\n\nKim' });
+
+  await pressButton('Copy');
+  await pressButton('Share');
+
+  expect(services.clipboard.text).toBe('Dear Sam,\n\nSee you Friday.\n\nKim');
+  expect(services.share.texts).toEqual([services.clipboard.text]);
+});
+
+test('opens the whole answer in one selectable field', async () => {
+  await renderTurn({ text: 'Dear Sam,\n\nSee you **Friday**.' });
+
+  await pressButton('Select text');
+
+  expect(screen.getByDisplayValue('Dear Sam,\n\nSee you Friday.')).toBeOnTheScreen();
+});
+
+test('hides the earlier answer while its replacement is written', async () => {
+  const { api, answer, getSentBody } = await renderTurn({ text: 'Earlier answer' });
+  api.answers.holdNext();
+
+  await pressButton('Regenerate');
+
+  await screen.findByRole('button', { name: 'Stop' });
+  expect(getSentBody()).toMatchObject({ text: 'Question', replacesQuestionId: answer.questionId });
+  expect(screen.queryByText('Earlier answer')).toBeNull();
+  expect(screen.getAllByTestId('question')).toHaveLength(1);
+});
+
+test('shows the earlier answer again when its replacement fails', async () => {
+  const { api } = await renderTurn({ text: 'Earlier answer' });
+  const replacement = api.answers.holdNext();
+  await pressButton('Regenerate');
+
+  await act(async () => replacement.finish({ status: 'failed', errorCode: 'model_unavailable' }));
+
+  expect(await screen.findByText('Earlier answer')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getAllByTestId('question')).toHaveLength(1);
+});
+
+test('replaces the last question with its edit, and then restores the draft', async () => {
+  await renderTurn({ text: 'Earlier answer' }, 'Frist question');
+  fireEvent.changeText(getComposerField(), 'My draft');
+  await pressButton('Edit question');
+  expect(getComposerField()).toHaveDisplayValue('Frist question');
+
+  await sendText('First question');
+
+  await screen.findByText('Sample answer');
+  expect(screen.getByTestId('question')).toHaveTextContent('First question');
+  expect(getComposerField()).toHaveDisplayValue('My draft');
+});
+
+test('restores the draft when an edit is cancelled', async () => {
+  await renderTurn({ text: 'Answer' });
+  fireEvent.changeText(getComposerField(), 'My draft');
+  await pressButton('Edit question');
+
+  await pressButton('Cancel');
+
+  expect(getComposerField()).toHaveDisplayValue('My draft');
+});
+
+test('offers Continue, and no final answer, when the output limit was reached', async () => {
+  const { answer, getSentBody } = await renderTurn({
+    mode: 'math',
+    text: '1. Add 4\n2. Simplify\n3. Divide both',
+    isTruncated: true,
+  });
+  expect(screen.getByText('This answer reached its length limit.')).toBeOnTheScreen();
+  expect(screen.queryByText(/Answer:/)).toBeNull();
+
+  await pressButton('Continue');
+
+  expect(getSentBody()).toMatchObject({
+    isContinuation: true,
+    replacesQuestionId: answer.questionId,
+  });
+});
+
+test('asks for an explanation of a step', async () => {
+  const text = '1. Add 4 to both sides.\n2. Divide by 3.\n\nAnswer: $x = 5$';
+  const { getSentBody } = await renderTurn({ mode: 'math', text, solution: createSolution() });
+
+  await pressButton('Explain step 2');
+
+  expect(getSentBody()).toMatchObject({ mode: 'ask', text: 'Explain step 2: Divide by 3.' });
+});
+
+test('exports every page of the chat as Markdown', async () => {
+  const api = createInMemoryApi();
+  const { id: chatId } = api.addChat({ title: 'Products' });
+  for (let turnNumber = 1; turnNumber <= 40; turnNumber++) {
+    addTurn(api, `7*8*${turnNumber}`, { chatId, turnNumber, text: `**${56 * turnNumber}**` });
+  }
+  const { services } = await renderChat({ api, chatId });
+
+  await pressButton('Chat options');
+  await pressButton('Export as Markdown');
+
+  await waitFor(() => expect(services.share.documents).toHaveLength(1));
+  const { name, content } = services.share.documents[0]!;
+  expect(name).toBe('Products.md');
+  expect(content).toMatch(/^# Products\n\n## You\n\n7\\\*8\\\*1\n\n## Lemma\n\n\*\*56\*\*\n/);
+  expect(content.match(/## Lemma/g)).toHaveLength(40);
+});
+
+test('returns to the list after the chat is deleted from its menu', async () => {
+  const { api, getCurrentRoute } = await renderTurn({ text: 'Answer' });
+  await pressButton('Chat options');
+  await pressButton('Delete');
+
+  await pressButton('Delete');
+
+  expect(getCurrentRoute()?.name).toBe('ChatList');
+  expect(api.chats.size).toBe(0);
+});
+
+test('says so when another device deletes the chat', async () => {
+  const { api } = await renderTurn({ text: 'Answer' });
+
+  api.chats.clear();
+  await act(async () => api.notifyChange({ resource: 'chats' }));
+
+  expect(await screen.findByText('This chat was deleted')).toBeOnTheScreen();
+});
