@@ -1,11 +1,15 @@
-import { createEmail, getField, pressButton } from '../support/accountScreens';
+import { getField, pressButton } from '../support/accountScreens';
 import { captureState, captureStateAtAllWidths } from '../support/screenshots';
 import { test } from '../support/test';
 
 const LONG_EMAIL = 'maximiliane.featherstonehaugh-cholmondeley@students.university.example.com';
 
 test('settings and its sheets', async ({ page, createAccount }) => {
-  const account = await createAccount({ email: createEmail(), questionsUsed: 9, imagesUsed: 1 });
+  const account = await createAccount({
+    email: 'kim@example.com',
+    questionsUsed: 9,
+    imagesUsed: 1,
+  });
   await account.openApp(page);
   await pressButton(page, 'Settings');
   await page.getByText('9/15').waitFor();

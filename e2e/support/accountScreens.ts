@@ -7,7 +7,7 @@ import { API_URL } from './addresses';
 export const PASSWORD = 'correct horse';
 
 export function createEmail() {
-  return `sam.${randomUUID().slice(0, 4)}@example.com`;
+  return `${randomUUID().slice(0, 6)}@example.com`;
 }
 
 export function pressButton(page: Page, name: string | RegExp) {

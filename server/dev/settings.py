@@ -48,6 +48,8 @@ def create_default_variables(api_port: int) -> dict[str, str]:
         "MODERATION_MODEL_URL": model_url,
         "MODERATION_MODEL_NAME": "stand-in",
         "CONSOLE_COOKIE_SECURE": "false",
+        "LOG_FORMAT": "text",
+        "LOG_LEVEL": "WARNING",
         "MAIL_SERVER": "127.0.0.1",
         "MAIL_PORT": str(api_port + MAIL_PORT_OFFSET),
         "MAIL_SECURITY": "none",

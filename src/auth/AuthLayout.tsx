@@ -20,7 +20,7 @@ export function AuthLayout({ emblem, title, subtitle, isRoot = false, children }
     <Screen
       isScrollable
       header={!isRoot && <ScreenHeader />}
-      contentStyle={[styles.content, isRoot && styles.centered]}
+      contentStyle={[styles.content, isRoot && styles.headerless]}
     >
       <View style={styles.column}>
         {emblem}
@@ -38,7 +38,7 @@ export function AuthLayout({ emblem, title, subtitle, isRoot = false, children }
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  centered: { justifyContent: 'center', paddingTop: spacing.lg },
+  headerless: { paddingTop: spacing.xxl },
   column: { width: '100%', maxWidth: FORM_MAX_WIDTH, gap: spacing.md },
   title: { marginTop: spacing.sm },
   subtitle: { marginTop: -spacing.xs, marginBottom: spacing.sm },

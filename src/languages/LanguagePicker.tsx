@@ -6,6 +6,8 @@ import { EmptyState, OptionRow, SearchField, SectionLabel, Sheet, spacing } from
 import { getLanguages, searchLanguages } from './languages';
 
 const COMMON_CODES = ['en', 'es', 'fr', 'de', 'pt', 'zh', 'ar', 'hi'];
+/** Keeps a right-to-left name aligned with the English name above it. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 interface LanguageListProps {
   selectedCode: string | null;
@@ -72,7 +74,7 @@ function LanguageList({ selectedCode, recentCodes = [], onSelect }: LanguageList
           renderItem={({ item: { code, name, nativeName } }) => (
             <OptionRow
               title={name}
-              subtitle={nativeName === name ? undefined : nativeName}
+              subtitle={nativeName === name ? undefined : LEFT_TO_RIGHT_MARK + nativeName}
               isSelected={code === selectedCode}
               onPress={() => onSelect(code)}
             />

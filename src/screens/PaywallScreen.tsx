@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,7 @@ import type { BillingPlan } from '../services';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { plan, isAnonymous } = useUser();
+  const isFocused = useIsFocused();
   const { showToast } = useToast();
   const { data: plans } = usePlans();
   const [chosenPlan, setChosenPlan] = useState<BillingPlan>();
@@ -16,11 +18,11 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
 
   // The server decides the plan, so this follows the user and not the store's result.
   useEffect(() => {
-    if (plan === 'premium') {
+    if (plan === 'premium' && isFocused) {
       showToast('You have Lemma Premium');
       navigation.goBack();
     }
-  }, [plan, navigation, showToast]);
+  }, [plan, isFocused, navigation, showToast]);
 
   return (
     <Screen

@@ -7,7 +7,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
     <AuthLayout
       emblem={<Logo />}
       title="Create your account"
-      subtitle="It’s free, and your chats follow you to every device."
+      subtitle="It’s free, and your chats are saved on every device where you sign in."
     >
       <RegistrationForm onSignIn={() => navigation.goBack()} />
       <AiDisclosure />

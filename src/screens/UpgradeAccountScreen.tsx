@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState } from 'react';
 
@@ -7,16 +8,17 @@ import type { ScreenProps } from '../navigation';
 
 export function UpgradeAccountScreen({ navigation }: ScreenProps<'UpgradeAccount'>) {
   const { isAnonymous } = useUser();
+  const isFocused = useIsFocused();
   const { showToast } = useToast();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   // Follows the user, not the response, so it also covers an upgrade whose response was lost.
   useEffect(() => {
-    if (!isAnonymous) {
+    if (!isAnonymous && isFocused) {
       showToast('Account created. Your chats are saved.');
       navigation.goBack();
     }
-  }, [isAnonymous, navigation, showToast]);
+  }, [isAnonymous, isFocused, navigation, showToast]);
 
   return (
     <AuthLayout

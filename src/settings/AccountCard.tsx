@@ -18,15 +18,19 @@ export function AccountCard() {
     <View style={styles.container}>
       <Panel style={styles.card}>
         <View style={styles.header}>
-          <IconTile icon={isPremium ? Sparkles : UserIcon} />
           <View style={styles.identity}>
-            <Text variant="rowStrong">{email ?? (isAnonymous ? 'Guest' : 'Your account')}</Text>
-            <Text
-              variant={isPremium ? 'secondaryStrong' : 'secondary'}
-              color={isPremium ? 'accent' : 'textSubtle'}
-            >
-              {isPremium ? 'Premium' : 'Free plan'}
-            </Text>
+            <IconTile icon={isPremium ? Sparkles : UserIcon} />
+            <View style={styles.identityText}>
+              <Text variant="rowStrong" numberOfLines={1} ellipsizeMode="middle">
+                {email ?? (isAnonymous ? 'Guest' : 'Your account')}
+              </Text>
+              <Text
+                variant={isPremium ? 'secondaryStrong' : 'secondary'}
+                color={isPremium ? 'accent' : 'textSubtle'}
+              >
+                {isPremium ? 'Premium' : 'Free plan'}
+              </Text>
+            </View>
           </View>
           {!isPremium && (
             <Button
@@ -44,7 +48,7 @@ export function AccountCard() {
           <ListRow
             leading={<IconTile icon={ShieldCheck} tone="success" />}
             title="Create account"
-            subtitle="Keep your chats if you change phones"
+            subtitle="Keep your chats on any phone"
             onPress={() => navigation.navigate('UpgradeAccount')}
           />
         </ListPanel>
@@ -56,8 +60,15 @@ export function AccountCard() {
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
   card: { gap: spacing.lg },
-  // The button moves to a row of its own when the email would get too little width.
+  // The button moves to a row of its own when it does not fit beside the email.
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  identity: { flexGrow: 100, flexShrink: 1, flexBasis: 150 },
+  identity: {
+    flexDirection: 'row',
+    flexGrow: 100,
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  identityText: { flexShrink: 1 },
   button: { flexGrow: 1 },
 });

@@ -16,7 +16,7 @@ const FEATURES = {
   practice: {
     icon: Dumbbell,
     title: 'Practice',
-    subtitle: 'Try a similar problem and get it checked',
+    subtitle: 'Try a similar problem yourself',
   },
 } satisfies Record<FeatureKey, object>;
 

@@ -7,7 +7,7 @@ import { useToast } from '../design';
 type AccountChanges = Schemas['UpdateAccount'];
 
 /** Saves changes and, once the server has them, updates the cached user. */
-export function useUpdateAccount(onError?: (error: unknown) => void) {
+export function useUpdateAccount(onError?: (error: Error) => void) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
