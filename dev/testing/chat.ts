@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 
 import type { Message } from '../../src/api';
+import type { RootStackParamList } from '../../src/navigation';
 import type { TestApi } from '../api';
 import { renderApp } from './index';
 
@@ -12,14 +13,20 @@ type RenderOptions = Omit<NonNullable<Parameters<typeof renderApp>[0]>, 'route'>
 /** Renders the app on the chat `chatId`, or on a new chat. */
 export async function renderChat({ chatId, ...options }: RenderOptions & { chatId?: string } = {}) {
   const params = chatId ? { chatId } : { chatId: createUuid(), isNew: true };
-  const app = await renderApp({ ...options, route: { name: 'Chat', params } });
-  await screen.findByText(/^(Ask|Get more|Retry|You've used.*)$/);
+  const app = await renderApp(options);
+
+  async function openChat(chatParams: RootStackParamList['Chat']) {
+    await app.navigate({ name: 'Chat', params: chatParams });
+    // The composer, the limit card or the error state.
+    await screen.findByText(/^(Ask|You've used.*|Retry)$/);
+  }
+
+  await openChat(params);
   return {
     ...app,
     chatId: params.chatId,
-    openChat: (id = params.chatId) => app.navigate({ name: 'Chat', params: { chatId: id } }),
-    openNewChat: () =>
-      app.navigate({ name: 'Chat', params: { chatId: createUuid(), isNew: true } }),
+    openChat: () => openChat({ chatId: params.chatId }),
+    openNewChat: () => openChat({ chatId: createUuid(), isNew: true }),
   };
 }
 

@@ -37,6 +37,7 @@ test('Tutor mode reveals the steps before the answer', async ({ page, createAcco
 
   await chat.getButton('Show first step').click();
   await expect(chat.lastAnswer.getByRole('listitem')).toHaveCount(1);
+  await chat.getButton('Show next step').click();
   await expect(answer).toBeHidden();
   await chat.getButton('Show answer').click();
 

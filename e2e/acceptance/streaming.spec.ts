@@ -105,8 +105,8 @@ test('follows a stream only while the reader is at the bottom', async ({
   const chunks = [...LINES.slice(0, 30), PAUSE, ...LINES.slice(30)];
   const script = await scriptModel(request, { match: question, chunks, delayMs: 10 });
   await chat.send(question);
-  await expect(page.getByText('Line 30.')).toBeInViewport();
-  const thirdLine = page.getByText('Line 3.');
+  await expect(chat.lastAnswer.getByText('Line 30.')).toBeInViewport();
+  const thirdLine = chat.lastAnswer.getByText('Line 3.');
   await thirdLine.scrollIntoViewIfNeeded();
   await chat.getButton('Jump to latest').waitFor();
   const position = await thirdLine.boundingBox();
@@ -116,7 +116,7 @@ test('follows a stream only while the reader is at the bottom', async ({
 
   expect(await thirdLine.boundingBox()).toEqual(position);
   await chat.getButton('Jump to latest').click();
-  await expect(page.getByText('Line 80.')).toBeInViewport();
+  await expect(chat.lastAnswer.getByText('Line 80.')).toBeInViewport();
 });
 
 base(

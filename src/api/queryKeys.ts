@@ -15,6 +15,7 @@ export const queryKeys = {
   messageSearch: (query: string) => ['chats', 'messageSearch', query] as const,
   /** Holds `InfiniteData<MessagePage>`. */
   messages: (chatId: string) => ['messages', chatId] as const,
+  recentLanguages: ['recentLanguages'],
   help: ['help'],
   mediaAvailability: ['media', 'availability'],
   attachmentFile: (attachmentId: string) => ['media', 'file', attachmentId] as const,

@@ -22,6 +22,7 @@ import { EditNotice } from './EditNotice';
 import { LengthCounter } from './LengthCounter';
 import { ModeChips } from './ModeChips';
 import { SendButton } from './SendButton';
+import { ShrinkableStack } from './ShrinkableStack';
 import { TargetLanguageChip } from './TargetLanguageChip';
 import { useCaretInsertion } from './useCaretInsertion';
 import { useDraftSubmission } from './useDraftSubmission';
@@ -84,35 +85,41 @@ export function Composer({ drafts, conversation, photoInput, inputRef }: Compose
   }
 
   if (visibleLimit) {
-    return <LimitCard limit={visibleLimit} draftText={text} onSelectMode={selectMode} />;
+    return (
+      <ShrinkableStack>
+        <LimitCard limit={visibleLimit} draftText={text} onSelectMode={selectMode} />
+      </ShrinkableStack>
+    );
   }
   return (
     <View style={styles.composer}>
-      {error !== null && (
-        <Banner
-          message={`Not sent. ${getErrorMessage(error)}`}
-          action={
-            isOnline && status === 'idle' ? { label: 'Retry', onPress: sendDraft } : undefined
-          }
-        />
-      )}
-      {edit && <EditNotice hasPhoto={!photo && hasPhoto} onCancel={cancelEdit} />}
-      {mode === 'image' && <ImagesUnavailableNotice />}
-      {hasUnusablePhoto && (
-        <Banner
-          tone="warning"
-          message="Image mode can't use a photo. Choose another mode for it."
-        />
-      )}
-      {photo && <ComposerPhoto photo={photo} onRemove={photoInput.removePhoto} />}
-      {mode === 'translate' && (
-        <TargetLanguageChip
-          code={targetLanguage}
-          recentCodes={recentCodes}
-          onSelect={selectLanguage}
-        />
-      )}
-      {mode === 'math' && <SymbolRow onInsert={insertText} />}
+      <ShrinkableStack>
+        {error !== null && (
+          <Banner
+            message={`Not sent. ${getErrorMessage(error)}`}
+            action={
+              isOnline && status === 'idle' ? { label: 'Retry', onPress: sendDraft } : undefined
+            }
+          />
+        )}
+        {edit && <EditNotice hasPhoto={!photo && hasPhoto} onCancel={cancelEdit} />}
+        {mode === 'image' && <ImagesUnavailableNotice />}
+        {hasUnusablePhoto && (
+          <Banner
+            tone="warning"
+            message="Image mode can't use a photo. Choose another mode for it."
+          />
+        )}
+        {photo && <ComposerPhoto photo={photo} onRemove={photoInput.removePhoto} />}
+        {mode === 'translate' && (
+          <TargetLanguageChip
+            code={targetLanguage}
+            recentCodes={recentCodes}
+            onSelect={selectLanguage}
+          />
+        )}
+        {mode === 'math' && <SymbolRow onInsert={insertText} />}
+      </ShrinkableStack>
       <ModeChips selectedMode={mode} onSelect={selectMode} />
       <ComposerField
         ref={inputRef}
@@ -148,5 +155,5 @@ export function Composer({ drafts, conversation, photoInput, inputRef }: Compose
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: spacing.xs },
+  composer: { flexShrink: 1, gap: spacing.xs },
 });

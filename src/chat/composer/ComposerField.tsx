@@ -16,7 +16,7 @@ import {
 /** Text longer than this takes the full width, and the buttons move below it. */
 const MAX_INLINE_LENGTH = 40;
 /** Leaves room for the chips and part of the thread above an open keyboard. */
-const MAX_WINDOW_FRACTION = 0.19;
+const MAX_WINDOW_FRACTION = 0.17;
 const BUTTON_INSET = 3;
 const BETWEEN_BUTTONS = {
   minHeight: sizes.control,
@@ -84,7 +84,6 @@ const useStyles = createThemedStyles(colors => ({
   focused: { borderColor: colors.accentTrack },
   input: {
     paddingHorizontal: 0,
-    paddingTop: 14,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
@@ -94,9 +93,11 @@ const useStyles = createThemedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  inlineInput: { ...BETWEEN_BUTTONS, paddingBottom: 14 },
+  inlineInput: { ...BETWEEN_BUTTONS, paddingTop: 14, paddingBottom: 14 },
   expandedInput: {
     marginHorizontal: spacing.lg,
+    marginTop: 14,
+    paddingTop: 0,
     paddingBottom: 0,
   },
   counter: { ...BETWEEN_BUTTONS, justifyContent: 'center' },

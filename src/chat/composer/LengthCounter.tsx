@@ -16,7 +16,7 @@ export function LengthCounter({ length, maxLength }: LengthCounterProps) {
   const excess = length - maxLength;
   return excess > 0 ? (
     <Text role="alert" variant="captionStrong" color="danger" align="right">
-      {`${count} · ${excess.toLocaleString()} too many`}
+      {`${count} · ${excess.toLocaleString()} over`}
     </Text>
   ) : (
     <Text variant="caption" color="textSubtle" align="right">

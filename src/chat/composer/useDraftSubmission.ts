@@ -9,7 +9,7 @@ import type { DraftStore } from './DraftStore';
 
 /** Sends the draft, and keeps the error of a send that failed until the draft changes. */
 export function useDraftSubmission(drafts: DraftStore, conversation: Conversation) {
-  const { chatId, history, sendQuestion } = conversation;
+  const { chatId, history, status, sendQuestion } = conversation;
   const { discardPhoto } = usePhotoUploads();
   const [error, setError] = useState<unknown>(null);
 
@@ -33,6 +33,13 @@ export function useDraftSubmission(drafts: DraftStore, conversation: Conversatio
     [drafts, error]
   );
 
+  // Only once the field is empty: on iOS a blur commits a pending autocorrection, which refills it.
+  useEffect(() => {
+    if (status === 'sending') {
+      Keyboard.dismiss();
+    }
+  }, [status]);
+
   function submitDraft(targetLanguage: string) {
     const { text, mode, photo, isVoiceNote, edit, submission } = drafts.draft;
     if (text.trim() === '' && !photo && !edit?.attachment) {
@@ -52,7 +59,6 @@ export function useDraftSubmission(drafts: DraftStore, conversation: Conversatio
       isVoiceNote,
       replacesQuestionId: editedQuestion && isLastTurn ? editedQuestion.id : null,
     };
-    Keyboard.dismiss();
     drafts.submit({ chatId, questionId }, () => sendQuestion(question)).catch(setError);
   }
 

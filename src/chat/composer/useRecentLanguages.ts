@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { queryKeys } from '../../api';
 import { useAccountStore } from '../../auth';
 
 const STORAGE_KEY = 'recentTargetLanguages';
@@ -8,24 +9,20 @@ const MAX_RECENT_COUNT = 4;
 /** The account's latest target languages, most recent first. */
 export function useRecentLanguages() {
   const storage = useAccountStore();
-  const [recentCodes, setRecentCodes] = useState<string[]>([]);
-
-  useEffect(() => {
-    storage
-      .getItem(STORAGE_KEY)
-      .then(value => value && setRecentCodes(value.split(',')))
-      .catch(warnOfFailure);
-  }, [storage]);
+  const queryClient = useQueryClient();
+  const { data: recentCodes = [] } = useQuery({
+    queryKey: queryKeys.recentLanguages,
+    queryFn: async () => (await storage.getItem(STORAGE_KEY))?.split(',') ?? [],
+    staleTime: 'static',
+  });
 
   function addRecentCode(code: string) {
     const codes = [...new Set([code, ...recentCodes])].slice(0, MAX_RECENT_COUNT);
-    setRecentCodes(codes);
-    storage.setItem(STORAGE_KEY, codes.join(',')).catch(warnOfFailure);
+    queryClient.setQueryData(queryKeys.recentLanguages, codes);
+    storage
+      .setItem(STORAGE_KEY, codes.join(','))
+      .catch(error => console.warn(`Failed to store ${STORAGE_KEY}`, error));
   }
 
   return { recentCodes, addRecentCode };
-}
-
-function warnOfFailure(error: unknown) {
-  console.warn(`Failed to access ${STORAGE_KEY}`, error);
 }

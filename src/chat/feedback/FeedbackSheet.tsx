@@ -53,6 +53,8 @@ export function FeedbackSheet({ answer, onDismiss }: FeedbackSheetProps) {
   const length = countGraphemes(comment ?? '');
   const isTooLong = length > MAX_COMMENT_LENGTH;
   const setComment = (text: string) => answer && setComments({ ...comments, [answer.id]: text });
+  const sendReason = (reason: FeedbackDetails['reason']) =>
+    mutate({ reason, comment: comment?.trim() || null });
 
   return (
     <Sheet
@@ -66,7 +68,7 @@ export function FeedbackSheet({ answer, onDismiss }: FeedbackSheetProps) {
             label="Send feedback"
             isLoading={isPending && variables.reason === 'other'}
             isDisabled={isTooLong}
-            onPress={() => mutate({ reason: 'other', comment: comment.trim() || null })}
+            onPress={() => sendReason('other')}
           />
         )
       }
@@ -82,8 +84,8 @@ export function FeedbackSheet({ answer, onDismiss }: FeedbackSheetProps) {
             title={title}
             icon={icon}
             trailing={isPending && variables.reason === reason ? <Spinner /> : null}
-            isDisabled={isPending}
-            onPress={() => mutate({ reason })}
+            isDisabled={isPending || isTooLong}
+            onPress={() => sendReason(reason)}
           />
         ))}
         {comment === undefined && (

@@ -6,6 +6,8 @@ import { Button, IconTile, Panel, spacing, Text } from '../../design';
 import { useAppNavigation } from '../../navigation';
 import type { ReachedLimit } from './useReachedLimit';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const OTHER_KINDS = {
   questions: { label: 'Create an image', mode: 'image' },
   images: { label: 'Ask a question', mode: 'ask' },
@@ -71,7 +73,8 @@ function formatDuration(durationMs: number): string {
   const totalMinutes = Math.ceil(durationMs / 60_000);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  return [hours && `${hours}\u00a0h`, minutes && `${minutes}\u00a0min`].filter(Boolean).join(' ');
+  const parts = [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean);
+  return parts.join(' ').replace(/ /g, NO_BREAK_SPACE);
 }
 
 const styles = StyleSheet.create({
@@ -79,5 +82,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 136 },
+  action: { flexGrow: 1, minWidth: 104 },
 });

@@ -54,7 +54,7 @@ export function RevisionCard({ original, revised }: RevisionCardProps) {
       {missingValues.length > 0 && (
         <Banner
           tone="warning"
-          message={`Check before you use this. Missing from your original: ${missingValues.join(', ')}`}
+          message={`Your text has “${missingValues.join('”, “')}”, but this version doesn't. Check it before you use it.`}
         />
       )}
     </>

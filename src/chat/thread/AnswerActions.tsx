@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
-import TextSelect from 'lucide-react-native/icons/text-cursor-input';
+import TextSelect from 'lucide-react-native/icons/square-dashed-text';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';

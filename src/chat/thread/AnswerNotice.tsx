@@ -60,7 +60,7 @@ export function AnswerNotice({
       <Banner
         tone="neutral"
         icon={Scissors}
-        message="This answer reached its length limit."
+        message="This answer was cut off."
         action={createAction('Continue', question && { type: 'continue', question })}
       />
     )

@@ -102,7 +102,7 @@ export function Thread({ rows, conversation, onAction }: ThreadProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  thread: { flex: 1 },
+  thread: { flex: 1, overflow: 'hidden' },
   cell: { paddingHorizontal: spacing.lg },
   header: { alignItems: 'center', justifyContent: 'center', minHeight: sizes.touchTarget },
   ad: { marginVertical: spacing.sm },

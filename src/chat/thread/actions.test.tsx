@@ -91,13 +91,26 @@ test('restores the draft when an edit is cancelled', async () => {
   expect(getComposerField()).toHaveDisplayValue('My draft');
 });
 
+test('asks again with the corrected text that was read from a photo', async () => {
+  const { answer, getSentBody } = await renderTurn(
+    { mode: 'math', text: 'Answer: $x = 4$', photoTranscription: '2x = 8' },
+    ''
+  );
+  await pressButton('Edit the text read from your photo');
+  expect(getComposerField()).toHaveDisplayValue('2x = 8');
+
+  await sendText('2x = 6');
+
+  expect(getSentBody()).toMatchObject({ text: '2x = 6', replacesQuestionId: answer.questionId });
+});
+
 test('offers Continue, and no final answer, when the output limit was reached', async () => {
   const { answer, getSentBody } = await renderTurn({
     mode: 'math',
     text: '1. Add 4\n2. Simplify\n3. Divide both',
     isTruncated: true,
   });
-  expect(screen.getByText('This answer reached its length limit.')).toBeOnTheScreen();
+  expect(screen.getByText('This answer was cut off.')).toBeOnTheScreen();
   expect(screen.queryByText(/Answer:/)).toBeNull();
 
   await pressButton('Continue');
@@ -133,6 +146,17 @@ test('exports every page of the chat as Markdown', async () => {
   expect(name).toBe('Products.md');
   expect(content).toMatch(/^# Products\n\n## You\n\n7\\\*8\\\*1\n\n## Lemma\n\n\*\*56\*\*\n/);
   expect(content.match(/## Lemma/g)).toHaveLength(40);
+});
+
+test('renames the chat from its header', async () => {
+  await renderTurn({ text: 'Answer' });
+  await pressButton('Chat options');
+  await pressButton('Rename');
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Physics lab');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Physics lab' })).toBeOnTheScreen();
 });
 
 test('returns to the list after the chat is deleted from its menu', async () => {
