@@ -51,6 +51,7 @@ class SystemAnswer:
 
     values: dict[str, Node]
     requested: tuple[str, ...]
+    is_selection: bool = False
 
 
 @dataclass(frozen=True)

@@ -63,7 +63,7 @@ class SolverPool:
         self._pool.schedule(os.getpid).result()
 
     def close(self) -> None:
-        self._pool.stop()
+        self._pool.stop()  # type: ignore[no-untyped-call]
         self._pool.join()
 
     def solve_problem(self, text: str) -> Solution | None:

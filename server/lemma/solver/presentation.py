@@ -134,6 +134,8 @@ def create_exact_answer(answer: Answer) -> ExactAnswer:
             return format_sympy(root)
         case RootsAnswer(_, roots):
             return [format_sympy(root) for root in roots]
+        case SystemAnswer(values, (name,), is_selection=True):
+            return format_sympy(values[name])
         case SystemAnswer(values):
             return {name: format_sympy(value) for name, value in values.items()}
     assert isinstance(answer, RealSetAnswer)

@@ -55,7 +55,10 @@ def reduce_fraction(numerator: int, denominator: int, converter: Converter) -> l
     if not is_fraction(result):
         return [Rewrite(f"Divide ${numerator}$ by ${denominator}$.", result)]
     if divisor > 1:
-        return [Rewrite(f"Divide the numerator and the denominator by ${divisor}$.", result)]
+        fraction = format_inline(create_fraction(abs(numerator), abs(denominator)))
+        return [
+            Rewrite(f"Reduce {fraction}: divide the top and the bottom by ${divisor}$.", result)
+        ]
     if numerator < 0 and denominator < 0:
         return [Rewrite("A negative divided by a negative is positive.", result)]
     return [Rewrite("", result)]

@@ -28,6 +28,8 @@ from lemma.solver.syntax.nodes import (
 from lemma.solver.syntax.numbers import count_decimal_places, create_number
 
 Expression = Any  # A SymPy object; SymPy has no type annotations.
+# "radicals" also rationalizes denominators; "mixed" writes x^(1/2) as a root, but not x^(3/2).
+RootNotation = Literal["mixed", "radicals", "exponents"]
 
 MAX_POWER_BITS = 3000
 CONSTANTS = {"pi": sympy.pi, "e": sympy.E, "i": sympy.I, "oo": sympy.oo}
@@ -72,8 +74,9 @@ class Converter:
 
     prefers_decimal: bool = False
     is_positive: bool = False
-    # "radicals" also rationalizes denominators; "mixed" writes x^(1/2) as a root, but not x^(3/2).
-    root_notation: Literal["mixed", "radicals", "exponents"] = "mixed"
+    root_notation: RootNotation = "mixed"
+    # With "radicals", the index that roots of variables keep: ∜(y⁶) is y∜(y²), not y√y.
+    root_index: int = 2
 
     def to_sympy(self, node: Node) -> Expression:
         match node:
@@ -107,8 +110,12 @@ class Converter:
         return create_call(FUNCTION_NAMES[expression.func], *map(self.to_node, expression.args))
 
     def to_fraction_node(self, expression: Expression) -> Node:
-        """Write a sum over one denominator, as in (3 + √5)/2."""
+        """Write a sum over one denominator, as in (3 + √5)/2, unless a term would reduce."""
         top, bottom = sympy.fraction(sympy.together(expression))
+        if expression.is_number and top.is_Add and bottom.is_Integer:
+            terms = sympy.Add.make_args(sympy.expand(expression))
+            if any(term.as_coeff_Mul()[0].q != bottom for term in terms):
+                return self.to_node(sympy.Add(*terms))
         top = sympy.expand(top)
         if bottom == 1 or not top.is_Add or expression.has(sympy.I):
             return self.to_node(sympy.expand(expression) if bottom.is_number else top / bottom)
@@ -131,7 +138,9 @@ class Converter:
                 coefficient *= factor
                 continue
             if is_root and (self.root_notation == "radicals" or base.is_Rational):
-                exponent, remainder = divmod(exponent.p, index := exponent.q)
+                is_shared = expression.free_symbols and self.root_index % exponent.q == 0
+                index = self.root_index if is_shared else exponent.q
+                exponent, remainder = divmod(int(exponent * index), index)
                 radicands[index].append(base**remainder)
             if exponent != 0:
                 is_divisor = sympy.S(exponent).is_Rational and exponent < 0
@@ -180,7 +189,13 @@ def order_terms(expression: Expression) -> list[Expression]:
         terms.sort(
             key=lambda term: (term.has(sympy.I), not term.is_Rational, term.is_negative is True)
         )
-    elif len(terms) == 2 and [term.could_extract_minus_sign() for term in terms] == [True, False]:
-        is_polynomial = all(term.is_polynomial() and term.free_symbols for term in terms)
-        return terms if is_polynomial or terms[1].is_number else terms[::-1]
+        return terms
+    x = next((symbol for symbol in expression.free_symbols if symbol.name == "x"), None)
+    if len(expression.free_symbols) > 1 and x is not None and expression.is_polynomial():
+        terms.sort(key=lambda term: -term.as_powers_dict()[x])
+    if len(terms) == 2 and [term.could_extract_minus_sign() for term in terms] == [True, False]:
+        is_descending = (
+            expression.is_polynomial() and terms[1].free_symbols <= terms[0].free_symbols
+        )
+        return terms if is_descending else terms[::-1]
     return terms

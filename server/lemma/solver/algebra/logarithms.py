@@ -1,6 +1,7 @@
 """Combines a sum of logarithms into one."""
 
 import math
+from fractions import Fraction
 
 from lemma.solver.algebra.functions import get_logarithm_base
 from lemma.solver.syntax.nodes import (
@@ -26,8 +27,8 @@ def combine_logarithms(node: Node) -> Node | None:
     top, bottom, logarithms = list[Node](), list[Node](), list[Node]()
     for sign, term in map(split_sign, get_terms(node)):
         *multipliers, logarithm = get_factors(term)
-        coefficients = [get_rational(multiplier) or 0 for multiplier in multipliers]
-        exponent = sign * math.prod(coefficients)
+        coefficients = [get_rational(multiplier) or Fraction(0) for multiplier in multipliers]
+        exponent = math.prod(coefficients, start=Fraction(sign))
         if not exponent or not is_call(logarithm, "ln", "log"):
             return None
         argument = logarithm.children[0]

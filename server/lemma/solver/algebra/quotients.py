@@ -51,4 +51,7 @@ def divide_expressions(node: Quotient, converter: Converter, splits: bool) -> li
     reduced = sympy.factor(top / bottom) if bottom.is_Add else sympy.expand(top / bottom)
     result = converter.to_fraction_node(reduced)
     is_unchanged = isinstance(result, Quotient) and converter.to_sympy(result.denominator) == bottom
-    return [Rewrite("" if is_unchanged else "Cancel common factors.", result)]
+    reason = (
+        "Divide each term, and reduce." if isinstance(result, Sum) else "Cancel common factors."
+    )
+    return [Rewrite("" if is_unchanged else reason, result)]

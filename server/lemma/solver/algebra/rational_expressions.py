@@ -59,7 +59,8 @@ def factor_polynomial(node: Node) -> Node:
     if not find_variables(node):
         return CONVERTER.to_node(CONVERTER.to_sympy(node))
     factored = create_factored_node(CONVERTER.to_sympy(node))
-    is_irreducible = isinstance(factored, Sum) and len(factored.operands) == len(get_terms(node))
+    term_count = sum(len(get_terms(term)) for term in get_terms(node))
+    is_irreducible = isinstance(factored, Sum) and len(factored.operands) == term_count
     return node if is_irreducible else factored
 
 

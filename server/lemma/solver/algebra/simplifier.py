@@ -1,14 +1,14 @@
 """Simplifies an expression from the inside out, one operation a step."""
 
 from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import sympy
 
 from lemma.solver.algebra import arithmetic
 from lemma.solver.algebra.conversion import Converter
 from lemma.solver.algebra.derivation import Derivation, Rewrite
-from lemma.solver.algebra.functions import evaluate_call
+from lemma.solver.algebra.functions import evaluate_call, get_logarithm_base
 from lemma.solver.algebra.products import distribute_product, expand_power, is_expandable
 from lemma.solver.algebra.quotients import divide_expressions, rationalize_denominator
 from lemma.solver.syntax.nodes import (
@@ -45,7 +45,7 @@ IMAGINARY_UNIT = Constant("i")
 @dataclass(frozen=True)
 class Simplifier:
     converter: Converter
-    # Whether (x + 1)/2 becomes x/2 + 1/2.
+    # Whether a final (x + 1)/2 becomes x/2 + 1/2. Inside a larger expression it always does.
     splits_fractions: bool = True
 
     def derive_steps(self, node: Node) -> list[Rewrite]:
@@ -54,7 +54,7 @@ class Simplifier:
             node
         )
         if not keeps_children:
-            derivation.derive_children(self.derive_steps)
+            derivation.derive_children(replace(self, splits_fractions=True).derive_steps)
         derivation.apply_deriver(self.apply_operation)
         is_unchanged = derivation.current == node and not any(r.reason for r in derivation.rewrites)
         return [] if is_unchanged else derivation.rewrites
@@ -142,6 +142,10 @@ class Simplifier:
                 return []
             is_final = exponent >= 0 and self.converter.root_notation == "exponents"
             return [rewrite] if is_final else self.continue_from(rewrite)
+        if is_call(node.exponent, "ln", "log") and get_logarithm_base(node.exponent) == node.base:
+            return [
+                Rewrite("A power undoes the logarithm with its base.", node.exponent.children[0])
+            ]
         if is_expandable(node):
             rewrites = expand_power(node, self.converter)
             return rewrites + self.derive_steps(rewrites[-1].result)
@@ -158,11 +162,11 @@ class Simplifier:
 
     def apply_function(self, node: Call) -> list[Rewrite]:
         radicand = node.operands[0]
-        if node.name == "root" and isinstance(radicand, Quotient) and node.operands[1] == TWO:
-            if self.converter.root_notation == "radicals":
-                roots = [create_call("root", part, node.operands[1]) for part in radicand.children]
-                reason = "Take the root of the numerator and of the denominator."
-                return self.continue_from(Rewrite(reason, radicand.with_children(roots)))
+        splits_root = self.converter.root_notation == "radicals" and isinstance(radicand, Quotient)
+        if splits_root and node == create_call("root", radicand, TWO):
+            roots = [create_call("root", part, TWO) for part in radicand.children]
+            reason = "Take the root of the numerator and of the denominator."
+            return self.continue_from(Rewrite(reason, radicand.with_children(roots)))
         return evaluate_call(node, self.converter)
 
     def rewrite_term(self, node: Node, reason: str, is_always_step: bool = False) -> list[Rewrite]:
@@ -181,9 +185,9 @@ def absorb_sign(node: Node) -> Node:
     """Treat the minus of -2(x + 1) as part of the factor that is distributed."""
     if isinstance(node, Negation) and isinstance(product := node.operand, Product):
         first, *others = product.operands
-        if isinstance(first, Number | Symbol) and any(isinstance(f, Sum) for f in others):
-            if find_variables(node):
-                return Product((Negation(first), *others))
+        has_brackets = any(isinstance(factor, Sum) for factor in others)
+        if isinstance(first, Number | Symbol) and has_brackets and find_variables(node):
+            return Product((Negation(first), *others))
     return node
 
 

@@ -64,6 +64,8 @@ class Differentiator:
         value = self.converter.to_sympy(body)
         if not value.has(self.symbol):
             return Rewrite("The derivative of a constant is $0$.", ZERO)
+        if body == self.variable:
+            return Rewrite(f"The derivative of {format_inline(body)} is $1$.", ONE)
         if all(
             self.is_power_term(term) for term in sympy.Add.make_args(value)
         ) and self.is_written_out(body):

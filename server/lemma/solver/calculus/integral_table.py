@@ -81,7 +81,7 @@ def integrate_damped_wave(integrand: Expression, x: Expression) -> Expression | 
 def rewrite_rational_function(
     integrand: Expression, x: Expression
 ) -> tuple[str, Expression] | None:
-    top, bottom = sympy.fraction(integrand)
+    top, bottom = sympy.fraction(sympy.together(integrand))
     if not integrand.is_rational_function(x) or not bottom.has(x):
         return None
     parts = sympy.apart(integrand, x)

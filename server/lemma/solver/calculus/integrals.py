@@ -79,7 +79,7 @@ class Integrator:
             terms.append(constant * x ** (exponent + 1) / (exponent + 1))
         reason = "Integrate term by term. " * (len(terms) > 1) + POWER_RULE
         if not integrand.has(x):
-            reason = f"The integral of a constant is that constant times {self.converter.format_inline(x)}."
+            reason = f"A constant integrates to itself times {self.converter.format_inline(x)}."
         return [Rewrite(reason, self.converter.to_node(sympy.Add(*terms)))]
 
     def apply_linearity(self, integrand: Expression, x: Expression) -> list[Rewrite]:
@@ -113,6 +113,8 @@ class Integrator:
             substituted = sympy.factor_terms(integrand.subs(inner, u) / slope).subs(inner, u)
             if substituted.has(x) and not slope.has(x) and is_root_argument(inner, integrand):
                 substituted = substituted.subs(x, sympy.expand(x + (u - inner) / slope))
+            if substituted.has(x) and inner.is_Pow and inner.exp == sympy.S.Half:
+                substituted = eliminate_square(substituted, inner.base - u**2, x)
             if substituted.has(x):
                 continue
             integral = self.create_integral(substituted, u)
@@ -170,8 +172,19 @@ def find_inner_functions(integrand: Expression, x: Expression) -> list[Expressio
     candidates = set()
     for part in integrand.atoms(sympy.Function, sympy.Pow):
         candidates |= {*part.args, part} if part.is_Function or part.base == x else set(part.args)
+    roots = (p for p in integrand.atoms(sympy.Pow) if p.exp.is_Rational and p.exp.q == 2)
+    candidates |= {sympy.sqrt(root.base) for root in roots}
     usable = (part for part in candidates if part.has(x) and part not in (x, integrand))
     return sorted(usable, key=lambda part: (part.is_Pow, -sympy.count_ops(part), str(part)))
+
+
+def eliminate_square(integrand: Expression, constraint: Expression, x: Expression) -> Expression:
+    """Replace x² in `integrand`, if `constraint = 0` has the form ax² + b = 0."""
+    rest, square_term = sympy.expand(constraint).as_independent(x, as_Add=True)
+    coefficient = square_term / x**2
+    return (
+        integrand if coefficient.has(x) else sympy.cancel(integrand.subs(x**2, -rest / coefficient))
+    )
 
 
 def is_root_argument(inner: Expression, integrand: Expression) -> bool:

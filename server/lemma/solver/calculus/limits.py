@@ -74,7 +74,10 @@ class LimitSolver:
         if self.point.is_infinite:
             return False
         substituted = substitute_values(self.body, {self.variable: self.target})
-        function, points = REAL.compile_node(substituted), generate_points(find_variables(substituted))
+        function, points = (
+            REAL.compile_node(substituted),
+            generate_points(find_variables(substituted)),
+        )
         if all(evaluate_function(function, point) is None for point in points):
             return False
         assignment = format_inline(create_relation(self.variable, self.target))

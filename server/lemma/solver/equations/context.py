@@ -56,7 +56,9 @@ class RelationDerivation(Derivation):
         """Solve each relation of the current statement, and return all the steps so far."""
         cases = list(get_alternatives(self.current))
         chains = [context.dispatch(c, context) if isinstance(c, Relation) else [] for c in cases]
-        if len(cases) > 1 and all(len(chain) <= 1 for chain in chains):
+        longest = max(map(len, chains), default=0)
+        has_shared_steps = len({tuple(step.reason for step in chain) for chain in chains}) == 1
+        if len(cases) > 1 and longest <= 2 and not has_shared_steps:
             results = map(get_result, cases, chains)
             self.add_change("Solve each equation.", create_disjunction(results))
             return self.rewrites

@@ -44,9 +44,7 @@ def derive_solutions(equation: Relation, context: Context) -> list[Rewrite]:
     if len(names) > 1 or not names <= METHODS.keys():
         raise UnsupportedProblemError(f"no method solves an equation with kernels {names}")
     name, kernel = names.pop(), kernels[0]
-    if len(kernels) == 1 and name != "root":
-        if not get_kernel_coefficient(equation, kernel, context).is_number:
-            return solve_by_substitution(
-                equation, kernel, {kernel: get_substitute(context)}, context
-            )
+    is_only_kernel = len(kernels) == 1 and name != "root"
+    if is_only_kernel and not get_kernel_coefficient(equation, kernel, context).is_number:
+        return solve_by_substitution(equation, kernel, {kernel: get_substitute(context)}, context)
     return METHODS[name](equation, kernels, context)

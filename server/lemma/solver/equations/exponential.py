@@ -56,8 +56,9 @@ def find_smallest_base(base: Expression) -> Expression:
     """Return the smallest number above 1 that has `base` as a rational power: 2 for 1/8."""
     base = base.base if base.is_Pow else base
     base = 1 / base if base < 1 else base
-    perfect_power = sympy.perfect_power(base) if base.is_Rational else False
-    return sympy.S(perfect_power[0]) if perfect_power else base
+    if base.is_Rational and (perfect_power := sympy.perfect_power(base)):
+        return sympy.S(perfect_power[0])
+    return base
 
 
 def collect_powers(side: Node, context: Context) -> Powers:

@@ -100,11 +100,20 @@ def clear_fractions(derivation: RelationDerivation, context: Context) -> None:
     derivation.add_step(reason, relation.with_children(operands))
 
 
-def collect_variable_terms(derivation: RelationDerivation, context: Context) -> None:
+def swap_sides(derivation: RelationDerivation) -> None:
     relation = derivation.relation
-    if context.has_variable(relation.right) and not context.has_variable(relation.left):
-        swapped = Relation(relation.operands[::-1], (REVERSED_OPERATORS[relation.operators[0]],))
-        derivation.add_step("Swap the sides.", swapped)
+    swapped = Relation(relation.operands[::-1], (REVERSED_OPERATORS[relation.operators[0]],))
+    derivation.add_step("Swap the sides.", swapped)
+
+
+def collect_variable_terms(derivation: RelationDerivation, context: Context) -> None:
+    """Move the variable to the left, after swapping the sides if that saves a step."""
+    left_terms, right_terms = (
+        [context.has_variable(term) for term in get_terms(side)]
+        for side in derivation.relation.operands
+    )
+    if (any(right_terms) and not any(left_terms)) or (all(right_terms) and not all(left_terms)):
+        swap_sides(derivation)
     right = derivation.get_sides(context)[1]
     subtract_from_sides(derivation, context, right.as_independent(context.symbol, as_Add=True)[1])
 

@@ -12,6 +12,7 @@ from lemma.solver.equations.linear import (
     simplify_sides,
     solve_linear,
     subtract_from_sides,
+    swap_sides,
 )
 from lemma.solver.equations.quadratic import apply_quadratic_formula, complete_square
 from lemma.solver.errors import UnsupportedProblemError
@@ -56,15 +57,11 @@ def solve_polynomial(relation: Relation, context: Context) -> list[Rewrite]:
             return split_factors(derivation, context)
     elif power and not uses_formula and (degree == 2 or not context.allows_complex):
         return take_roots(derivation, power, context)
+    if degree == 2 and context.options & {Option.COMPLETING_SQUARE, Option.SQUARE_ROOT}:
+        return take_roots(derivation, complete_square(derivation, context), context)
     write_standard_form(derivation, context)
     if uses_formula:
         return apply_quadratic_formula(derivation, context)
-    if degree == 2 and context.options & {Option.COMPLETING_SQUARE, Option.SQUARE_ROOT}:
-        power = complete_square(derivation, context) or find_only_power(
-            derivation.relation, context
-        )
-        assert power is not None
-        return take_roots(derivation, power, context)
     return solve_standard_form(derivation, context)
 
 
@@ -99,8 +96,11 @@ def solve_standard_form(derivation: RelationDerivation, context: Context) -> lis
 def write_standard_form(derivation: RelationDerivation, context: Context) -> None:
     """Bring the relation to `p(x) = 0`, with coprime coefficients and a positive leading one."""
     simplify_sides(derivation, context)
-    if derivation.relation.left == ZERO and derivation.relation.is_equation:
-        derivation.add_step("Swap the sides.", create_relation(derivation.relation.right, ZERO))
+    left_degree, right_degree = (
+        sympy.degree(s, context.symbol) for s in derivation.get_sides(context)
+    )
+    if right_degree > left_degree:
+        swap_sides(derivation)
     subtract_from_sides(derivation, context, derivation.get_sides(context)[1])
     left = derivation.get_sides(context)[0]
     content = left.as_content_primitive()[0] * sympy.sign(sympy.LC(left, context.symbol))

@@ -1,10 +1,16 @@
-"""The quadratic formula and completing the square, for an equation in standard form."""
+"""The quadratic formula and completing the square."""
 
 import sympy
 
+from lemma.solver.algebra.conversion import Expression
 from lemma.solver.algebra.derivation import Rewrite
 from lemma.solver.equations.context import Context, RelationDerivation
-from lemma.solver.equations.linear import divide_sides, subtract_from_sides
+from lemma.solver.equations.linear import (
+    collect_variable_terms,
+    divide_sides,
+    simplify_sides,
+    subtract_from_sides,
+)
 from lemma.solver.syntax.latex import format_latex
 from lemma.solver.syntax.nodes import (
     NO_SOLUTION,
@@ -55,13 +61,18 @@ def apply_quadratic_formula(derivation: RelationDerivation, context: Context) ->
     return derivation.rewrites
 
 
-def complete_square(derivation: RelationDerivation, context: Context) -> Power | None:
-    """Bring the equation to `(x + p)² = q` and return the square, unless it has no x term."""
+def complete_square(derivation: RelationDerivation, context: Context) -> Power:
+    """Bring a quadratic equation to `(x + p)² = q` and return the square."""
+    simplify_sides(derivation, context)
+    collect_variable_terms(derivation, context)
     a, b, c = sympy.Poly(derivation.get_sides(context)[0], context.symbol).all_coeffs()
-    if b == 0:
-        return None
+    if b**2 == 4 * a * c and b != 0 and sympy.sqrt(a).is_Integer:
+        root = sympy.sqrt(a)
+        return write_square(derivation, root * context.symbol + b / (2 * root), context)
     subtract_from_sides(derivation, context, c)
     divide_sides(derivation, context, a)
+    if b == 0:
+        return Power(context.variable, TWO)
     converter, half = context.converter, b / (2 * a)
     left, right = (side + half**2 for side in derivation.get_sides(context))
     derivation.add_step(
@@ -69,7 +80,11 @@ def complete_square(derivation: RelationDerivation, context: Context) -> Power |
         f"Add its square, {converter.format_inline(half**2)}, to both sides.",
         context.create_equation(left, right),
     )
-    square = Power(converter.to_node(context.symbol + half), TWO)
+    return write_square(derivation, context.symbol + half, context)
+
+
+def write_square(derivation: RelationDerivation, base: Expression, context: Context) -> Power:
+    square = Power(context.converter.to_node(base), TWO)
     derivation.add_step(
         "Write the left side as a square.", create_relation(square, derivation.relation.right)
     )

@@ -55,11 +55,10 @@ def solve_radical(relation: Relation, kernels: list[Node], context: Context) -> 
     rest = isolate_kernel(derivation, kernel, context)
     exponent = get_exponent(kernel)
     index = exponent.denominator
-    if index % 2 == 0 and not context.has_variable(rest):
-        if context.converter.to_sympy(rest).is_negative:
-            name = "A square root" if index == 2 else "An even root"
-            derivation.add_step(f"{name} is never negative, so there is no solution.", NO_SOLUTION)
-            return derivation.rewrites
+    if index % 2 == 0 and context.converter.to_sympy(rest).is_negative:
+        name = "A square root" if index == 2 else "An even root"
+        derivation.add_step(f"{name} is never negative, so there is no solution.", NO_SOLUTION)
+        return derivation.rewrites
     reason = POWER_VERBS.get(index, f"Raise both sides to the power ${index}$.")
     left = create_power(kernel.children[0], exponent.numerator)
     derivation.add_step(reason, create_relation(left, create_power(rest, index)))

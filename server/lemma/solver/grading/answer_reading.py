@@ -18,7 +18,8 @@ from lemma.solver.syntax.nodes import (
 )
 
 NO_SOLUTION = re.compile(
-    r"(?i)(?:[a-z] ?[∈=] ?)?(?:∅|ø|\{ ?\})|none|empty set|(?:there (?:is|are) )?no (?:real )?(?:solution|root)s?"
+    r"(?i)(?:[a-z] ?[∈=] ?)?(?:∅|ø|\{ ?\})|none|empty set"
+    r"|(?:there (?:is|are) )?no (?:real )?(?:solution|root)s?"
     r"|keine lösung|sin solución|no (?:hay|tiene) solución|(?:pas de|aucune) solution|sem solução"
     r"|nessuna soluzione|нет решений|无解|解なし"
 )
@@ -26,8 +27,11 @@ ALL_NUMBERS = re.compile(
     r"(?i)(?:[a-z] ?∈ ?)?R|(?:all|any|every) (?:real )?(?:numbers?|values?(?: of [a-z])?)|all reals"
     r"|infinitely many(?: solutions)?|identity"
 )
+NEGATIONS = frozenset(["not", "no", "nicht", "pas", "non", "não", "не", "but", "except"])
 AND_WORDS = frozenset(["and", "und", "et", "en", "y", "e", "и", "且", "∧"])
-WORD = re.compile(r"(?<![^\W\d_])[^\W\d_θ]+|[∨∧]")
+# A run of Latin letters, a run in another script, or a logical sign.
+WORD = re.compile("[A-Za-zÀ-ÖØ-öø-ɏḀ-ỿ]+|[\u0400-\u1dff\u3001-\ud7af]+|ή|και|[∨∧]")
+APPROXIMATION = re.compile(r"(?<![a-z])([a-df-z] ?~.*)|\(? ?~[^=~]*$")
 INTERVAL = re.compile(r"([(\[\]])(.+)[,;](.+)([)\]\[])|\{(.+)\}")
 
 
@@ -51,29 +55,30 @@ def split_top_level(text: str, separators: str) -> list[str]:
 
 
 def replace_connectives(text: str, variables: list[str]) -> str:
-    """Replace each word between formulas, in any language, by "&" for "and" or by ";"."""
+    """Replace each word between two formulas, in any language, by "&" for "and" or by ";"."""
 
     def replace_word(match: re.Match[str]) -> str:
         word, before, after = match[0], match.string[: match.start()], match.string[match.end() :]
-        is_between = re.search(r"[\w)\]}|],?\s+$", before) and re.match(r"\s+[-\w(±]", after)
-        is_formula = FUNCTION_RUN.fullmatch(word) or set(word) <= {*variables, "e", "i", "C"}
+        is_spaced = re.search(r"[\w)\]}|],?\s+$", before) and re.match(r"\s+[-\w(±]", after)
         # Spanish "o" and "y", Italian "e" and Polish "i" stand directly before a new relation.
-        is_letter = len(word) == 1 and is_between and re.match(r"\s+[a-z] ?[=<>]", after)
-        if not word.isascii() or is_letter or (is_between and not is_formula):
-            if not re.search(r"(?i)\b(?:not|nicht|no|pas|except|but)\b", word):
-                return " & " if word.lower() in AND_WORDS else " ; "
-        return word
+        is_letter = len(word) == 1 and is_spaced and re.match(r"\s+[a-z] ?[=<>]", after)
+        if is_formula_word(word, variables) and not is_letter:
+            return word
+        if not (before.strip() and after.strip()) or word.lower() in NEGATIONS:
+            raise UnsupportedProblemError(f"word {word!r} does not join two formulas")
+        return " & " if word.lower() in AND_WORDS else " ; "
 
     return WORD.sub(replace_word, text)
 
 
+def is_formula_word(word: str, variables: list[str]) -> bool:
+    is_product = len(word) == 1 or set(word) <= {*variables, "e", "i"}
+    return word.isascii() and (is_product or FUNCTION_RUN.fullmatch(word) is not None)
+
+
 def parse_item(text: str, variables: list[str]) -> Node:
-    """Parse one value or relation, without the approximation that may follow it."""
-    text = (
-        re.sub(r"(?<=[^\s=]) ?\(? ?~[^=~]*$", "", text)
-        if re.search(r"[^a-z\s] ?\(? ?~|[a-z]{2} ?~|=.*~|^e ?~", text)
-        else text
-    )
+    """Parse one value or relation. The approximation in "√2 ≈ 1.41" goes, that in "x ≈ 1" stays."""
+    text = APPROXIMATION.sub(r"\1", text)
     node = read_formula(normalize_numbers(text.strip()))
     constants: dict[Node, Node] = {Symbol(n): Constant(n) for n in "ei" if n not in variables}
     return replace_nodes(node, constants)

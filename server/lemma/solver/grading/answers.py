@@ -41,13 +41,16 @@ from lemma.solver.verification.comparison import are_equivalent
 
 NO_LIMIT = re.compile(r"(?i)(?:the limit )?does ?n[o']t exist|dne|no limit")
 VALUE_LABEL = re.compile(
-    r"(?i)^(?:[a-z]'+(?:\([-\w.]+\))?|[a-z]\([a-z]\)|d(?:\^\S+)? ?[a-z]? ?/ ?d[^=]*|(?:lim|∫|gc[df]|hcf|lc[md])[^=]*) ?="
+    r"(?i)^(?:[a-z]'+(?:\([-\w.]+\))?|[a-z]\([a-z]\)|d(?:\^\S+)? ?[a-z]? ?/ ?d[^=]*"
+    r"|(?:lim|∫|gc[df]|hcf|lc[md])[^=]*) ?="
 )
 
 
 def is_answer_correct(answer: Answer, text: str) -> bool:
     """Raise `UnsupportedProblemError` if `text` cannot be read as an answer of this type."""
     text = normalize_answer(text)
+    if not text:
+        raise UnsupportedProblemError("the answer is empty")
     match answer:
         case ValueAnswer():
             return is_value_correct(answer, text)
@@ -63,12 +66,12 @@ def is_answer_correct(answer: Answer, text: str) -> bool:
 
 
 def get_written_values(item: Node, allowed_label: Node | None = None) -> tuple[Node, ...]:
-    """Return the sides of `a = b = c`, without a leading label such as `x`."""
+    """Return the sides of `a = b = c`, without a label such as `x`."""
     if not isinstance(item, Relation):
         return (item,)
     if set(item.operators) != {"="}:
         raise UnsupportedProblemError(f"item {item} is not an exact value")
-    return item.operands[1:] if item.left == allowed_label else item.operands
+    return tuple(side for side in item.operands if side != allowed_label) or item.operands
 
 
 def is_value_correct(answer: ValueAnswer, text: str) -> bool:
@@ -77,14 +80,10 @@ def is_value_correct(answer: ValueAnswer, text: str) -> bool:
         return isinstance(expected, Verbatim) and NO_LIMIT.fullmatch(text) is not None
     text = VALUE_LABEL.sub("", text)
     if answer.unit:
-        match = re.fullmatch(r"(?:.*=)?([-+\d\s.,/()*^{}]+(?:pi)?[\d\s/()]*)(.*)", text)
-        unit = match[2].strip() if match else ""
-        expected_unit = answer.unit.text.strip()
-        if not match or (
-            unit not in ("", expected_unit) and find_unit(unit) != (find_unit(expected_unit) or "")
-        ):
+        text, unit = split_unit(text)
+        expected_unit = split_unit(normalize_answer(f"1{answer.unit.text}"))[1]
+        if unit and (find_unit(unit) or unit) != (find_unit(expected_unit) or expected_unit):
             return False
-        text = match[1]
     variables = find_variables(expected)
     item = parse_item(re.sub(r"(?i)\binf(?:inity)?\b", "∞", text), variables)
     label = item.children[0] if isinstance(item, Relation) else None
@@ -92,12 +91,16 @@ def is_value_correct(answer: ValueAnswer, text: str) -> bool:
     values = get_written_values(item, label if is_label else None)
     if contains_node(expected, Constant("oo")):
         return values == (expected,)
-    return all(are_equivalent(expected, value, answer.is_positive) for value in values) and any(
-        has_form(value, expected, answer.form)
-        for value in values[-1:]
-        + values[1:-1]
-        + values[:1] * (get_rational(values[-1]) is not None)
-    )
+    is_equal = all(are_equivalent(expected, value, answer.is_positive) for value in values)
+    return is_equal and any(has_form(value, expected, answer.form) for value in values)
+
+
+def split_unit(text: str) -> tuple[str, str]:
+    """Split "72 km/h = 20 m/s" into "20" and "m/s"."""
+    quantity = text.rpartition("=")[2]
+    amount = re.match(r"(?:[-+\d\s.,/()*^{}]|pi(?![a-z]))*", quantity)
+    end = amount.end() if amount else 0
+    return quantity[:end], re.split(r" ?\(? ?~", quantity[end:])[0].strip()
 
 
 def is_antiderivative_correct(answer: AntiderivativeAnswer, text: str) -> bool:

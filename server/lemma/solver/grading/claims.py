@@ -6,30 +6,22 @@ from collections.abc import Iterator
 from fractions import Fraction
 
 from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.grading.rounding import is_plausible, parse_side
 from lemma.solver.reading.normalization import normalize_numbers, normalize_text
-from lemma.solver.reading.segmentation import read_formula
 from lemma.solver.results import StepCorrection
 from lemma.solver.syntax.latex import format_latex
 from lemma.solver.syntax.nodes import (
     Node,
-    Number,
     Quotient,
-    Sum,
-    contains_call,
     create_relation,
-    find_variables,
     is_call,
-    replace_nodes,
     split_sign,
-    walk_tree,
 )
 from lemma.solver.syntax.numbers import (
-    count_decimal_places,
     create_number,
     get_rational,
     round_half_up,
 )
-from lemma.solver.verification.evaluation import FLOAT
 
 MAX_CORRECTION_COUNT = 10
 STEP_MARKERS = (
@@ -40,7 +32,7 @@ CODE = re.compile(r"(?s)```.*?(?:```|$)|`[^`\n]*`")
 MATH_SPAN = re.compile(
     r"\$\$(.+?)\$\$|\\\[(.+?)\\\]|\\\((.+?)\\\)|(?<!\\)\$(?! )([^$]*=[^$]*)(?<![ \\])\$(?!\d)"
 )
-ARITHMETIC = re.compile(r"(?:[-+*/÷^=~(){}\d .%]|sqrt|(?<=\d) x (?=\d))+")
+ARITHMETIC = re.compile(r"(?:(?<=\d) x (?=\d)|[-+*/÷^=~(){}\d .%]|sqrt)+")
 # In such an answer, a false equality may be deliberate, or true in another number system.
 EXCEPTIONAL_CONTEXT = re.compile(
     r"(?i)\bmod|binary|hexadec|octal|\bbase[ -]\d|boolean|\bxor\b|clock|≡|\\equiv"
@@ -50,14 +42,21 @@ EXCEPTIONAL_STEP = re.compile(
     r"|\b(?:not|no|never|if|whether|suppose|assume|check\w*|test\w*|try|nicht|pas|falsch|falso|faux)\b"
     r"|n't|[?≠✗✘❌]|\\neq?\b"
 )
-# A word next to the arithmetic that may be a part of it: "half of 8 + 2 = 6", "3 + 1 = 4 million".
+# Text next to the arithmetic that may be a part of it: "half of 8 + 2 = 6", "3 + 1 = 4 million".
 OPERATOR_BEFORE = re.compile(
-    r"(?i)(?:\b(?:of|times|plus|minus|by|over|from|twice|half|log|ln|sin|cos|tan|pi|[b-hj-z])|[^\s:,;.]|\d[,.:])$"
-    r"|\d\W{0,2} ?(?:[a-z/]+ ){0,2}[a-z/]+ $(?<!and )(?<!so )(?<!then )|\b(?:of|times|plus|minus|by|over|twice|log|ln|sin|cos|tan|pi|[b-hj-z]) $"
+    r"""(?ix)(?:
+      [^\s:,;.] | \d[,.:]                                       # attached to it
+    | \b(?:of|times|plus|minus|by|over|from|twice|half|log|ln|sin|cos|tan|pi|[b-hj-z])\ +
+    | \d\W{0,2}\ ?(?:[a-z/]+\ ){1,3}(?<!and\ )(?<!so\ )(?<!then\ )   # a quantity with its unit
+    )$"""
 )
 OPERATOR_AFTER = re.compile(
-    r"(?i)[^\s,.;:]|[,:]\d| (?:hundred|thousand|million|billion|trillion|dozen|percent|cents?|and a"
-    r"|times|plus|minus|over|squared|cubed|half|halves|thirds?|quarters?|\w+ths?|pi|[a-z])\b| [^\d=,.;]{1,20}\d"
+    r"""(?ix)
+      [^\s,.;:] | [,:]\d                                        # attached to it
+    | \ (?:hundred|thousand|million|billion|trillion|dozen|percent|cents?|and\ a|times|plus|minus
+          |over|squared|cubed|half|halves|thirds?|quarters?|\w+ths?|pi|[a-z])\b
+    | \ [^\d=,.;]{1,20}\d                                       # "2 hours 15 minutes"
+    """
 )
 
 
@@ -122,58 +121,16 @@ def normalize_line(text: str) -> str:
         return ""
 
 
-def parse_side(text: str) -> tuple[Node, float] | None:
-    try:
-        node = read_formula(text.strip(" ."))
-        has_function = contains_call(node, "sin", "cos", "tan", "sec", "csc", "cot", "log")
-        value = None if find_variables(node) or has_function else FLOAT.evaluate_node(node)
-    except (UnsupportedProblemError, OverflowError):
-        return None
-    return None if value is None or not abs(value) < 1e15 else (node, float(value))
-
-
 def check_chain(sides: list[str]) -> Iterator[tuple[str, str]]:
-    parsed = [parse_side(side) for side in sides]
-    for index, (left, right) in enumerate(itertools.pairwise(parsed)):
-        if not (left and right and split_sign(left[0])[1].children):
+    """Check each calculation that is followed by its result. "2 + 3 = 5 * 4" is only careless."""
+    for left_text, right_text in itertools.pairwise(sides):
+        left, right = parse_side(left_text), parse_side(right_text)
+        if not (left and right and split_sign(left.node)[1].children):
             continue
-        # "2 + 3 = 5 * 4 = 20" is careless notation, not a wrong result.
-        is_running_total = index + 2 < len(sides) and get_rational(right[0]) is None
-        is_result = get_rational(right[0]) is not None or is_call(right[0], "percent", "mixed")
-        if is_result and not is_running_total and not is_plausible(left, right, sides[index + 1]):
-            claim = format_latex(create_relation(left[0], right[0]))
-            yield claim, format_latex(create_correction(left[0], left[1], right[0]))
-
-
-def measure_rounding_error(node: Node, value: float) -> float:
-    """Return how far the value can move if the long decimals in `node` were rounded."""
-    error = 0.0
-    for number in {part for part in walk_tree(node) if isinstance(part, Number)}:
-        if (place_count := count_decimal_places(number.value) or 0) >= 2:
-            shifted = Number(number.value + Fraction(1, 2 * 10**place_count))
-            error += abs((FLOAT.evaluate_node(replace_nodes(node, {number: shifted})) or 0) - value)
-    return error
-
-
-def is_plausible(left: tuple[Node, float], right: tuple[Node, float], right_text: str) -> bool:
-    (node, value), (result, claimed) = left, right
-    digits = re.search(r"\.(\d+)", right_text)
-    unit = 10.0 ** -len(digits[1]) if digits else 1.0
-    is_exact = isinstance(split_sign(result)[1], Quotient) or is_call(result, "mixed")
-    has_percent = contains_call(node, "percent") or is_call(result, "percent")
-    if has_percent and contains_call(node, "percent") and isinstance(node, Sum):
-        return True
-    # "0.25 * 100 = 25%" and "15% = 15" leave the scale to the reader.
-    scales = (1, 100, 0.01) if has_percent else (1,)
-    unit /= 100 if is_call(result, "percent") else 1
-    is_rounded = not is_exact and abs(value / unit - round(value / unit)) > 1e-6
-    tolerance = 1e-9 * abs(value) + unit * is_rounded * 0.999
-    if is_rounded or digits:
-        tolerance += measure_rounding_error(node, value) * is_rounded
-    return any(
-        abs(value * scale - claimed) <= tolerance * scale + (unit * 0.999 if scale != 1 else 0)
-        for scale in scales
-    )
+        is_result = get_rational(right.node) is not None or is_call(right.node, "percent", "mixed")
+        if is_result and not is_plausible(left, right):
+            claim = format_latex(create_relation(left.node, right.node))
+            yield claim, format_latex(create_correction(left.node, left.value, right.node))
 
 
 def create_correction(node: Node, value: float, claimed: Node) -> Node:

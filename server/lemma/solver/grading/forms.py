@@ -15,6 +15,7 @@ from lemma.solver.syntax.nodes import (
     Product,
     Quotient,
     Sum,
+    Symbol,
     find_variables,
     get_factors,
     get_terms,
@@ -89,6 +90,8 @@ def is_simplified(written: Node, expected: Node) -> bool:
             return False
         if get_rational(node) is not None and not is_reduced_number(node):
             return False
+        if has_like_operands(node):
+            return False
     value = CONVERTER.to_sympy(expected)
     rewrites = [sympy.expand(value), sympy.together(value)]
     references = [expected, *map(Converter(root_notation="radicals").to_node, rewrites)]
@@ -112,6 +115,15 @@ def is_simplified(written: Node, expected: Node) -> bool:
         size[0] - allowance <= limit[0] and size[1] <= limit[1]
         for limit in map(measure_size, references)
     )
+
+
+def has_like_operands(node: Node) -> bool:
+    """Return whether `node` adds like terms, or multiplies two powers of one variable."""
+    if isinstance(node, Sum):
+        return len(sympy.Add.make_args(CONVERTER.to_sympy(node))) < len(node.operands)
+    bases = [factor.base if isinstance(factor, Power) else factor for factor in get_factors(node)]
+    symbols = [base for base in bases if isinstance(base, Symbol)]
+    return len(set(symbols)) < len(symbols)
 
 
 def has_brackets(node: Node) -> bool:

@@ -24,11 +24,14 @@ from lemma.solver.syntax.nodes import (
     Sum,
     Symbol,
     Verbatim,
+    contains_call,
     contains_node,
     create_call,
     create_relation,
     find_variables,
+    is_call,
     substitute_values,
+    transform_tree,
 )
 from lemma.solver.syntax.numbers import get_integer
 from lemma.solver.verification import calculus as checks
@@ -94,6 +97,9 @@ def solve_integral(request: Request) -> Outcome:
     value = converter.to_sympy(search.current)
     tidied = sympy.powsimp(sympy.expand_mul(value, deep=False), combine="exp")
     search.add_change("Simplify.", converter.to_node(min(tidied, value, key=sympy.count_ops)))
+    without_bars = transform_tree(search.current, remove_bars_around_root)
+    if without_bars != search.current and checks.is_antiderivative(without_bars, integrand, name):
+        search.add_step("The expression in the bars is positive, so drop them.", without_bars)
     derivation.add_steps(search.rewrites)
     antiderivative = search.current
     if bounds:
@@ -115,6 +121,10 @@ def solve_integral(request: Request) -> Outcome:
         verification += " The other letters were taken as positive constants."
     answer = AntiderivativeAnswer(antiderivative, Symbol(name))
     return Outcome(problem, derivation.rewrites, answer, verification)
+
+
+def remove_bars_around_root(node: Node) -> Node:
+    return node.children[0] if is_call(node, "abs") and contains_call(node, "root") else node
 
 
 def evaluate_bounds(
@@ -148,7 +158,9 @@ def solve_limit(request: Request) -> Outcome:
     solver = LimitSolver(limit, choose_converter(problem))
     derivation.add_steps(solver.derive_steps())
     body, _, target = problem.children
-    for side in SIDES[limit.name]:
+    sides = [side for side in SIDES[limit.name] if checks.sample_approach(body, name, target, side)]
+    require_verified(bool(sides), "the function is undefined near the point")
+    for side in sides:
         value = derivation.current
         if value == NO_LIMIT:
             value = solver.converter.to_node(solver.compute_limit(solver.value, side))

@@ -5,7 +5,7 @@ from dataclasses import replace
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.conversion import Converter, RootNotation
 from lemma.solver.algebra.derivation import Derivation, Rewrite
 from lemma.solver.algebra.factoring import derive_factorization
 from lemma.solver.algebra.logarithms import LOGARITHM_RULES, combine_logarithms
@@ -39,7 +39,11 @@ from lemma.solver.syntax.numbers import (
     get_integer,
     get_rational,
 )
-from lemma.solver.verification.comparison import are_equivalent, require_verified
+from lemma.solver.verification.comparison import (
+    are_equivalent,
+    is_nearly_rational,
+    require_verified,
+)
 from lemma.solver.verification.evaluation import COMPLEX
 
 NUMBER_VERIFICATION = "The problem was worked out a second way, numerically, and the values match."
@@ -59,9 +63,18 @@ def simplify_expression(request: Request) -> Outcome:
     derivation = Derivation(problem)
     derivation.add_steps(derive_simplification(problem, request.task, options))
     is_positive = Option.POSITIVE in options or has_variable_exponent(problem)
-    if has_variables and not is_positive:
-        derivation = restore_absolute_values(problem, derivation)
+    if not is_positive and choose_converter(problem, options).is_positive:
+        corrected = restore_absolute_values(problem, derivation)
+        if are_equivalent(problem, corrected.current):
+            derivation = corrected
+        else:
+            is_positive = True
+            derivation.rewrites.insert(
+                0, Rewrite("Assume that the variables are positive.", problem)
+            )
     require_verified(are_equivalent(problem, derivation.current, is_positive), "values differ")
+    if not has_variables and get_rational(derivation.current) is None:
+        require_verified(not is_nearly_rational(derivation.current), "a rational is not simplified")
     form = Form.EXPANDED if request.task is Task.EXPAND else Form.SIMPLIFIED
     answer = ValueAnswer(derivation.current, form, is_positive=is_positive)
     if options & FORMAT_OPTIONS:
@@ -69,7 +82,8 @@ def simplify_expression(request: Request) -> Outcome:
     elif not has_variables:
         is_division_only = isinstance(problem, Quotient) and get_rational(problem) is not None
         answer = replace(answer, shows_decimal=is_division_only or contains_decimal(problem))
-    if not any(rewrite.reason for rewrite in derivation.rewrites):
+    is_lone_percentage = is_call(problem, "percent") and Option.IMPLICIT in options
+    if is_lone_percentage or not any(rewrite.reason for rewrite in derivation.rewrites):
         reject_non_problem(problem, options)
     verification = POSITIVE_VERIFICATION if is_positive else EXPRESSION_VERIFICATION
     return Outcome(
@@ -79,7 +93,7 @@ def simplify_expression(request: Request) -> Outcome:
 
 def reject_non_problem(problem: Node, options: frozenset[Option]) -> None:
     """Reject an expression with nothing to do, unless its decimal value is informative."""
-    is_literal = not split_sign(problem)[1].children or is_call(problem, "degrees")
+    is_literal = not split_sign(problem)[1].children or is_call(problem, "degrees", "percent")
     is_unrequested = Option.IMPLICIT in options and bool(find_variables(problem))
     if is_literal or is_unrequested or (find_variables(problem) and isinstance(problem, Sum)):
         raise UnsupportedProblemError("the expression has nothing to simplify")
@@ -101,10 +115,14 @@ def choose_converter(problem: Node, options: frozenset[Option]) -> Converter:
     roots = [n for n in nodes if is_call(n, "root")]
     bases = [n.children[0] for n in (*powers, *roots) if find_variables(n)]
     has_sum_base = any(isinstance(part, Sum) for base in bases for part in walk_tree(base))
+    notation: RootNotation = "radicals"
+    if any(find_variables(power) for power in powers):
+        notation = "mixed" if roots else "exponents"
     return Converter(
         prefers_decimal and Option.FRACTION not in options,
         is_positive=Option.POSITIVE in options or (bool(bases) and not has_sum_base),
-        root_notation="exponents" if powers and bases and not roots else "radicals",
+        root_notation=notation,
+        root_index=max((get_integer(root.children[1]) or 2 for root in roots), default=2),
     )
 
 
@@ -155,10 +173,6 @@ def is_algebraic_fraction(problem: Node) -> bool:
 
 def restore_absolute_values(problem: Node, derivation: Derivation) -> Derivation:
     """Correct steps that took even roots as if every variable were positive."""
-    if not any(is_call(n, "root") or isinstance(n, Power) for n in walk_tree(problem)):
-        return derivation
-    if not choose_converter(problem, frozenset()).is_positive:
-        return derivation
     names = find_variables(problem)
     subsets = [s for size in range(len(names) + 1) for s in itertools.combinations(names, size)]
     corrected, has_note = Derivation(problem), False
@@ -178,9 +192,7 @@ def add_absolute_values(node: Node, names: tuple[str, ...]) -> Node:
         (node.base, get_integer(node.exponent)) if isinstance(node, Power) else (node, 1)
     )
     if isinstance(base, Symbol) and base.name in names:
-        if exponent is None:
-            return node.with_children([create_call("abs", base), node.children[1]])
-        return create_call("abs", node) if exponent % 2 else node
+        return create_call("abs", node) if exponent and exponent % 2 else node
     if is_call(node, "root", "abs"):
         return node
     return node.with_children([add_absolute_values(child, names) for child in node.children])

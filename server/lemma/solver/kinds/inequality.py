@@ -115,7 +115,7 @@ def split_absolute_value(
         derivation.add_step(reason, chain)
     else:
         below = create_relation(content, apply_sign(-1, bound), REVERSED_OPERATORS[operator])
-        reason = "The expression inside the bars is that far from zero on either side."
+        reason = "The expression inside the bars lies beyond the bound, on either side of zero."
         derivation.add_step(reason, Disjunction((below, create_relation(content, bound, operator))))
     derivation.apply_deriver(lambda node: derive_bounds(node, context))
     return derivation.rewrites

@@ -60,7 +60,7 @@ def factor_integer(request: Request) -> Outcome:
         if rest == prime:
             break
         rest, found[prime] = rest // prime**count, count
-        repetition = f", ${count}$ times" if count > 1 else ""
+        repetition = f" as often as possible, which is ${count}$ times" if count > 1 else ""
         product = create_product([create_prime_product(found), create_number(rest)])
         derivation.add_step(
             f"Divide by the prime ${prime}${repetition}.",

@@ -53,7 +53,7 @@ def solve_system(
     return Outcome(
         problem,
         system.derivation.rewrites,
-        SystemAnswer(values, requested or tuple(names)),
+        SystemAnswer(values, requested or tuple(names), Option.ONE_VALUE in context.options),
         "The values were put back into every original equation, and each one holds.",
         graph,
     )

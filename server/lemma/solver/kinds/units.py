@@ -25,10 +25,11 @@ from lemma.solver.syntax.nodes import (
     create_relation,
 )
 from lemma.solver.syntax.numbers import count_decimal_places, create_number
+from lemma.solver.syntax.plain_text import SUPERSCRIPTS
 from lemma.solver.verification.comparison import require_verified
 from lemma.solver.verification.evaluation import FLOAT
 
-REGISTRY: pint.UnitRegistry[Fraction] = pint.UnitRegistry(non_int_type=Fraction)  # type: ignore[type-var]
+REGISTRY: pint.UnitRegistry[Fraction] = pint.UnitRegistry(non_int_type=Fraction)
 REGISTRY.define("decennium = 10 * year")  # pint's "decade" is a frequency ratio.
 # A month or a year has no fixed number of days.
 CALENDAR_UNIT = re.compile("month|year|decennium|century|millennium")
@@ -42,14 +43,22 @@ ANGLE_FACTORS: dict[tuple[str, ...], Node] = {
 }
 
 
+def format_unit(name: str, is_plural: bool) -> str:
+    if name in WORD_UNITS:
+        return WORD_UNITS[name] if is_plural else name.replace("decennium", "decade")
+    if "/" in name:
+        return "/".join(format_unit(part, is_plural=False) for part in name.split("/"))
+    base, _, power = name.partition("**")
+    symbol = REGISTRY.get_symbol(base).replace("floz", "fl oz") + power.translate(SUPERSCRIPTS)
+    if "liter" in name:
+        return symbol.replace("l", "L")
+    return f"US {symbol}" if US_UNIT.search(name) else symbol
+
+
 def create_unit_node(name: str, is_plural: bool = True) -> Verbatim:
-    symbol = (WORD_UNITS[name] if is_plural else name.replace("decennium", "decade")) if name in WORD_UNITS else None
-    text = symbol or f"{REGISTRY.Unit(name):~P}".replace("floz", "fl oz").replace(
-        "l", "L" if "liter" in name else "l"
-    )
-    text = f"US {text}" if US_UNIT.search(name) else text
+    text = format_unit(name, is_plural).replace("µ", "μ")
     latex = rf"\text{{ {text}}}"
-    for sign, command in (("²", "^2"), ("³", "^3"), ("°", r"^\circ"), ("µ", r"\mu"), ("μ", r"\mu")):
+    for sign, command in (("²", "^2"), ("³", "^3"), ("°", r"^\circ"), ("μ", r"\mu")):
         latex = latex.replace(sign, rf"}}{command}\text{{")
     return Verbatim(latex.replace(r"\text{}", ""), f" {text}")
 
@@ -105,7 +114,9 @@ def describe_conversion(amount: Node, source: str, target: str) -> tuple[str, No
         shifted = Product((create_number(factor), Sum((amount, apply_sign(-1, zero)))))
         scaled = create_product([create_number(factor), amount])
         has_plain_offset = count_decimal_places(offset) is not None
-        calculation = Sum((scaled, create_number(offset, True))) if has_plain_offset else shifted
+        calculation: Node = (
+            Sum((scaled, create_number(offset, True))) if has_plain_offset else shifted
+        )
         return (
             "The two scales have different zeros, so scale the temperature and shift it.",
             calculation,

@@ -126,7 +126,7 @@ def find_equation_set(equation: Relation, context: Context) -> Expression:
 
 def check_statements(lines: list[Node], context: Context) -> list[bool]:
     sets = [find_solution_set(line, context) for line in lines]
-    verdicts = []
+    verdicts: list[bool] = []
     for index, (previous, current) in enumerate(itertools.pairwise(sets)):
         line, is_equation = lines[index + 1], previous.is_FiniteSet or previous.is_empty
         # Squaring, or clearing a denominator or a logarithm, may add roots that a later line drops.

@@ -65,7 +65,7 @@ def get_bound(formula: Node, variable: Node) -> Node:
 
 
 @GRAMMAR.register_patterns(
-    rf"(?:{ASK}?{DERIVATIVE}|differentiate |derive ){FUNCTION}(?:{RESPECT}<before:variable>)?"
+    rf"(?:{ASK}?{DERIVATIVE}|differentiate |derive |diff ){FUNCTION}(?:{RESPECT}<before:variable>)?"
     rf"{FUNCTION}(?:for |if )?<body:formula>(?:{RESPECT}<after:variable>)?{POINT}",
     rf"{ASK}?{DERIVATIVE}of <name:variable>(?:{RESPECT}<before:variable>)?{POINT}"
     rf"(?:if |for |when |where |given that |of )?{FUNCTION}<body:relation>",

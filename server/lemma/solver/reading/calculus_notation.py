@@ -19,7 +19,8 @@ POINT = (
     r"[-+]? ?(?:\([^()]*\)|\(\([^()]*\)/\([^()]*\)\)|(?:[\d.]* ?pi ?|[\d.]+|∞|[a-z]\b)(?:/\d+)?)"
 )
 APPROACH = re.compile(
-    rf"(?:as )?\b({VARIABLE}) ?(?:→|approaches|approaching|goes to|tends to(?:wards)?|to(?= -?[\d∞]))"
+    rf"(?:as )?\b({VARIABLE}) ?(?:→|approaches|approaching|goes to|tends to(?:wards)?"
+    r"|to(?= -?[\d∞]))"
     rf" ?({POINT})(?:\^?[({{]?([-+])[)}}]?(?=[ ,.?]|$)(?<! [-+]))?"
 )
 SIDES = {"+": " from right", "-": " from left", None: ""}
@@ -27,6 +28,7 @@ SIDES = {"+": " from right", "-": " from left", None: ""}
 
 def replace_calculus_notation(text: str) -> str:
     text = DIFFERENCE_QUOTIENT.sub(" ", text)
+    text = re.sub(r"^(\(.*\))'$", r"d/dx \1", re.sub(r"^int(?=[ _(])", "∫", text))
     text = LEIBNIZ_OPERATOR.sub(replace_leibniz_operator, text)
     text = PRIME_NOTATION.sub(replace_prime_notation, text)
     if re.search(r"(?i)∫|integra|antideriv", text):

@@ -15,7 +15,9 @@ def match_any(words: str) -> str:
     return f"(?:(?:{'|'.join(words.split())}) )"
 
 
-DETERMINERS = match_any("the an? each this these following below indicated my your given(?!.that)")
+DETERMINERS = match_any(
+    "the an? each this these following below (?<!as.)indicated my your given(?!.that)"
+)
 METHOD_NOUN = match_any(
     "property properties pattern methods? rules? formula theorem principle identity strategy"
     " techniques? factoring factori[sz]ation factori[sz]ing grouping substitution elimination"
@@ -30,7 +32,7 @@ METHOD_MODIFIER = match_any(
     " clearing combining collecting applying rationali[sz]ing pulling out like common same one"
     " pascals gaussian vertical ac trial order long synthetic exponent exponential logarithmic"
     " equation converting rewriting writing it as side with mixed numbers improper lhopitals"
-    " cross integration partial prime choice using substitute variable identifying"
+    " cross natural integration partial prime choice using substitute variable identifying"
 )
 METHOD_CLAUSE = re.compile(
     rf"\b(?:by |using |use |via |through |with )(?:{METHOD_MODIFIER}|{METHOD_NOUN})*"
@@ -59,7 +61,13 @@ FORMAT_PREFIX = (
     rf"(?:(?:and )?(?:then )?(?:{WRITE}{ANSWER}?|{ANSWER}))?(?:in |as |using |with |to |into )"
 )
 CLAUSES: list[tuple[str, Option | None]] = [
-    (rf"{FORMAT_PREFIX}decimals? (?:form |number |notation )?(?!place)", Option.DECIMAL),
+    (
+        r"by converting (?:mixed numbers )?to improper fractions |after factoring denominators ",
+        None,
+    ),
+    (r"(?:and )?find all real solutions (?=by|R)(?<!^find all real solutions )", Option.REAL),
+    (r"do not convert any improper fractions to mixed numbers ", None),
+    (rf"{FORMAT_PREFIX}decimals? (?:form |number |notation )?(?!place|coeff)", Option.DECIMAL),
     (rf"{FORMAT_PREFIX}(?:simplified |improper )?fractions? (?:form )?(?!coeff)", Option.FRACTION),
     (rf"{FORMAT_PREFIX}mixed (?:number|fraction)s? ", Option.MIXED_NUMBER),
     (rf"{FORMAT_PREFIX}percent(?:age)? (?!of)", Option.PERCENT),
@@ -86,16 +94,17 @@ CLAUSES: list[tuple[str, Option | None]] = [
     (r"if (?:trinomial|polynomial) cannot be factored answer prime ", None),
     (r"(?:if there is no solution write no solution|indicate if no solution exists) ", None),
     (r"(?:and )?state (?:all |any )?(?:V\d+ values that are )?excluded (?:values )?", None),
-    (r"from solution set |do not convert any improper fractions to mixed numbers ", None),
+    (r"from solution set ", None),
     (
         r"(?:and )?(?:then )?(?:be sure to )?(?<!^)check (?:all |for )?(?:extraneous )?"
-        r"(?:solutions?|answers?|results?|by multiplying) (?:to eliminate extraneous solutions )?",
+        r"(?:solutions?|answers?|results?|by multiplying|by adding) "
+        r"(?:to eliminate extraneous solutions )?",
         None,
     ),
     (r"(?<=\d )and check (?:it )?$|(?<=solve )and check ", None),
     (r"without (?:using |aid of )?calculator |(?:if|where|when) (?:possible|necessary) ", None),
     (r"as (?:much|far) as possible |as indicated ", None),
-    (match_any("algebraically exactly completely fully analytically"), None),
+    (match_any("algebraically exactly completely simultaneously fully analytically"), None),
     (
         r"(?:and )?(?:(?:show|showing|explain|explaining|with|give|include) (?:me )?(?:all )?"
         r"(?:steps?|work|working|workings|solution steps) (?:in words )?|step by step |in steps )",
@@ -105,7 +114,7 @@ CLAUSES: list[tuple[str, Option | None]] = [
 ]
 COURTESY = re.compile(
     r"^(?:(?:hi|hey|hello|yo|ok|okay|so|um|uh|now|next|also|and|lemma|there|quick question"
-    r"|question|problem|exercise|homework|math|how about|what about|lets|just|quickly"
+    r"|good (?:morning|afternoon|evening)|question|problem|exercise|homework|math|how about|what about|lets|just|quickly"
     r"|(?:can|could|would|will) (?:you|someone|anyone|V\d+(?= [a-z]))"
     r"|how (?:(?:do|can|would|should) (?:i|you|we)|to)"
     r"|(?:i )?(?:need|want|would like|have) (?:you )?to|id like (?:you )?to|(?:im|i am) stuck on"

@@ -43,6 +43,11 @@ OPERAND = (
     r"(?= ?(?:[-\d(|.∞θ]|[a-z]{1,2}\b(?<!of|to|in|is|by)|sqrt|cbrt|root\(|sin|cos|tan|log|abs))"
 )
 ATOM = r"(-?[\d.]+|[a-z]\b|\([^()]*\))"
+# "The square root of x plus 5" may be √x + 5 or √(x + 5).
+OPEN_ENDED_ARGUMENT = re.compile(
+    r"(?i)\b(?:root|log|logarithm|ln|sine?|cos|cosine|tan|tangent) of [\w.^ ]{1,12}?"
+    r"(?:[-+]|plus|minus)(?![^=]*\bof\b)(?<!of -)(?<!of minus)(?<!\^-)"
+)
 PHRASES = [
     (r"(?:open|left) (?:paren\w*|brackets?)", "("),
     (r"(?:close|closed|right) (?:paren\w*|brackets?)", ")"),
@@ -55,7 +60,8 @@ PHRASES = [
     (rf"factorial of {ATOM}", r"\1!"),
     (r"(?:the )?(?:negative|minus) (?=[\d(∞]|[a-z]\b)(?<!is negative )", "-"),
     (
-        rf"(?:the )?(?:square ?root|sqrt|(?<!cube )(?<!th )root(?= \d+\b(?! ?[a-z=])))(?: of)?{OPERAND}",
+        r"(?:the )?(?:square ?root|sqrt|(?<!cube )(?<!th )root(?= \d+\b(?! ?[a-z=])))"
+        rf"(?: of)?{OPERAND}",
         "sqrt ",
     ),
     (rf"(?:the )?cubed? root(?: of)?{OPERAND}", "cbrt "),
@@ -67,7 +73,11 @@ PHRASES = [
     (rf"(?:the )?(?:cosecant|cosec)(?: of)?{OPERAND}", "csc "),
     (rf"(?:the )?(sin|cos|tan|sec|cot|ln)(?:e|ine|gent|ant|angent)?( \^2)? of{OPERAND}", r"\1\2 "),
     (rf"(?:the )?(sin|cos|tan|sec|cot)(?:e|ine|gent|ant|angent)(?= \^2|{OPERAND})", r"\1 "),
-    (rf"(?:raised )?to (?:the )?power(?: of)?{OPERAND}|raised to(?: the)?{OPERAND}", "^"),
+    (
+        rf"(?:raised )?to (?:the )?power(?: of)?{OPERAND}"
+        rf"|raised to(?: the)?(?! a [a-z]{{4}}){OPERAND}",
+        "^",
+    ),
     (r"(?<=[\w)] )to the (?=-?\d|-? ?[a-z]\b)", "^"),
     (rf"(?:is )?(?:less|smaller) than or equals?(?: to)?{OPERAND}|is at most", "<="),
     (rf"(?:is )?(?:greater|bigger|more) than or equals?(?: to)?{OPERAND}|is at least", ">="),
@@ -91,6 +101,8 @@ def replace_dictation(text: str) -> str:
     text = re.sub(r"(?i)\b(?:is|are) (?:greater than or equal to zero)", "are nonnegative", text)
     text = replace_ordinal_operators(text)
     text = replace_fraction_words(NUMBER_WORDS.sub(replace_number_words, text))
+    if OPEN_ENDED_ARGUMENT.search(text):
+        raise UnsupportedProblemError("speech does not say where the function's argument ends")
     for pattern, replacement in PHRASE_PATTERNS:
         text = pattern.sub(replacement, text)
     return text

@@ -9,14 +9,16 @@ from lemma.solver.syntax.nodes import ZERO, Disjunction, Relation, create_relati
 GRAMMAR = Grammar()
 ADJECTIVE = match_any(
     "linear quadratic cubic polynomial rational radical exponential logarithmic log absolute value"
-    " compound simultaneous literal function exponent fourth degree three two difference of squares"
+    " compound proportion simultaneous literal function exponent fourth degree three two"
+    " difference of squares"
 )
 NOUN = match_any(
     "equations? inequality inequalities systems? proportions? formula problem polynomial quadratic"
 )
 QUALIFIER = (
     r"(?:with (?:(?:fraction|decimal) coefficients|two radicals|(?:(?:variables|constants|and) )+"
-    r"(?:on both sides|in all three parts)|(?:two|three) variables) |in (?:one|two|three) variables? "
+    r"(?:on both sides|in all three parts)|(?:two|three) variables) "
+    r"|in (?:one|two|three) variables? "
     r"|involving absolute value |requiring simplification |(?:in quadratic|quadratic in) form "
     r"|in which variable is raised to rational exponent )"
 )
@@ -43,7 +45,8 @@ SOLUTIONS = r"(?:all )?(?:exact |real |complex )?(?:solutions?|solution set|root
     rf"(?:{ASK}|{SOLVE}for |what does |isolate ){TARGET}(?:equal |is )?",
     rf"{ASK}?{SOLUTIONS}(?:{GIVEN})?{OBJECT}<relations:relations>{CONDITION}",
     r"make <variables:variable>subject (?:of |in )?(?:formula |equation )?<relations:relation>",
-    r"rearrange <relations:relation>(?:for <variables:variable>|to make <subject:variable>subject )",
+    r"rearrange <relations:relation>"
+    r"(?:for <variables:variable>|to make <subject:variable>subject )",
     r"<relations:relation>make <variables:variable>subject ",
     r"(?:for )?(?:what|which) values? of <variables:variable>(?:is|does|makes?|satisf(?:y|ies)) "
     r"<relations:relation>(?:true )?",
@@ -54,7 +57,18 @@ def read_relations(slots: Slots) -> Request:
         operator = ">" if slots.get_words("sign") == "positive" else "<"
         relations += (create_relation(slots.get_formula("signed"), ZERO, operator),)
     variables = slots.get_variables("variables") + slots.get_variables("subject")
-    return Request(Task.SOLVE, relations, variables, get_domain_options(slots))
+    options = get_domain_options(slots)
+    if len(variables) == 1 and "solve" not in slots.match[0]:
+        options |= {Option.ONE_VALUE}
+    return Request(Task.SOLVE, relations, variables, options)
+
+
+@GRAMMAR.register_patterns(rf"{SOLVE}?(?P<left>E\d+ )is (?P<right>E\d+ )")
+def read_spoken_equation(slots: Slots) -> Request:
+    """Read "x plus 7 is 12"."""
+    return Request(
+        Task.SOLVE, (create_relation(slots.get_formula("left"), slots.get_formula("right")),)
+    )
 
 
 @GRAMMAR.register_patterns(

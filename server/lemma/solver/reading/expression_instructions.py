@@ -1,5 +1,7 @@
 """Instructions about one expression: evaluate, simplify, expand, factor and round."""
 
+import re
+
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.clauses import match_any
 from lemma.solver.reading.instructions import ASK, Grammar, Slots
@@ -21,14 +23,14 @@ from lemma.solver.syntax.numbers import create_number, get_integer, get_rational
 GRAMMAR = Grammar()
 ADJECTIVE = match_any(
     "algebraic rational radical complex numerical logarithmic natural common trigonometric trig"
-    " quadratic exponential absolute value exact two"
+    " quadratic exponential absolute value exact two square cube"
 )
 NOUN = match_any(
     "expressions? polynomials? monomials? binomials? trinomials? fractions? integers numbers"
-    " decimals radicals? logarithms? conjugates operations? products quotients root factorial"
+    " decimals radicals? logarithms? conjugates operations? products quotients roots? factorial"
     " problem"
 )
-OBJECT = rf"(?:(?:of )?(?:pair of )?{ADJECTIVE}*{NOUN}(?:with exponents )?|of )?"
+OBJECT = rf"(?:(?:of )?(?:pair of |base V\d+ )?{ADJECTIVE}*{NOUN}(?:with exponents )?|of )?"
 VERB = (
     r"(?:(?:simplify|reduce|evaluate|calculate|compute|work out|add|subtract|multiply|divide"
     r"|perform|distribute|write|rewrite|express|convert|change|turn|rationali[sz]e(?: denominator)?"
@@ -63,7 +65,7 @@ def read_simplification(slots: Slots) -> Request:
         if list(slots.get_variables("positive")) != find_variables(body):
             raise UnsupportedProblemError("the assumption does not cover every variable")
         options.add(Option.POSITIVE)
-    if find_variables(body) and "solve" in verbs:
+    if find_variables(body) and not re.match(VERB, f"{verbs} "):
         options.add(Option.IMPLICIT)
     is_expansion = any(verb in verbs for verb in ("expand", "multiply out", "collect"))
     task = Task.EXPAND if is_expansion else Task.SIMPLIFY
@@ -84,12 +86,15 @@ def read_factorization(slots: Slots) -> Request:
 @GRAMMAR.register_patterns(
     rf"(?:{ASK}|simplify )?{VALUE}?{OBJECT}<body:expression>"
     r"(?:when|if|for|at|where|with|given that) <values:relations>",
-    rf"(?:if|let|suppose|given that|when) <values:relations>(?:then )?{ASK}{VALUE}?(?P<body>E\d+ )",
+    rf"(?:if|let|suppose|given that|when) <values:relations>(?:then )?"
+    rf"{ASK}{VALUE}?(?P<body>E\d+ )",
 )
 def read_substitution(slots: Slots) -> Request:
     body, values = slots.get_formula("body"), slots.get_formulas("values")
     if slots.get_words("body").startswith("V"):
-        return Request(Task.SOLVE, values, slots.get_variables("body"))
+        return Request(
+            Task.SOLVE, values, slots.get_variables("body"), frozenset([Option.ONE_VALUE])
+        )
     return Request(Task.SUBSTITUTE, (body, *values))
 
 
@@ -158,6 +163,8 @@ def read_quotient(slots: Slots) -> Request:
 )
 def read_square(slots: Slots) -> Request:
     body = slots.get_formula("body")
+    if isinstance(body, Sum) and not body.is_bracketed:
+        raise UnsupportedProblemError("the square may apply to the sum or to its first term")
     # In "Square each binomial. (x+3)^2" the square is already written.
     is_written = isinstance(body, Power) and "binomial" in slots.match[0]
     return create_simplification(body if is_written else Power(body, TWO))

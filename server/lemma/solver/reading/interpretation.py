@@ -8,11 +8,13 @@ from lemma.solver.reading.request import FORMAT_OPTIONS, Option, Request, Task
 from lemma.solver.syntax.nodes import (
     Constant,
     Node,
+    Quotient,
     Sum,
     Symbol,
     contains_call,
     create_call,
     find_variables,
+    get_factors,
     is_call,
     replace_nodes,
     split_sign,
@@ -36,6 +38,8 @@ def interpret_request(request: Request, message: str) -> Request:
         raise UnsupportedProblemError(f"formats {formats} do not apply to task {request.task}")
     for node in (node for formula in request.formulas for node in walk_tree(formula)):
         reject_ambiguous_node(node)
+        if node == Constant("oo") and request.task not in (Task.LIMIT, Task.INTEGRAL):
+            raise UnsupportedProblemError("infinity is not a number to calculate with")
     constants: dict[Node, Node] = {
         Symbol(name): Constant(name) for name in find_constants(request, message)
     }
@@ -46,6 +50,10 @@ def interpret_request(request: Request, message: str) -> Request:
 def reject_ambiguous_node(node: Node) -> None:
     if is_call(node, "function"):
         raise UnsupportedProblemError(f"node {node} applies an undefined function")
+    if isinstance(node, Quotient) and len(get_factors(node.denominator)) == 2:
+        leading = [get_factors(part)[0] for part in node.children]
+        if leading == [Symbol("d")] * 2:
+            raise UnsupportedProblemError("a derivative is written in an unsupported notation")
     if isinstance(node, Sum):
         # A calculator takes 80 + 20% as 96, and a textbook as 80.2.
         percentages = [is_call(split_sign(term)[1], "percent") for term in node.operands]

@@ -15,7 +15,7 @@ SIGNS = str.maketrans(
     | dict.fromkeys('\u200b\u200e\u200f\ufe0f\ufeff\r“”"`$€£', "")
     | dict.fromkeys("\t\u2061\u2062", " ")
     | {"≠": "!=", "≈": "~", "➕": "+", "➗": "÷", "∣": "|", "⇒": "\n", "⟹": "\n", "⇔": "\n"}
-    | {"√": " sqrt ", "∛": " cbrt ", "∜": " qdrt ", "π": " pi ", "ϑ": "θ", "。": "."}
+    | {"√": " sqrt ", "∛": " cbrt ", "∜": " qdrt ", "π": " pi ", "ϑ": "θ", "。": ".", "∶": ":"}
 )
 LATEX_COMMANDS = (
     dict.fromkeys(["left", "right", "big", "Big", "bigl", "bigr", "displaystyle", "limits"], "")
@@ -65,6 +65,7 @@ def replace_latex(text: str) -> str:
     text = re.sub(r"\^\{?\\circ\}?", "°", text).replace("{,}", ",")
     text = re.sub(r"\\[()\[\],;:! ]|&(?! ?[a-z\d])|(?<![^\n ])&(?= ?\S*=)", " ", text)
     text = re.sub(r"\\([%{}|])", r"\1", text)
+    text = re.sub(r"\\(?:mathrm|text|operatorname)\{([dei])\}", r"\1", text)
     while match := LATEX_STRUCTURE.search(text):
         text = replace_latex_structure(text[: match.start()], match[1], text[match.end() :])
     return re.sub(r"\\([A-Za-z]*)", replace_latex_command, text)
@@ -124,8 +125,8 @@ def normalize_numbers(text: str) -> str:
         text,
     )
     text = re.sub(
-        r"(?<![\d.,^_])[1-9]\d{0,2}(?:(?:,\d{3})+(?!,?\d)|(?: \d{3})+(?![\d/]))",
-        lambda match: re.sub("[, ]", "", match[0]),
+        r"(?<![\d.,^_])[1-9]\d{0,2}(?:(?:[,']\d{3})+(?!,?\d)|(?: \d{3})+(?![\d/]))",
+        lambda match: re.sub("[,' ]", "", match[0]),
         text,
     )
     return re.sub(r"(?<![\d.,])(\d+),(\d+)(?![.,]?\d)", r"\1.\2", text)

@@ -15,7 +15,7 @@ from lemma.solver.syntax.nodes import (
 from lemma.solver.syntax.numbers import get_rational
 
 GRAMMAR = Grammar()
-TRANSLATE = r"(?:(?:translate and )?solve )?"
+TRANSLATE = r"(?:(?:translate and )?solve (?:percent problem )?)?"
 UNKNOWN = r"(?:what|which) (?:number |amount )?"
 RATE = r"what percent(?:age)? "
 
@@ -114,7 +114,8 @@ def read_prime_factors(slots: Slots) -> Request:
 
 
 @GRAMMAR.register_patterns(
-    rf"{ASK}?prime (?:factori[sz]ation|decomposition|factori[sz]e) (?:of |for )?<number:expression>",
+    rf"{ASK}?prime (?:factori[sz]ation|decomposition|factori[sz]e) "
+    r"(?:of |for )?<number:expression>",
     r"(?:factor|factori[sz]e|write|express|break|decompose) <number:expression>"
     r"(?:into|as product of) (?:its )?(?:primes|prime factors) ",
 )

@@ -17,9 +17,10 @@ from lemma.solver.reading.dictation import replace_dictation
 from lemma.solver.reading.instructions import match_instruction
 from lemma.solver.reading.interpretation import interpret_request
 from lemma.solver.reading.normalization import normalize_numbers, normalize_text
+from lemma.solver.reading.prose import normalize_prose, normalize_worksheet_notation
 from lemma.solver.reading.request import FORMAT_OPTIONS, Option, Request
-from lemma.solver.reading.segmentation import FUNCTION, segment_text
-from lemma.solver.reading.working import LINE_LABEL, read_working
+from lemma.solver.reading.segmentation import segment_text
+from lemma.solver.reading.working import read_working
 
 GRAMMARS = [
     module.GRAMMAR
@@ -41,13 +42,6 @@ NOT_ARITHMETIC = re.compile(
     """,
     re.VERBOSE,
 )
-EXERCISE_LABEL = re.compile(
-    r"(?i)^(?:(?:q|question|problem|exercise|ex|no|task|#)\.? ?#?\d+[a-z]?[.:)]"
-    r"|\(?\d{1,3}[a-z]?\)(?<!\(\d\))|\(?[a-h]\)|\(\d\)(?= [A-Za-z]{4})|\d{1,3}[a-z]?\.|[-*] (?=[A-Za-z]{4}))"
-    r" +(?![*/^=÷]|[-+] )"
-)
-BLANK_RESULT = re.compile(r"= ?(?:\?+|_+|what\??)? ?\.?$")
-VARIABLE_QUERY = re.compile(r"[,;.\n ] ?([a-z]) ?= ?\?+$")
 
 
 def read_request(message: str) -> Request:
@@ -59,43 +53,8 @@ def read_request(message: str) -> Request:
     return interpret_request(request, message)
 
 
-def normalize_prose(text: str) -> str:
-    """Remove the capitals, hyphens, brackets and emoji that belong to the words."""
-    if text.isupper() and re.search(r"[A-Z]{4}", text):
-        text = text.lower()
-    if len(LINE_LABEL.findall(text)) < 2:
-        text = EXERCISE_LABEL.sub("", text)
-    text = re.sub(r"[\U0001f300-\U0001faff☺]| :\)$|^\*\*|\*\*$", " ", text).strip()
-    text = re.sub(r"(?i)\bw\.r\.t\.?", "wrt", text).replace("ô", "o").replace(" & ", " and ")
-    text = re.sub(r"(?i)\bl'(?=hopital)", "l", text)
-    text = re.sub(r"(?i)\b(can|could) u\b", r"\1 you", text)
-    text = re.sub(r"(?i)\bwhat ?% ?", "what percent ", text)
-    text = re.sub(r"(?i)\b(one-to-one|step-by-step|[a-z]-values)\b", remove_hyphens, text)
-    text = re.sub(r"(?i)\b(?:square|zero|cross|fourth|anti)-(?=[a-z]{4})", remove_hyphens, text)
-    text = re.sub(
-        rf"(?i)\((?!{FUNCTION})((?:[a-z]{{4,}} [a-z .,]+|lc[dm]|gc[df]))\)", r" \1 ", text
-    )
-    if re.search(r"(?i)gc[df]|hcf|lcm|common", text):
-        text = re.sub(r"(?i)\b(gc[df]|hcf|lcm) ?\(([^()]*)\)", r"\1 of \2", text)
-        text = text if re.search(r", | and ", text) else text.replace(",", ", ")
-    return text
-
-
-def remove_hyphens(match: re.Match[str]) -> str:
-    return match[0].replace("-", " ")
-
-
 def read_instruction(text: str) -> Request:
-    text = VARIABLE_QUERY.sub(r"; find \1", text)
-    if text.count("=") == 1 or re.search(r"= ?\?", text):
-        text = BLANK_RESULT.sub(" equals", text)
-    if "=" in text and re.search(r"(?<![a-z])[a-z](?![a-z])", text):
-        text = text.rstrip("!")
-    text = re.sub(
-        r"(?<=[\d)]) : (?=[-\d(])|(?<=\d):(?![0-5]\d\b)(?=\d.*[-+*=]|\d.* equals)", "÷", text
-    )
-    text = re.sub(r"(?i)(?<=\d) ?(?:degrees?|deg)\b", "°", text)
-    text = re.sub(r"^\{([^{}]*=[^{}]*)\}?$", r"\1", text)
+    text = normalize_worksheet_notation(text)
     sentence = segment_text(replace_calculus_notation(text))
     template, options = remove_clauses(sentence.template)
     request = match_instruction(GRAMMARS, template, sentence.formulas)

@@ -45,6 +45,7 @@ class Option(Enum):
     DIVISION = auto()
     IMPLICIT = auto()  # The message is a bare formula, with no instruction.
     REQUIRES_FORMAT = auto()  # "3 out of 4" is a problem only "as a percent" or the like.
+    ONE_VALUE = auto()  # "If ..., what is y?" asks for a value, not for a whole solution.
     FACTORING = auto()
     COMPLETING_SQUARE = auto()
     QUADRATIC_FORMULA = auto()

@@ -87,6 +87,8 @@ def is_math_token(tokens: list[re.Match[str]], index: int, follows_math: bool) -
     if len(token) == 1:
         is_english = token in "aAiI" and not follows_math and is_word(following)
         return not is_english or following.lower() in CONNECTIVES
+    if token.lower() == "root":
+        return following == "("
     if FUNCTION_RUN.fullmatch(token):
         return token.lower() == "pi" or not is_word(following) or follows_math
     is_attached = follows_math and tokens[index - 1].end() == tokens[index].start()

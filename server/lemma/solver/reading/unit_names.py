@@ -16,6 +16,9 @@ SYMBOLS = {
     "um": "micrometer",
     "ug": "microgram",
     "us": "microsecond",
+    "dL": "deciliter",
+    "cL": "centiliter",
+    "μL": "microliter",
     "L": "liter",
     "mL": "milliliter",
     "t": "tonne",
@@ -100,4 +103,6 @@ def find_power_unit(text: str) -> str | None:
 def find_simple_unit(text: str) -> str | None:
     name = re.sub(r"^(?:° ?|degrees? |deg |us )(?=.)", "", text.lower())
     name = name.replace("metre", "meter").replace("litre", "liter").replace("gramme", "gram")
-    return SYMBOLS.get(text.replace(" ", "")) or NAMES.get(name) or NAMES.get(name.removesuffix("s"))
+    return (
+        SYMBOLS.get(text.replace(" ", "")) or NAMES.get(name) or NAMES.get(name.removesuffix("s"))
+    )

@@ -4,6 +4,7 @@ import re
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.clauses import remove_clauses
+from lemma.solver.reading.prose import LINE_LABEL
 from lemma.solver.reading.request import Request, Task
 from lemma.solver.reading.segmentation import segment_text
 from lemma.solver.syntax.nodes import (
@@ -23,7 +24,6 @@ CHECK_REQUEST = re.compile(
     r"|(?:find|where'?s|where is) (?:my|the) (?:mistake|error)"
     r"|(?:here'?s |here is )?my (?:work(?:ing)?|steps|attempt)|i got)\b"
 )
-LINE_LABEL = re.compile(r"(?im)^ *(?:step |line )?\(?(?:\d{1,2}|[a-h])(?:\)|[.:](?= )) +")
 LINE = re.compile(
     r"(?:so |then |therefore |thus |answer |solve |simplify |expand )*((?:[EVR]\d+ (?:or |and )?)*)"
 )
@@ -32,8 +32,11 @@ LINE = re.compile(
 def read_working(text: str) -> Request | None:
     """Return a request to check `text`, or None if it is one problem, such as a system."""
     text, request_count = CHECK_REQUEST.subn("\n", text)
+    if not request_count and len(LINE_LABEL.findall(text)) > 1 and not re.search("(?i)step", text):
+        return None
+    text = LINE_LABEL.sub("", text)
     if request_count:
-        text = re.sub(r"[;→]|,(?= ?so| ?then)| (?=so |then )", "\n", LINE_LABEL.sub("", text))
+        text = re.sub(r"[;→]|,(?= ?so| ?then)| (?=so |then )", "\n", text)
     text = text.replace("=>", "\n")
     if "\n" not in text and text.count("=") < 2:
         return None
@@ -43,7 +46,7 @@ def read_working(text: str) -> Request | None:
         return None
     if len(lines) == 1 and is_chain(lines[0]):
         return Request(Task.CHECK_WORK, lines[0].children)
-    if len(lines) < 2 and not request_count:
+    if len(lines) < (1 if request_count else 2):
         return None
     is_continued = re.search(r"\n *=", text) is not None
     if is_continued or (request_count and not any(map(is_statement, lines))):
@@ -51,7 +54,7 @@ def read_working(text: str) -> Request | None:
             part for line in lines for part in (line.children if is_statement(line) else [line])
         )
         return Request(Task.CHECK_WORK, tuple(expressions))
-    if not lines or not all(map(is_statement, lines)):
+    if not all(map(is_statement, lines)):
         return None
     if len(lines) == 1:
         is_numeric = not find_variables(*lines) and isinstance(lines[0], Relation)
@@ -101,7 +104,7 @@ def is_working(lines: list[Node], is_requested: bool) -> bool:
     variable_count = len(find_variables(*lines))
     if variable_count != 1:
         return 0 < variable_count < len(lines) and (is_requested or is_solved(lines[-1]))
-    kinds = {line.is_equation if isinstance(line, Relation) else None for line in lines} - {None}
+    kinds = {"=" in line.operators for line in lines if isinstance(line, Relation)}
     starts_solved = isinstance(lines[0].children[0], Symbol) and not find_variables(
         lines[0].children[-1]
     )

@@ -8,13 +8,11 @@ from lemma.solver.syntax.nodes import (
     TEN,
     TWO,
     Call,
-    Constant,
     Node,
     Number,
     Power,
     Quotient,
     Relation,
-    Symbol,
     Verbatim,
     is_call,
 )
@@ -118,8 +116,10 @@ class LatexPrinter(Printer):
         body, variable = node.operands[0], parameters[0]
         if node.name == "derivative":
             order = "" if node.operands[2] == ONE else f"^{{{parameters[1]}}}"
-            is_bare = isinstance(body, Symbol | Constant | Call)
-            operand = self.format_node(body) if is_bare else self.format_base(body)
+            is_bare = isinstance(body, Call)
+            operand = (
+                self.format_node(body) if is_bare else self.add_brackets(self.format_node(body))
+            )
             return rf"\frac{{d{order}}}{{d{variable}{order}}}{operand}"
         if node.name == "integral":
             bounds = f"_{{{parameters[1]}}}^{{{parameters[2]}}}" if parameters[1:] else ""

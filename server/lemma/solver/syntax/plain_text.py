@@ -1,5 +1,6 @@
 """Prints answers as readable Unicode text, and as SymPy source for benchmarks."""
 
+import re
 from typing import ClassVar
 
 from lemma.solver.syntax.nodes import (
@@ -52,7 +53,7 @@ class UnicodePrinter(LinearPrinter):
         has_caret = isinstance(left, Power) and get_integer(left.exponent) is None
         if requires_multiplication_sign(left, right) or has_caret or isinstance(left, Quotient):
             return " · "
-        is_named = self.format_node(right)[:2].isalpha() and not isinstance(right, Product)
+        is_named = re.match("[a-z]{2}", self.format_node(right)) and not isinstance(right, Product)
         return " " if is_named or is_call(left, "root") else ""
 
     def format_power(self, node: Power) -> str:

@@ -85,25 +85,31 @@ def is_definite_integral(value: Node, integrand: Node, name: str, bounds: list[N
     return bool(max(error, abs(actual - expected)) < 1e-9 * max(1, abs(expected)))
 
 
-def is_limit(value: Node, body: Node, name: str, target: Node, side: int) -> bool:
-    """Approach `target` from `side` (-1 or 1), with other letters at sample values."""
+def create_parameter_point(body: Node, target: Node) -> Point:
     names = find_variables(body, target)
-    point = {other: PRECISE_CONTEXT.mpf(3.37 + index) for index, other in enumerate(names)}
-    center, expected = REAL.evaluate_node(target, point), REAL.evaluate_node(value, point)
-    if center is None or expected is None:
-        return False
+    return {name: PRECISE_CONTEXT.mpf(3.37 + index) for index, name in enumerate(names)}
+
+
+def sample_approach(body: Node, name: str, target: Node, side: int) -> list[Scalar]:
+    """Return the defined values of `body` ever nearer to `target`, from `side` (-1 or 1)."""
+    point = create_parameter_point(body, target)
+    center = REAL.evaluate_node(target, point)
+    if center is None:
+        return []
     distances = [PRECISE_CONTEXT.mpf(10) ** power for power in (2, 3, 10, 20)]
     if PRECISE_CONTEXT.isinf(center):
         positions = [PRECISE_CONTEXT.sign(center) * distance for distance in distances]
     else:
         positions = [center + side / distance for distance in distances]
     function = REAL.compile_node(body)
-    samples = [evaluate_function(function, {**point, name: x}) for x in positions]
-    return is_approaching([sample for sample in samples if sample is not None], expected)
+    samples = (evaluate_function(function, {**point, name: x}) for x in positions)
+    return [sample for sample in samples if sample is not None]
 
 
-def is_approaching(samples: list[Scalar], expected: Scalar) -> bool:
-    if len(samples) < 2:
+def is_limit(value: Node, body: Node, name: str, target: Node, side: int) -> bool:
+    samples = sample_approach(body, name, target, side)
+    expected = REAL.evaluate_node(value, create_parameter_point(body, target))
+    if expected is None or len(samples) < 2:
         return False
     if PRECISE_CONTEXT.isinf(expected):
         near, nearer = (sample * PRECISE_CONTEXT.sign(expected) for sample in samples[-2:])

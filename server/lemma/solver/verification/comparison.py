@@ -4,6 +4,7 @@ import itertools
 import operator
 import random
 from collections.abc import Callable, Iterator
+from fractions import Fraction
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.nodes import Conjunction, Disjunction, Node, Relation, find_variables
@@ -80,6 +81,16 @@ def are_equivalent(reference: Node, candidate: Node, is_positive: bool = False) 
     evaluator = REAL if names else COMPLEX
     return are_functions_equal(
         evaluator.compile_node(reference), evaluator.compile_node(candidate), names, is_positive
+    )
+
+
+def is_nearly_rational(node: Node) -> bool:
+    """Return whether the constant `node` agrees with a small fraction to 60 digits."""
+    value = REAL.evaluate_node(node)
+    if value is None or value.imag or not abs(value) < 1e9:
+        return False
+    return is_close(
+        value, REAL.convert_fraction(Fraction(float(value.real)).limit_denominator(10**4))
     )
 
 

@@ -1,9 +1,11 @@
 """Evaluates a syntax tree numerically, by the rules of school math."""
 
 import math
+import operator
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from fractions import Fraction
+from functools import cached_property, partial
 from typing import Any
 
 import mpmath
@@ -29,7 +31,20 @@ Function = Callable[[Point], Scalar]
 MAX_EXPONENT_BITS = 20_000
 MAX_FACTORIAL = 400
 RECIPROCALS = {"sec": "cos", "csc": "sin"}
-LIBRARY_FUNCTIONS = ("sin", "cos", "asin", "acos", "atan", "sinh", "cosh", "tanh")
+ANGLE_FUNCTIONS = (
+    "sin",
+    "cos",
+    "tan",
+    "sec",
+    "csc",
+    "cot",
+    "asin",
+    "acos",
+    "atan",
+    "sinh",
+    "cosh",
+    "tanh",
+)
 
 
 @dataclass(frozen=True)
@@ -57,32 +72,36 @@ class Evaluator:
                 return lambda _: constant
             case Symbol(name):
                 return lambda point: point[name]
-        operation = self.get_operation(node)
+        operation = self.operations.get(node.name if isinstance(node, Call) else type(node))
+        if operation is None:
+            raise UnsupportedProblemError(f"node {node} has no numeric value")
         operands = [self.compile_node(child) for child in node.children]
         return lambda point: operation(*[operand(point) for operand in operands])
 
-    def get_operation(self, node: Node) -> Callable[..., Scalar]:
-        operations: dict[object, Callable[..., Scalar]] = {
+    @cached_property
+    def operations(self) -> dict[object, Callable[..., Scalar]]:
+        return {
+            **{name: partial(self.compute_trigonometric, name) for name in ANGLE_FUNCTIONS},
             Sum: self.add_terms,
-            Negation: lambda value: -value,
-            Product: lambda *factors: math.prod(factors),
-            Quotient: lambda top, bottom: top / bottom,
+            Negation: operator.neg,
+            Product: multiply_factors,
+            Quotient: operator.truediv,
             Power: self.compute_power,
-            "root": lambda radicand, index: self.compute_power(radicand, 1 / index),
+            "root": self.compute_root,
             "abs": abs,
             "ln": self.compute_logarithm,
-            "log": lambda x, base: self.compute_logarithm(x) / self.compute_logarithm(base),
+            "log": self.compute_based_logarithm,
             "mixed": self.add_terms,
-            "percent": lambda value: value / 100,
-            "degrees": lambda value: value * self.context.pi / 180,
+            "percent": partial(operator.mul, self.context.mpf(1) / 100),
+            "degrees": partial(operator.mul, self.context.pi / 180),
             "factorial": self.compute_factorial,
         }
-        key = node.name if isinstance(node, Call) else type(node)
-        if key in operations:
-            return operations[key]
-        if isinstance(key, str) and key in (*LIBRARY_FUNCTIONS, *RECIPROCALS, "tan", "cot"):
-            return lambda angle: self.compute_trigonometric(key, angle)
-        raise UnsupportedProblemError(f"node {node} has no numeric value")
+
+    def compute_root(self, radicand: Scalar, index: Scalar) -> Scalar:
+        return self.compute_power(radicand, 1 / index)
+
+    def compute_based_logarithm(self, value: Scalar, base: Scalar) -> Scalar:
+        return self.compute_logarithm(value) / self.compute_logarithm(base)
 
     def add_terms(self, *terms: Scalar) -> Scalar:
         total = sum(terms)
@@ -125,6 +144,10 @@ class Evaluator:
         if value.imag:
             raise ArithmeticError(f"{name} of {angle} is not real")
         return value * 0 if abs(value) < self.epsilon * min(1, abs(angle)) else value
+
+
+def multiply_factors(*factors: Scalar) -> Scalar:
+    return math.prod(factors)
 
 
 def evaluate_function(function: Function, point: Point) -> Scalar | None:
