@@ -97,7 +97,6 @@ test('Continue extends an answer that reached the output limit', async ({
 });
 
 test('follows a stream only while the reader is at the bottom', async ({
-  page,
   chat,
   request,
   question,
