@@ -3,6 +3,7 @@
 from pathlib import Path
 
 from apiflask import APIFlask
+from flask import request
 from redis import Redis
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -20,9 +21,12 @@ from lemma.feedback import routes as feedback_routes
 from lemma.help import routes as help_routes
 from lemma.live.setup import register_live_updates
 from lemma.media import routes as media_routes
+from lemma.observability.logs import configure_logging
+from lemma.observability.request_logging import register_request_logging
+from lemma.observability.task_logging import register_task_logging
 from lemma.openapi import process_openapi_document
 from lemma.queues import register_celery
-from lemma.settings import Settings
+from lemma.settings import Settings, load_settings
 from lemma.usage import routes as usage_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -32,8 +36,22 @@ MAX_REDIS_CONNECTIONS = 5000
 REDIS_TIMEOUT_SECONDS = 15
 
 
+def create_production_app() -> APIFlask:
+    """Create the app from the environment's settings, and configure the process's logging."""
+    settings = load_settings()
+    configure_logging(settings)
+    return create_app(settings)
+
+
 def create_app(settings: Settings) -> APIFlask:
-    app = APIFlask(__name__, title="Lemma API", version="1", docs_path=None, spec_path=None)
+    app = APIFlask(
+        __name__,
+        title="Lemma API",
+        version="1",
+        docs_path=None,
+        spec_path=None,
+        static_folder=None,  # type: ignore[arg-type]  # APIFlask's annotation omits Flask's None.
+    )
     _configure_app(app, settings)
     _register_extensions(app, settings)
     _register_domains(app, settings)
@@ -58,6 +76,17 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
     )
     app.spec_processor(process_openapi_document)
     register_error_handlers(app)
+    register_request_logging(app)
+    register_task_logging()
+    app.before_request(_read_json_body)
+
+
+def _read_json_body() -> None:
+    """Wait for a slow client here, before authentication takes a database connection."""
+    if request.is_json:
+        request.get_data()
+        # Werkzeug cuts a chunked body at the limit, and raises 413 only for a read beyond it.
+        request.stream.read(1)
 
 
 def _register_extensions(app: APIFlask, settings: Settings) -> None:

@@ -5,9 +5,11 @@ from enum import StrEnum
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
+from kombu.exceptions import OperationalError as BrokerError
 from pydantic import Field
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from lemma.schemas import Schema
 
@@ -122,7 +124,9 @@ def register_error_handlers(app: APIFlask) -> None:
         return _format_error(HTTPError(400, "request body is nested too deeply"))
 
     @app.errorhandler(OperationalError)
+    @app.errorhandler(PoolTimeoutError)
     @app.errorhandler(RedisError)
+    @app.errorhandler(BrokerError)
     def report_unavailable_service(error: Exception) -> tuple[dict[str, Any], int, Any]:
         app.logger.error("PostgreSQL or Redis is unavailable: %s", type(error).__name__)
         message = "PostgreSQL or Redis is unavailable"

@@ -41,9 +41,11 @@ def register_celery(app: Flask, settings: Settings) -> None:
         result_backend_thread_safe=True,
         task_ignore_result=True,
         task_default_queue=Queue.MAINTENANCE.value,
-        # With a prefetch limit or late acknowledgement, thread slots sit idle for seconds.
-        worker_prefetch_multiplier=0,
-        task_acks_late=False,
+        # With these two, a worker takes a task only when it has a free thread, so none waits
+        # behind a busy or terminating worker. A killed worker's tasks run again after an hour.
+        worker_prefetch_multiplier=1,
+        task_acks_late=True,
+        worker_enable_remote_control=False,
         imports=[name.rpartition(".")[0] for name in _TASK_INTERVALS],
         beat_schedule={
             name: {

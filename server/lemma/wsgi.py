@@ -1,6 +1,5 @@
 """The production entry for gunicorn and the `flask` command."""
 
-from lemma.app import create_app
-from lemma.settings import Settings
+from lemma.app import create_production_app
 
-app = create_app(Settings())
+app = create_production_app()

@@ -7,7 +7,12 @@ from redis import RedisError
 
 from lemma.answers.context import load_context
 from lemma.answers.lease import Lease
-from lemma.answers.lifecycle import claim_answer, finish_answer, has_queue_timeout_elapsed
+from lemma.answers.lifecycle import (
+    claim_answer,
+    finish_answer,
+    get_seconds_since_queued,
+    has_queue_timeout_elapsed,
+)
 from lemma.answers.text_generation import TextGeneration
 from lemma.answers.writer import AnswerWriter
 from lemma.chats.models import Message, MessageStatus, Mode
@@ -19,6 +24,7 @@ from lemma.inference.errors import InferenceError
 from lemma.inference.text_client import HttpTextModel
 from lemma.media.image_generation import generate_image
 from lemma.media.service import delete_attachment
+from lemma.observability import metrics
 
 logger = logging.getLogger(__name__)
 
@@ -31,6 +37,7 @@ def run_attempt(answer_id: UUID, attempt_number: int) -> None:
     answer = claim_answer(answer_id, attempt_number)
     if answer is None:
         return
+    metrics.QUEUE_WAIT.labels(answer.queued_plan).observe(get_seconds_since_queued(answer))
     context = load_context(answer)
     db.session.commit()
     if has_queue_timeout_elapsed(answer):

@@ -1,7 +1,6 @@
 """An answer's status changes. Each is a compare-and-set on the status and the attempt number."""
 
 from collections.abc import Collection
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, update
@@ -17,7 +16,9 @@ from lemma.chats.models import Chat, Message, MessageStatus
 from lemma.chats.service import record_answer
 from lemma.database import db, get_current_time
 from lemma.errors import ErrorCode
+from lemma.extensions import get_settings
 from lemma.live.service import notify_change
+from lemma.observability import metrics
 from lemma.usage.service import refund_quota
 
 IN_PROGRESS_STATUSES = (MessageStatus.PENDING, MessageStatus.STREAMING)
@@ -25,7 +26,6 @@ IN_PROGRESS_STATUSES = (MessageStatus.PENDING, MessageStatus.STREAMING)
 IS_IN_PROGRESS = Message.status.in_(
     bindparam("in_progress_statuses", IN_PROGRESS_STATUSES, literal_execute=True)
 )
-QUEUE_TIMEOUTS = {Plan.FREE: timedelta(seconds=30), Plan.PREMIUM: timedelta(seconds=45)}
 
 
 def lock_user(user_id: UUID) -> None:
@@ -36,10 +36,20 @@ def lock_user(user_id: UUID) -> None:
     db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
 
 
+def get_seconds_since_queued(answer: Message) -> float:
+    if answer.queued_at is None:
+        raise ValueError(f"answer {answer.id} has no queued_at")
+    return (get_current_time() - answer.queued_at).total_seconds()
+
+
 def has_queue_timeout_elapsed(answer: Message) -> bool:
-    if answer.queued_at is None or answer.queued_plan is None:
-        raise ValueError(f"answer {answer.id} has no queued_at or queued_plan")
-    return get_current_time() - answer.queued_at >= QUEUE_TIMEOUTS[answer.queued_plan]
+    settings = get_settings()
+    timeout_seconds = (
+        settings.premium_queue_timeout_seconds
+        if answer.queued_plan is Plan.PREMIUM
+        else settings.free_queue_timeout_seconds
+    )
+    return get_seconds_since_queued(answer) >= timeout_seconds
 
 
 def claim_answer(answer_id: UUID, attempt_number: int) -> Message | None:
@@ -93,6 +103,7 @@ def finish_answer(
         return False
     _store_outcome(locked_answer, status, error_code, content or recover_content(locked_answer))
     db.session.commit()
+    metrics.ANSWER_OUTCOMES.labels(answer.queued_plan, answer.mode, status, error_code or "").inc()
     EventLog(locked_answer).close(EndEventSchema(message=locked_answer))
     Lease(locked_answer.id, locked_answer.attempt_number).release()
     notify_answer_change(locked_answer)

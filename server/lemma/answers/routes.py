@@ -18,10 +18,22 @@ from lemma.solver.results import PracticeProblem
 
 blueprint = APIBlueprint("answers", __name__)
 
+_EVENT_SCHEMA = {
+    "type": "object",
+    "required": ["id", "data"],
+    "properties": {
+        "id": {"type": "string"},
+        "data": {
+            "type": "string",
+            "contentMediaType": "application/json",
+            "contentSchema": {"$ref": "#/components/schemas/AnswerEvent"},
+        },
+    },
+}
 _EVENT_STREAM_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {
         "description": "Server-sent events, each with an `id` line and one JSON `data` line.",
-        "content": {"text/event-stream": {"schema": {"$ref": "#/components/schemas/AnswerEvent"}}},
+        "content": {"text/event-stream": {"schema": _EVENT_SCHEMA}},
     }
 }
 

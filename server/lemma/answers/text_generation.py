@@ -13,6 +13,7 @@ from lemma.chats.models import Mode
 from lemma.errors import ErrorCode
 from lemma.inference.errors import InferenceError
 from lemma.inference.text import PromptMessage, Reply, TextModel, generate_reply
+from lemma.observability import metrics
 from lemma.solver.results import Solution
 
 UNREADABLE_PHOTO_ANSWER = (
@@ -74,7 +75,9 @@ class TextGeneration:
             if reply.is_truncated:
                 return
             final_answer = find_final_answer(reply.text)
-        if not final_answer or get_solver().check_answer(problem, final_answer) != "correct":
+        verdict = get_solver().check_answer(problem, final_answer) if final_answer else "missing"
+        metrics.SOLVER_VERDICTS.labels(verdict).inc()
+        if verdict != "correct":
             self._writer.write_text(format_solution(solution))
         self._writer.content.is_verified = True
 

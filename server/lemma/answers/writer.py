@@ -1,6 +1,7 @@
 """Publishes an answer while a worker generates it."""
 
 import logging
+from contextvars import copy_context
 from itertools import count
 from threading import Event, Lock, Thread
 from typing import Self
@@ -12,7 +13,7 @@ from sqlalchemy.exc import OperationalError
 from lemma.answers.content import AnswerContent
 from lemma.answers.event_log import EventLog
 from lemma.answers.lease import Lease
-from lemma.answers.lifecycle import store_checkpoint
+from lemma.answers.lifecycle import get_seconds_since_queued, store_checkpoint
 from lemma.answers.schemas import (
     AnswerEvent,
     DeltaEventSchema,
@@ -22,6 +23,7 @@ from lemma.answers.schemas import (
 )
 from lemma.chats.models import Message
 from lemma.inference.cancellation import Cancellation, CancelledError
+from lemma.observability import metrics
 from lemma.solver.results import Solution
 
 TICK_SECONDS = 0.05
@@ -49,7 +51,8 @@ class AnswerWriter:
         self._text_lock = Lock()
         self._is_closed = Event()
         self._app_context = current_app.app_context()
-        self._timer = Thread(target=self._run_timer)
+        # The context holds the request id for the timer's log records.
+        self._timer = Thread(target=copy_context().run, args=[self._run_timer])
 
     def __enter__(self) -> Self:
         self._timer.start()
@@ -71,8 +74,10 @@ class AnswerWriter:
     def write_text(self, text: str) -> None:
         """Set the whole text so far. The first text is published at once."""
         self._text = text
-        if not self.content.text:
+        if text and not self.content.text:
             self._publish_text()
+            histogram = metrics.TIME_TO_FIRST_TOKEN.labels(self._answer.queued_plan)
+            histogram.observe(get_seconds_since_queued(self._answer))
 
     def _publish_text(self) -> None:
         with self._text_lock:

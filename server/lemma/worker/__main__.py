@@ -4,8 +4,9 @@ import argparse
 from contextlib import closing
 
 from flask import Flask
+from prometheus_client import start_http_server
 
-from lemma.app import create_app
+from lemma.app import create_production_app
 from lemma.queues import Queue
 from lemma.settings import Settings
 from lemma.solver.pool import SolverPool
@@ -13,8 +14,11 @@ from lemma.solver.pool import SolverPool
 MAINTENANCE_CONCURRENCY = 4
 
 
-def run_worker(queue: Queue, settings: Settings) -> None:
-    app = create_app(settings)
+def run_worker(queue: Queue) -> None:
+    app = create_production_app()
+    settings: Settings = app.extensions["settings"]
+    if settings.metrics_port is not None:
+        start_http_server(settings.metrics_port, settings.metrics_host)
     if queue is Queue.MAINTENANCE:
         _consume_queue(app, queue, MAINTENANCE_CONCURRENCY)
         return
@@ -45,4 +49,4 @@ def _consume_queue(app: Flask, queue: Queue, concurrency: int) -> None:
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("queue", type=Queue, choices=list(Queue))
-    run_worker(parser.parse_args().queue, Settings())
+    run_worker(parser.parse_args().queue)

@@ -1,0 +1,1 @@
+"""The production entries as real processes on loopback, for fault tests and benchmarks."""

@@ -1,0 +1,131 @@
+"""A process or a connection is lost in mid-answer."""
+
+from uuid import uuid4
+
+from sqlalchemy import text
+
+from lemma.queues import Queue
+from tests.answers.helpers import PAUSE
+from tests.faults.helpers import (
+    DONE,
+    FIRST_PART,
+    FULL_TEXT,
+    execute_sql,
+    get_outcome,
+    get_questions_used,
+    get_stored_answer,
+    open_stream,
+    retry_answer,
+    send_scripted_question,
+    start_paused_answer,
+    wait_for_final_answer,
+    wait_until,
+)
+
+
+def drop_database_connections(stack):
+    """Terminate the connections to the stack's database, except the tests' own."""
+    execute_sql(
+        stack,
+        """SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND backend_type = 'client backend'
+        AND pid <> pg_backend_pid() AND application_name <> 'fault-test'""",
+    )
+
+
+def restart_redis(stack):
+    """Redis has no persistence here, so it loses its queues, leases and event logs."""
+    stack.redis.kill()
+    stack.redis.start()
+    stack.redis.wait_until_ready()
+
+
+def test_killed_worker_fails_its_answers_and_charges_only_delivered_text(stack, client, model):
+    partial = start_paused_answer(client, model)
+    silent = send_scripted_question(client, model, PAUSE)
+    wait_until(lambda: model.count_open_requests() == 2)
+    # Without a reader, only beat can end the answers.
+    partial.response.close()
+    silent.response.close()
+
+    stack.workers[Queue.PREMIUM].kill()
+    stack.workers[Queue.PREMIUM].start()
+
+    answers = [wait_for_final_answer(client, stream) for stream in (partial, silent)]
+    assert [get_outcome(answer) for answer in answers] == [
+        ("failed", "answer_interrupted", FIRST_PART),
+        ("failed", "answer_interrupted", ""),
+    ]
+    assert get_questions_used(client) == 1
+    stack.workers[Queue.PREMIUM].wait_until_ready()
+    assert get_outcome(retry_answer(client, model, partial)) == DONE
+    assert get_outcome(retry_answer(client, model, silent)) == DONE
+    assert get_questions_used(client) == 2
+
+
+def test_answer_outlives_a_killed_web_server(stack, client, model):
+    stream = start_paused_answer(client, model)
+
+    stack.web.kill()
+    model.resume_replies()
+    stack.web.start()
+    stack.web.wait_until_ready()
+
+    headers = {"Last-Event-ID": stream.last_event_id}
+    resumed = open_stream(client, "GET", f"/messages/{stream.answer_id}/events", headers=headers)
+    assert get_outcome(resumed.answer) == DONE
+    assert stream.text + resumed.text == FULL_TEXT
+    assert get_outcome(get_stored_answer(client, stream)) == DONE
+    assert get_questions_used(client) == 1
+
+
+def test_redis_restart_fails_the_answer_with_its_delivered_text(stack, client, model):
+    stream = start_paused_answer(client, model)
+
+    restart_redis(stack)
+
+    assert get_outcome(stream.answer) == ("failed", "answer_interrupted", FIRST_PART)
+    assert get_stored_answer(client, stream) == stream.answer
+    assert get_questions_used(client) == 1
+    assert get_outcome(retry_answer(client, model, stream)) == DONE
+    assert get_questions_used(client) == 1
+
+
+def test_question_is_neither_stored_nor_charged_while_redis_is_down(stack, client):
+    body = {"id": str(uuid4()), "mode": "ask", "text": "Why?", "startsChat": True}
+    stack.redis.kill()
+
+    response = client.post(f"/chats/{uuid4()}/messages", json=body)
+
+    assert (response.status_code, response.json()["error"]["code"]) == (503, "service_unavailable")
+    assert client.get("/chats").json()["items"] == []
+    assert get_questions_used(client) == 0
+
+
+def test_answer_outlives_dropped_database_connections(stack, client, model):
+    stream = start_paused_answer(client, model)
+
+    drop_database_connections(stack)
+    model.resume_replies()
+
+    assert get_outcome(stream.answer) == DONE
+    assert get_stored_answer(client, stream) == stream.answer
+    assert get_questions_used(client) == 1
+
+
+def test_connection_dropped_during_the_final_write_leaves_a_retryable_answer(stack, client, model):
+    stream = start_paused_answer(client, model)
+    lock_waiters = """SELECT pid FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'"""
+
+    with stack.engine.connect() as connection:
+        connection.execute(text("SET application_name = 'fault-test'"))
+        connection.execute(text("SELECT FROM users FOR UPDATE"))
+        model.resume_replies()
+        wait_until(lambda: execute_sql(stack, lock_waiters))
+        drop_database_connections(stack)
+
+    assert get_outcome(stream.answer) == ("failed", "answer_interrupted", FULL_TEXT)
+    assert get_stored_answer(client, stream) == stream.answer
+    assert get_outcome(retry_answer(client, model, stream)) == DONE
+    assert get_questions_used(client) == 1
