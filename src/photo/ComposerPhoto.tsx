@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { Image, View } from 'react-native';
 
-import { getErrorMessage, hasErrorCode, useIsOnline } from '../api';
+import { getErrorMessage, hasErrorCode, isConnectionError, useIsOnline } from '../api';
 import { createThemedStyles, IconButton, ProgressBar, radii, spacing, Text } from '../design';
 import type { LocalPhoto } from '../services';
 import { usePhotoUpload } from './photoUploads';
@@ -40,7 +40,7 @@ export function ComposerPhoto({ photo, onRemove }: ComposerPhotoProps) {
             Upload failed
           </Text>
           <Text variant="caption" color="textSubtle" numberOfLines={3}>
-            {getErrorMessage(error)}
+            {isConnectionError(error) ? 'Check your connection.' : getErrorMessage(error)}
           </Text>
         </View>
       );

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { createAttachment, renderWithProviders } from '../../dev/testing';
+import { pressButton } from '../../dev/testing/chat';
 import { Button, Text } from '../design';
 import type { LocalPhoto } from '../services';
 import { ComposerPhoto, MessagePhoto, PhotoSheets, usePhotoInput, usePhotoUploads } from '.';
@@ -28,11 +29,6 @@ function Composer() {
       <PhotoSheets input={input} />
     </>
   );
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function addPhoto(source: RegExp = /Take a photo/) {

@@ -1,17 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createInMemoryApi, renderWithProviders } from '../../dev/testing';
+import { pressButton } from '../../dev/testing/chat';
 import { VoiceButton } from '.';
 
 async function renderVoiceButton(options?: Parameters<typeof renderWithProviders>[1]) {
   const onTranscript = jest.fn();
   const app = await renderWithProviders(<VoiceButton onTranscript={onTranscript} />, options);
   return { ...app, onTranscript, recorder: app.services.recorder };
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function openRecorder() {

@@ -2,6 +2,7 @@
 
 import os
 import re
+from collections import Counter
 from io import BytesIO
 from itertools import groupby
 from statistics import mean
@@ -12,9 +13,11 @@ from PIL import Image, ImageOps
 
 FIRST_PASS_EDGE = 1024
 # Tesseract reads best at these heights in pixels; in a close-up it takes "x" for "Xx".
-TEXT_HEIGHTS = (16, 21)
+TEXT_HEIGHTS = (17, 21, 26)
 MAX_SCALE = 2
-MIN_CONFIDENCE = 35
+# Unstretched, Tesseract merges narrow neighbours and reads "11" as "1".
+WIDTH_STRETCH = 1.25
+MIN_CONFIDENCE = 50
 # Tesseract takes over a minute on a noisy photo.
 TIMEOUT_SECONDS = 10
 
@@ -34,16 +37,19 @@ def read_photo_text(image_bytes: bytes) -> str:
     text_height = _recognize_text(photo, min(1, FIRST_PASS_EDGE / max(photo.size))).text_height
     if not text_height:
         return ""
-    best = max(
+    readings = [
         _recognize_text(photo, min(MAX_SCALE, height / text_height)) for height in TEXT_HEIGHTS
-    )
-    is_legible = best.confidence >= MIN_CONFIDENCE and re.search(r"\w", best.text)
-    return re.sub("[—–]+-?", "-", best.text) if is_legible else ""
+    ]
+    votes = Counter(reading.text.replace(" ", "") for reading in readings)
+    best = max(readings, key=lambda item: (votes[item.text.replace(" ", "")], item.confidence))
+    is_reliable = max(votes.values()) > 1 or best.confidence >= MIN_CONFIDENCE
+    is_legible = is_reliable and re.search(r"\w", best.text)
+    return re.sub("[-—–]+", "-", best.text) if is_legible else ""
 
 
 def _recognize_text(photo: Image.Image, scale: float) -> _Recognition:
     """The result's `text_height` is in pixels of the unscaled `photo`."""
-    size = max(1, round(photo.width * scale)), max(1, round(photo.height * scale))
+    size = max(1, round(photo.width * scale * WIDTH_STRETCH)), max(1, round(photo.height * scale))
     try:
         table = pytesseract.image_to_data(
             photo.resize(size), config="--psm 6", output_type="dict", timeout=TIMEOUT_SECONDS

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 MAX_EDGE = 2048
 # Admits a 24-megapixel phone photo, which takes up to 100 MB once decoded.
@@ -30,13 +30,17 @@ def normalize_image(content: bytes, quality: int) -> JpegImage:
     """Convert a JPEG, PNG, WebP or HEIC image to a JPEG of at most `MAX_EDGE` pixels a side."""
     try:
         image = _decode_image(content)
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"image exceeds {MAX_PIXEL_COUNT} pixels") from error
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except Exception as error:  # The decoders report damage with many unrelated exception types.
         raise InvalidImageError("file is not an intact JPEG, PNG, WebP or HEIC image") from error
     # A new canvas inherits none of the source's metadata.
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(image, mask=image if image.mode == "RGBA" else None)
+    # Transposing the source instead would rewrite all its EXIF tags, and fail on a malformed one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(canvas, in_place=True)
     output = BytesIO()
     canvas.save(output, "JPEG", quality=quality)
     return JpegImage(output.getvalue(), canvas.width, canvas.height)
@@ -49,9 +53,7 @@ def _decode_image(content: bytes) -> Image.Image:
     register_heif_opener()
     image: Image.Image = Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP", "HEIF"])
     if image.width * image.height > MAX_PIXEL_COUNT:
-        raise ImageTooLargeError(
-            f"image size {image.width}x{image.height} exceeds {MAX_PIXEL_COUNT} pixels"
-        )
+        raise Image.DecompressionBombError(f"image size is {image.size}")
     if image.mode == "I;16":
         # `convert` clips 16-bit gray values instead of scaling them.
         image = image.point(lambda value: value * SCALE_16_TO_8_BIT)
@@ -59,4 +61,5 @@ def _decode_image(content: bytes) -> Image.Image:
     if image.mode != target_mode:
         image = image.convert(target_mode)
     image.thumbnail((MAX_EDGE, MAX_EDGE))
-    return ImageOps.exif_transpose(image)
+    image.load()
+    return image

@@ -58,7 +58,7 @@ def create_attachment(files_data: UploadSchema) -> Attachment:
 
 @blueprint.get("/attachments/<uuid:attachment_id>")
 @blueprint.auth_required(token_auth)
-@blueprint.output(FileSchema(), content_type="application/octet-stream")
+@blueprint.output(FileSchema(), content_type="*/*")
 def download_attachment(attachment_id: UUID) -> Response:
     attachment = service.get_attachment(get_current_user(), attachment_id)
     db.session.commit()

@@ -1,31 +1,59 @@
 """Reads and writes files under `STORAGE_URL`. Paths are relative to it."""
 
+from collections.abc import Callable
 from contextlib import suppress
+from functools import cache
+from threading import BoundedSemaphore
+from typing import TypeVar
 
-import fsspec
-from fsspec.implementations.dirfs import DirFileSystem
+from fsspec import AbstractFileSystem, url_to_fs
 
+from lemma.concurrency import run_in_thread
 from lemma.extensions import get_settings
+
+# gevent's pool has 10 threads, and an S3 call needs a free one to resolve the host name.
+MAX_CONCURRENT_OPERATIONS = 6
+
+Result = TypeVar("Result")
+
+_operation_slots = BoundedSemaphore(MAX_CONCURRENT_OPERATIONS)
 
 
 def write_file(path: str, content: bytes) -> None:
-    file_system = _get_file_system()
-    file_system.makedirs(path.rpartition("/")[0], exist_ok=True)
-    file_system.pipe_file(path, content)
+    def write(file_system: AbstractFileSystem, full_path: str) -> None:
+        file_system.makedirs(full_path.rpartition("/")[0], exist_ok=True)
+        file_system.pipe_file(full_path, content)
+
+    _run_operation(path, write)
 
 
 def read_file(path: str) -> bytes:
-    content: bytes = _get_file_system().cat_file(path)
-    return content
+    def read(file_system: AbstractFileSystem, full_path: str) -> bytes:
+        content: bytes = file_system.cat_file(full_path)
+        return content
+
+    return _run_operation(path, read)
 
 
 def delete_path(path: str) -> None:
     """Delete a file, or a directory with its files. A missing `path` is not an error."""
-    with suppress(FileNotFoundError):
-        _get_file_system().rm(path, recursive=True)
+
+    def delete(file_system: AbstractFileSystem, full_path: str) -> None:
+        with suppress(FileNotFoundError):
+            file_system.rm(full_path, recursive=True)
+
+    _run_operation(path, delete)
 
 
-def _get_file_system() -> DirFileSystem:
+def _run_operation(path: str, operation: Callable[[AbstractFileSystem, str], Result]) -> Result:
+    file_system, root = _open_file_system(get_settings().storage_url)
+    # Under gevent, s3fs runs its event loop in the requests' thread and refuses calls from there.
+    with _operation_slots:
+        return run_in_thread(operation, file_system, f"{root}/{path}")
+
+
+@cache
+def _open_file_system(url: str) -> tuple[AbstractFileSystem, str]:
     # Other processes write to the same storage, so a cached directory listing would be stale.
-    file_system, root = fsspec.url_to_fs(get_settings().storage_url, use_listings_cache=False)
-    return DirFileSystem(root, file_system)
+    file_system, root = url_to_fs(url, use_listings_cache=False)
+    return file_system, root.rstrip("/")

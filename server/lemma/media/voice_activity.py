@@ -11,7 +11,9 @@ from lemma.media.audio import BYTES_PER_SAMPLE, SAMPLE_RATE
 FRAME_MILLISECONDS = 30
 FRAME_BYTES = SAMPLE_RATE * FRAME_MILLISECONDS // 1000 * BYTES_PER_SAMPLE
 VAD_AGGRESSIVENESS = 2
-MIN_AUDIBLE_LEVEL = 3
+# In samples. The difference is largest near 1.3 kHz.
+LEVEL_LAG = 6
+MIN_AUDIBLE_LEVEL = 5
 NOISE_FLOOR_QUANTILE = 0.1
 MIN_SPEECH_TO_NOISE_RATIO = 1.6
 # About one syllable; a tap on the phone is shorter.
@@ -39,6 +41,6 @@ def contains_speech(pcm: bytes) -> bool:
 
 
 def _measure_level(frame: bytes) -> float:
-    """Return the RMS difference of adjacent samples, which low-frequency rumble barely affects."""
+    """Return the RMS of a lagged difference, which passes speech and attenuates rumble."""
     samples = array("h", frame)
-    return math.dist(samples[1:], samples[:-1]) / math.sqrt(len(samples))
+    return math.dist(samples[LEVEL_LAG:], samples[:-LEVEL_LAG]) / math.sqrt(len(samples))

@@ -43,6 +43,10 @@ def create_camera_photo(upright_size, orientation, image_format="JPEG"):
     return encode_image(sensor_image, image_format, exif=exif.tobytes(), comment="private")
 
 
+def create_noise_image(edge):
+    return Image.frombytes("RGB", (edge, edge), Random(0).randbytes(edge * edge * 3))
+
+
 def is_upright(image):
     return image.width < image.height and image.convert("L").getpixel((5, 5)) < 50
 
@@ -79,6 +83,16 @@ def test_converts_other_formats_to_upright_jpeg(store_photo, image_format):
     assert is_upright(stored)
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning")
+def test_accepts_photo_with_malformed_exif_tag(store_photo):
+    gps_pointer = bytes.fromhex("8825 0004 00000001")
+    mistyped_pointer = bytes.fromhex("8825 0002 00000001")
+    content = create_camera_photo((60, 80), orientation=6)
+    assert gps_pointer in content
+
+    assert is_upright(store_photo(content.replace(gps_pointer, mistyped_pointer)))
+
+
 def test_strips_metadata(store_photo):
     stored = store_photo(create_camera_photo((60, 80), orientation=6))
 
@@ -101,8 +115,7 @@ def test_keeps_gray_levels_of_16_bit_scan(store_photo):
 
 
 def test_keeps_incompressible_photo_under_5_megabytes(client):
-    noise = Image.frombytes("RGB", (2048, 2048), Random(0).randbytes(2048 * 2048 * 3))
-    content = encode_image(noise, "PNG", compress_level=0)
+    content = encode_image(create_noise_image(2048), "PNG", compress_level=0)
 
     assert upload_file(client, content).json["sizeBytes"] < 5_000_000 < len(content)
 
@@ -114,7 +127,7 @@ def test_keeps_incompressible_photo_under_5_megabytes(client):
         pytest.param(b"<svg xmlns='http://www.w3.org/2000/svg'/>", id="svg"),
         pytest.param(encode_image(Image.new("RGB", (8, 8)), "TIFF"), id="tiff"),
         *(
-            pytest.param(encode_image(Image.effect_noise((99, 99), 80), name)[:-999], id=name)
+            pytest.param(encode_image(create_noise_image(99), name)[:-999], id=name)
             for name in ("JPEG", "PNG", "WEBP", "HEIF")
         ),
     ],

@@ -80,6 +80,7 @@ def test_returns_no_text_and_skips_model_without_speech(client, model, samples):
     "samples",
     [
         pytest.param(create_speech(volume=0.03), id="quiet"),
+        pytest.param(mix_samples(create_speech(3, 0.4), create_noise(3, 600)), id="hiss"),
         pytest.param(mix_samples(create_speech(3, 0.6), create_noise(3, 1000, 0.97)), id="fan"),
     ],
 )
