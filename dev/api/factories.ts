@@ -46,6 +46,7 @@ export function createMessage(fields: Partial<Message> = {}): Message {
     targetLanguage: null,
     questionId: null,
     replacesQuestionId: null,
+    isContinuation: false,
     attachmentId: fields.attachment?.id ?? null,
     attachment: null,
     photoTranscription: null,

@@ -43,6 +43,7 @@ class MessageSchema(Schema):
     created_at: datetime
     is_voice_note: bool
     replaces_question_id: UUID | None
+    is_continuation: bool
     question_id: UUID | None
     solution: Solution | None
     step_corrections: list[StepCorrection]
