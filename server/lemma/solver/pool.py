@@ -7,28 +7,22 @@ import importlib
 import logging
 import multiprocessing
 import os
-import re
 import resource
 import sys
+import threading
 from concurrent.futures import CancelledError
 from typing import Any, TypeVar
 
 from pebble import ProcessPool
 
+from lemma.solver.prefilter import may_be_problem
 from lemma.solver.results import AnswerVerdict, PracticeProblem, Solution, StepCorrection
 
 TIMEOUT_SECONDS = 2
+# Includes the time in the queue. A task of a pool that was stopped would otherwise never end.
+MAX_WAIT_SECONDS = 20
 MEMORY_LIMIT_BYTES = 512 * 1024 * 1024
-MAX_PROBLEM_LENGTH = 1200
 WARMUP_MODULE = "lemma.solver.warmup"
-# Every problem has a digit, a math sign or one of these words. Other text needs no process.
-MATH_HINT = re.compile(
-    r"[\d=<>+*/^\\|²³¹¼-¾π×÷\u2070-\u209f\u2150-\u215e\u2200-\u22ff]|sqrt|deriv|differentiate|integra"
-    r"|\b(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twel|thir|fort|fift|hundred"
-    r"|thousand|half|quarter|plus|minus|times|squared|cubed|sin|cos|tan|ln|log|how many|simplify)",
-    re.IGNORECASE,
-)
-
 ResultT = TypeVar("ResultT")
 logger = logging.getLogger(__name__)
 
@@ -50,25 +44,32 @@ def run_task(task_name: str, *arguments: object) -> Any:
         raise RuntimeError(f"task {task_name} raised {type(error).__name__}") from error
 
 
+def stop_pool(pool: ProcessPool) -> None:
+    pool.stop()  # type: ignore[no-untyped-call]
+    pool.join()
+
+
 class SolverPool:
     """Thread-safe. A task over its limits ends only its own process, which is then replaced."""
 
     def __init__(self, process_count: int = 2) -> None:
-        context = multiprocessing.get_context("forkserver")
-        context.set_forkserver_preload([WARMUP_MODULE])
-        self._pool = ProcessPool(process_count, initializer=initialize_process, context=context)
+        self._process_count = process_count
+        self._lock = threading.Lock()
+        self._pool: ProcessPool | None = self._create_pool()
 
     def start(self) -> None:
         """Block until a process is ready, which takes a few seconds."""
-        self._pool.schedule(os.getpid).result()
+        self._get_pool().schedule(os.getpid).result()
 
     def close(self) -> None:
-        self._pool.stop()  # type: ignore[no-untyped-call]
-        self._pool.join()
+        with self._lock:
+            pool, self._pool = self._pool, None
+        if pool:
+            stop_pool(pool)
 
     def solve_problem(self, text: str) -> Solution | None:
         """Return None unless the whole of `text` is understood and its result is verified."""
-        if len(text) > MAX_PROBLEM_LENGTH or not MATH_HINT.search(text):
+        if not may_be_problem(text):
             return None
         return self._run_task("solve_problem", (text,), fallback=None)
 
@@ -87,12 +88,29 @@ class SolverPool:
         """Return a similar equation, which is the same for the same `seed`."""
         return self._run_task("create_practice_problem", (problem_text, seed), fallback=None)
 
+    def _create_pool(self) -> ProcessPool:
+        context = multiprocessing.get_context("forkserver")
+        context.set_forkserver_preload([WARMUP_MODULE])
+        return ProcessPool(self._process_count, initializer=initialize_process, context=context)
+
+    def _get_pool(self) -> ProcessPool:
+        """Replace a pool that broke, as it does when its fork server is killed."""
+        with self._lock:
+            if self._pool is None:
+                raise RuntimeError("the solver pool is closed")
+            if not self._pool.active:
+                stop_pool(self._pool)
+                self._pool = self._create_pool()
+            return self._pool
+
     def _run_task(
         self, task_name: str, arguments: tuple[object, ...], fallback: ResultT
     ) -> ResultT:
-        future = self._pool.schedule(run_task, [task_name, *arguments], timeout=TIMEOUT_SECONDS)
         try:
-            result: ResultT = future.result()
+            future = self._get_pool().schedule(
+                run_task, [task_name, *arguments], timeout=TIMEOUT_SECONDS
+            )
+            result: ResultT = future.result(MAX_WAIT_SECONDS)
         except (OSError, RuntimeError, CancelledError) as error:
             # TimeoutError and pebble's ProcessExpired are both OSErrors.
             logger.warning("solver task %s failed: %r", task_name, error)

@@ -3,7 +3,6 @@
 import itertools
 import random
 from collections.abc import Iterator
-from dataclasses import replace
 from fractions import Fraction
 
 import sympy
@@ -72,11 +71,15 @@ def vary_numbers(node: Node, generator: random.Random) -> Node:
 def has_neat_roots(equation: Node, original: RootsAnswer) -> bool:
     """Return whether `equation` is a polynomial with as many small rational roots as `original`."""
     left, right = map(CONVERTER.to_sympy, equation.children)
-    if not (left - right).is_polynomial() or not (left - right).free_symbols:
+    difference = left - right
+    has_call = any(isinstance(node, Call) for node in walk_tree(equation))
+    if has_call or not difference.is_polynomial() or not difference.free_symbols:
         return False
     denominators = [(get_rational(root) or Fraction(1)).denominator for root in original.roots]
-    roots = sympy.Poly(left - right).ground_roots()
-    return len(roots) == len(original.roots) and all(root.q <= max(denominators) for root in roots)
+    roots = sympy.Poly(difference, *difference.free_symbols).ground_roots()
+    return len(roots) == len(original.roots) and all(
+        root.is_Rational and root.q <= max(denominators) for root in roots
+    )
 
 
 def generate_shifted_equations(
@@ -96,6 +99,5 @@ def shift_variable(node: Node, variable: Symbol, shift: int) -> Node:
         value, symbol = CONVERTER.to_sympy(node), CONVERTER.to_sympy(variable)
         if value.is_polynomial(symbol) and not any(isinstance(n, Call) for n in walk_tree(node)):
             converter = Converter(prefers_decimal=contains_decimal(node))
-            result = converter.to_node(sympy.expand(value.subs(symbol, symbol + shift)))
-            return replace(result, is_bracketed=True) if isinstance(result, Sum) else result
+            return converter.to_node(sympy.expand(value.subs(symbol, symbol + shift)))
     return node.with_children([shift_variable(child, variable, shift) for child in node.children])

@@ -2,6 +2,7 @@
 
 from fractions import Fraction
 
+from lemma.solver.algebra.arithmetic import is_fraction
 from lemma.solver.algebra.conversion import Converter
 from lemma.solver.algebra.derivation import Derivation
 from lemma.solver.algebra.real_sets import create_interval_node, create_set_statement, format_set
@@ -50,7 +51,7 @@ def create_solution(outcome: Outcome) -> Solution:
         Step(reason=rewrite.reason, formula=format_latex(rewrite.result))
         for rewrite in derivation.rewrites
         if rewrite.reason
-    ] or [Step(reason="This is already in its simplest form.", formula=format_latex(answer))]
+    ] or [Step(reason="This has no simpler exact form.", formula=format_latex(answer))]
     if len(steps) > MAX_STEP_COUNT or any(len(s.formula) > MAX_FORMULA_LENGTH for s in steps):
         raise UnsupportedProblemError("the steps are too long to show")
     return Solution(
@@ -73,7 +74,11 @@ def create_list_node(items: list[Node]) -> Node:
 def create_answer_node(answer: Answer) -> Node:
     match answer:
         case ValueAnswer(value, unit=Verbatim(latex, text)):
-            return Verbatim(format_latex(value) + latex, format_text(value) + text)
+            quantity = Verbatim(format_latex(value) + latex, format_text(value) + text)
+            if (decimal := find_decimal(value, includes_rationals=True)) is None:
+                return quantity
+            rounded = create_answer_node(ValueAnswer(decimal[1], unit=answer.unit))
+            return create_relation(quantity, rounded, decimal[0])
         case ValueAnswer(value):
             return append_decimal([value], answer.shows_decimal)
         case AntiderivativeAnswer(value):
@@ -102,21 +107,19 @@ def append_decimal(sides: list[Node], includes_rationals: bool = False) -> Node:
 
 
 def find_decimal(value: Node, includes_rationals: bool) -> tuple[str, Node] | None:
-    if (rational := get_rational(value)) is not None:
-        if not includes_rationals or (
-            create_number(rational, prefers_decimal=True) == value
-            and count_decimal_places(rational) is not None
-        ):
-            return None
-        if count_decimal_places(rational) is not None:
-            return "=", create_number(rational, prefers_decimal=True)
-    elif find_variables(value) or isinstance(value, Verbatim) or is_call(value, "mixed", "percent"):
+    """Return "=" or "~" and the decimal of `value`, where that tells the reader something."""
+    rational = get_rational(value)
+    if rational is not None and not (includes_rationals and is_fraction(value)):
+        return None
+    if rational is not None and count_decimal_places(rational) is not None:
+        return "=", create_number(rational, prefers_decimal=True)
+    if find_variables(value) or isinstance(value, Verbatim):
         return None
     number = REAL.evaluate_node(value)
     if number is None or number.imag or not 0.01 < abs(number) < 1e9:
         return None
     if rational is None and Converter().to_sympy(value).is_Rational:
-        return None
+        return None  # A requested notation, such as a mixed number or a product of primes.
     rounded = round_half_up(Fraction(float(number.real)), APPROXIMATION_PLACE_COUNT)
     return "~", create_number(rounded, prefers_decimal=True)
 

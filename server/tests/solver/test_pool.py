@@ -76,3 +76,10 @@ def test_importing_the_pool_loads_no_math_library():
     )
 
     assert output.strip() == "set()"
+
+
+def test_abstains_after_it_is_closed():
+    pool = SolverPool()
+    pool.close()
+
+    assert pool.solve_problem("2 + 2") is None

@@ -12,7 +12,7 @@ from lemma.solver.tasks import solve_problem
     [
         ("2 + 2", "expression.derive_simplification", "5"),
         ("expand (x + 1)^2", "expression.derive_simplification", "x^2 + 1"),
-        ("factor x^2 - 1", "expression.derive_factorization", "(x - 1)^2"),
+        ("factor x^2 - 1", "factorization.derive_factorization", "(x - 1)^2"),
         ("3x = 12", "equation.derive_solutions", "x = 3"),
         ("2x > 4", "inequality.derive_bounds", "x >= 2"),
         ("derivative of x^3", "calculus.Differentiator.derive_derivative", "3x^3"),

@@ -108,16 +108,21 @@ def divide_numbers(node: Quotient, values: list[Fraction], converter: Converter)
     return [Rewrite("Divide.", create_number(dividend / divisor, converter.prefers_decimal))]
 
 
+def invert_power(node: Power, exponent: Fraction, converter: Converter) -> Rewrite:
+    """Rewrite a power whose `exponent` is negative."""
+    is_flipped = is_fraction(node.base)
+    base = converter.to_node(1 / converter.to_sympy(node.base)) if is_flipped else node.base
+    power = base if exponent == -1 else Power(base, create_number(-exponent))
+    reciprocal = power if is_flipped else Quotient(ONE, power)
+    return Rewrite("A negative exponent means the reciprocal.", reciprocal)
+
+
 def raise_number(node: Power, exponent: Fraction, converter: Converter) -> Rewrite:
     """Return the first step towards the value of the power, which may need further steps."""
     if exponent == 0:
         return Rewrite("Any nonzero number to the power $0$ is $1$.", ONE)
     if exponent < 0:
-        base, magnitude = split_sign(node.base)[1], create_number(-exponent)
-        reciprocal: Node = Quotient(ONE, Power(node.base, magnitude))
-        if isinstance(base, Quotient):
-            reciprocal = Power(converter.to_node(1 / converter.to_sympy(node.base)), magnitude)
-        return Rewrite("A negative exponent means the reciprocal.", reciprocal)
+        return invert_power(node, exponent, converter)
     if exponent.denominator > 1 and converter.root_notation != "exponents":
         root: Node = create_call("root", node.base, Number(Fraction(exponent.denominator)))
         if exponent.numerator > 1:

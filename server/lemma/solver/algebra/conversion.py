@@ -113,13 +113,15 @@ class Converter:
         """Write a sum over one denominator, as in (3 + √5)/2, unless a term would reduce."""
         top, bottom = sympy.fraction(sympy.together(expression))
         if expression.is_number and top.is_Add and bottom.is_Integer:
-            terms = sympy.Add.make_args(sympy.expand(expression))
+            terms = sympy.Add.make_args(sympy.expand(expression, log=False))
             if any(term.as_coeff_Mul()[0].q != bottom for term in terms):
                 return self.to_node(sympy.Add(*terms))
-        top = sympy.expand(top)
+        top = sympy.expand(top, log=False)
         if bottom == 1 or not top.is_Add or expression.has(sympy.I):
-            return self.to_node(sympy.expand(expression) if bottom.is_number else top / bottom)
-        if bottom.could_extract_minus_sign():
+            return self.to_node(
+                sympy.expand(expression, log=False) if bottom.is_number else top / bottom
+            )
+        if bottom.could_extract_minus_sign() or bottom.is_negative:
             top, bottom = -top, -bottom
         return Quotient(self.to_node(top), self.to_node(bottom))
 

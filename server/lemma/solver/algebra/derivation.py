@@ -50,19 +50,20 @@ class Derivation:
 
 
 def merge_chains(parent: Node, chains: Sequence[list[Rewrite]]) -> list[Rewrite]:
-    """Interleave one chain per child of `parent`; children with the same reason advance together.
+    """Join one chain per child of `parent`; children with the same reason advance together.
 
-    The longest chain goes first, which works from the innermost brackets outwards.
+    The longest chain is finished first, which works from the innermost brackets outwards.
     """
     children, pending = list(parent.children), [list(chain) for chain in chains]
     rewrites = []
-    while any(pending):
-        is_tidying = any(chain and not chain[0].reason for chain in pending)
-        reason = "" if is_tidying else max(pending, key=len)[0].reason
-        for index, chain in enumerate(pending):
-            if chain and chain[0].reason == reason:
-                children[index] = chain.pop(0).result
-        rewrites.append(Rewrite(reason, parent.with_children(children)))
+    for leader in sorted(pending, key=len, reverse=True):
+        while leader:
+            is_tidying = any(chain and not chain[0].reason for chain in pending)
+            reason = "" if is_tidying else leader[0].reason
+            for index, chain in enumerate(pending):
+                if chain and chain[0].reason == reason:
+                    children[index] = chain.pop(0).result
+            rewrites.append(Rewrite(reason, parent.with_children(children)))
     return rewrites
 
 

@@ -7,6 +7,8 @@ from lemma.solver.algebra.derivation import Derivation, Rewrite
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
     ONE,
+    TWO,
+    Negation,
     Node,
     Power,
     Product,
@@ -16,11 +18,13 @@ from lemma.solver.syntax.nodes import (
     create_product,
     create_relation,
     get_factors,
+    get_terms,
     split_sign,
 )
 from lemma.solver.syntax.numbers import create_number
 
 CONVERTER = Converter()
+DIFFERENCE_OF_SQUARES = "Use the difference of squares, $a^2 - b^2 = (a - b)(a + b)$."
 
 
 def create_factored_node(expression: Expression) -> Node:
@@ -83,7 +87,7 @@ def factor_primitive(polynomial: Expression) -> list[Rewrite]:
     if sum(count for _, count in factors) < 2:
         return []
     complete = join_factors(1, factors)
-    rules = (factor_binomial, factor_trinomial, factor_by_grouping, factor_by_root)
+    rules = (factor_binomial, factor_trinomial, factor_by_grouping, factor_by_root, factor_squares)
     rewrites = next(filter(None, (rule(polynomial, factors) for rule in rules)), [])
     if not rewrites:
         return [Rewrite("Group the terms and factor.", complete)]
@@ -121,8 +125,7 @@ def factor_binomial(polynomial: Expression, _: object) -> list[Rewrite]:
     is_difference = terms[1].could_extract_minus_sign()
     a, b = (find_exact_root(term, 2) for term in terms)
     if is_difference and a and b:
-        reason = "Use the difference of squares, $a^2 - b^2 = (a - b)(a + b)$."
-        return [Rewrite(reason, multiply_polynomials(a - b, a + b))]
+        return [Rewrite(DIFFERENCE_OF_SQUARES, multiply_polynomials(a - b, a + b))]
     a, b = (find_exact_root(term, 3) for term in terms)
     if not (a and b):
         return []
@@ -177,6 +180,39 @@ def factor_pairs(terms: list[Expression]) -> list[Rewrite]:
         Rewrite("Take the common factor out of each pair of terms.", grouped),
         Rewrite(f"Take out {format_inline(shared)}.", multiply_polynomials(first, sum(commons))),
     ]
+
+
+def factor_squares(_: Expression, factors: list[tuple[Expression, int]]) -> list[Rewrite]:
+    """Factor a perfect square trinomial minus a square, such as x² + 2x + 1 - y²."""
+    if [count for _, count in factors] != [1, 1]:
+        return []
+    first, second = (base for base, _ in factors)
+    halves = [(first + second) / 2, (first - second) / 2]
+    if sorted(len(sympy.Add.make_args(half)) for half in halves) != [1, 2]:
+        return []
+    a, b = (Power(split_sign(CONVERTER.to_node(half))[1], TWO) for half in halves)
+    return [
+        Rewrite("Three of the terms form a perfect square.", Sum((a, Negation(b)))),
+        Rewrite(DIFFERENCE_OF_SQUARES, multiply_polynomials(first, second)),
+    ]
+
+
+def factor_shared_bracket(node: Node) -> list[Rewrite]:
+    """Factor a sum whose terms all have the same bracket, such as 3b(b - 2) - 13(b - 2)."""
+    terms = [get_factors(split_sign(term)[1]) for term in get_terms(node)]
+    shared = [f for f in terms[0] if isinstance(f, Sum) and all(f in term for term in terms)]
+    if len(terms) < 2 or not shared:
+        return []
+    bracket = CONVERTER.to_sympy(shared[0])
+    product = multiply_polynomials(bracket, sympy.cancel(CONVERTER.to_sympy(node) / bracket))
+    derivation = Derivation(node)
+    derivation.add_step(
+        f"Every term has the factor {format_inline(shared[0])}. Take it out.", product
+    )
+    complete = create_factored_node(CONVERTER.to_sympy(node))
+    if set(get_factors(complete)) != set(get_factors(product)):
+        derivation.add_step("Factor each bracket further.", complete)
+    return derivation.rewrites
 
 
 def factor_by_root(polynomial: Expression, factors: list[tuple[Expression, int]]) -> list[Rewrite]:

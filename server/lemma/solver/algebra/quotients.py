@@ -15,6 +15,17 @@ def has_square_root(expression: Expression) -> bool:
     )
 
 
+def get_square_roots(term: Expression) -> Expression:
+    factors = filter(has_square_root, sympy.Mul.make_args(term))
+    return sympy.Mul(*(sympy.I if f == sympy.I else sympy.sqrt(f.base) for f in factors))
+
+
+def divides_under_root(top: Expression, bottom: Expression) -> bool:
+    """Return whether the roots cancel as in √10/√2, which needs no rationalizing."""
+    ratio = (get_square_roots(top) / get_square_roots(bottom)) ** 2
+    return has_square_root(top) and sympy.denom(ratio) == 1
+
+
 def rationalize_denominator(node: Quotient, converter: Converter) -> Rewrite | None:
     """Return the step that multiplies away a square root or i in the denominator, if any."""
     top, bottom = map(converter.to_sympy, node.children)
@@ -24,13 +35,8 @@ def rationalize_denominator(node: Quotient, converter: Converter) -> Rewrite | N
     if len(terms) == 2 and any(map(has_square_root, sympy.Add.make_args(bottom))):
         multiplier = create_sum([terms[0], apply_sign(-1, terms[1])])
         name = f"the conjugate {format_inline(multiplier)}"
-    elif has_square_root(bottom) and (top.is_Add or not has_square_root(top)):
-        roots = (
-            factor if factor == sympy.I else sympy.sqrt(factor.base)
-            for factor in sympy.Mul.make_args(bottom)
-            if has_square_root(factor)
-        )
-        multiplier = converter.to_node(sympy.Mul(*roots))
+    elif has_square_root(bottom) and not divides_under_root(top, bottom):
+        multiplier = converter.to_node(get_square_roots(bottom))
         name = format_inline(multiplier)
     else:
         return None

@@ -92,10 +92,14 @@ def derive_operand(node: Node) -> list[Rewrite]:
 
 
 def create_reduced_node(value: Expression) -> Node:
-    """Write `value` in factored form, or expanded if it has no denominator."""
-    reduced = sympy.cancel(value)
-    is_polynomial = sympy.fraction(sympy.together(reduced))[1] == 1
-    return CONVERTER.to_node(reduced) if is_polynomial else create_factored_node(reduced)
+    """Write `value` in factored form, except over a monomial if the expanded form is shorter."""
+    top, bottom = sympy.cancel(value).as_numer_denom()
+    if bottom == 1:
+        return CONVERTER.to_node(top)
+    forms = [create_factored_node(top / bottom)]
+    if top.is_Add and not bottom.is_Add:
+        forms.append(Quotient(CONVERTER.to_node(top), CONVERTER.to_node(bottom)))
+    return min(forms, key=lambda form: sum(not node.children for node in walk_tree(form)))
 
 
 def map_fraction_parts(node: Node, includes_numerator: bool = True) -> Node:
@@ -145,7 +149,9 @@ def add_fractions(derivation: Derivation) -> None:
     numerator = Sum(tuple(apply_sign(*split_fraction(term)[:2]) for term in terms))
     derivation.add_step("Combine the numerators.", Quotient(numerator, common_node))
     derivation.add_steps(SIMPLIFIER.derive_steps(numerator), lambda top: Quotient(top, common_node))
-    derivation.add_change("Factor.", map_fraction_parts(derivation.current))
+    factored = map_fraction_parts(derivation.current)
+    if derivation.current != create_reduced_node(CONVERTER.to_sympy(factored)):
+        derivation.add_change("Factor.", factored)
     cancel_factors(derivation)
 
 

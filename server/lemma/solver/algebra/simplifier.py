@@ -37,7 +37,7 @@ from lemma.solver.syntax.nodes import (
     split_sign,
     walk_tree,
 )
-from lemma.solver.syntax.numbers import get_integer, get_rational
+from lemma.solver.syntax.numbers import get_rational
 
 IMAGINARY_UNIT = Constant("i")
 
@@ -149,15 +149,10 @@ class Simplifier:
         if is_expandable(node):
             rewrites = expand_power(node, self.converter)
             return rewrites + self.derive_steps(rewrites[-1].result)
-        if (
-            isinstance(node.base, Sum)
-            and not find_variables(node)
-            and (get_integer(node.exponent) or 0) < 0
-        ):
-            reciprocal = Quotient(ONE, Power(node.base, apply_sign(-1, node.exponent)))
-            return self.continue_from(
-                Rewrite("A negative exponent means the reciprocal.", reciprocal)
-            )
+        is_compound = isinstance(split_sign(node.base)[1], Product | Quotient)
+        is_numeric_sum = isinstance(node.base, Sum) and not find_variables(node)
+        if exponent is not None and exponent < 0 and (is_compound or is_numeric_sum):
+            return self.continue_from(arithmetic.invert_power(node, exponent, self.converter))
         return self.rewrite_term(node, describe_power(node), is_always_step=True)
 
     def apply_function(self, node: Call) -> list[Rewrite]:

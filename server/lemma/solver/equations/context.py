@@ -9,13 +9,16 @@ from lemma.solver.algebra.conversion import Converter, Expression
 from lemma.solver.algebra.derivation import Derivation, Rewrite, get_result
 from lemma.solver.reading.request import Option
 from lemma.solver.syntax.nodes import (
+    Call,
     Node,
+    Power,
     Relation,
     Symbol,
     contains_node,
     create_disjunction,
     create_relation,
     get_alternatives,
+    walk_tree,
 )
 
 ORDINAL_WORDS = ("first", "second", "third", "fourth", "fifth", "sixth")
@@ -58,7 +61,9 @@ class RelationDerivation(Derivation):
         chains = [context.dispatch(c, context) if isinstance(c, Relation) else [] for c in cases]
         longest = max(map(len, chains), default=0)
         has_shared_steps = len({tuple(step.reason for step in chain) for chain in chains}) == 1
-        if len(cases) > 1 and longest <= 2 and not has_shared_steps:
+        parts = (part for part in walk_tree(self.current) if isinstance(part, Power | Call))
+        are_linear = not any(map(context.has_variable, parts))
+        if len(cases) > 1 and are_linear and longest <= 2 and not has_shared_steps:
             results = map(get_result, cases, chains)
             self.add_change("Solve each equation.", create_disjunction(results))
             return self.rewrites

@@ -5,7 +5,7 @@ from fractions import Fraction
 
 import sympy
 
-from lemma.solver.algebra.derivation import Rewrite
+from lemma.solver.algebra.derivation import Rewrite, get_result
 from lemma.solver.equations.context import Context, RelationDerivation
 from lemma.solver.equations.kernels import (
     Placeholders,
@@ -22,6 +22,7 @@ from lemma.solver.syntax.nodes import (
     Negation,
     Node,
     Power,
+    Product,
     Relation,
     create_call,
     create_disjunction,
@@ -61,6 +62,16 @@ def solve_radical(relation: Relation, kernels: list[Node], context: Context) -> 
         return derivation.rewrites
     reason = POWER_VERBS.get(index, f"Raise both sides to the power ${index}$.")
     left = create_power(kernel.children[0], exponent.numerator)
+    divisor = sympy.denom(sympy.together(context.converter.to_sympy(rest)))
+    if derivation.rewrites and context.has_variable(rest) and divisor.is_Integer and divisor > 1:
+        # Keeping the root's coefficient avoids squaring a fraction.
+        rest = context.converter.to_node(sympy.expand(context.converter.to_sympy(rest) * divisor))
+        scaled = create_relation(Product((create_number(int(divisor)), kernel)), rest)
+        if scaled == get_result(relation, derivation.rewrites[:-1]):
+            derivation.rewrites.pop()
+        else:
+            derivation.add_step(f"Multiply both sides by ${divisor}$.", scaled)
+        left = Product((create_number(int(divisor) ** index), left))
     derivation.add_step(reason, create_relation(left, create_power(rest, index)))
     if others := find_kernels(rest, context):
         expanded = expand_radicals(Power(rest, create_number(index)), others, context)

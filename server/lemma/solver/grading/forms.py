@@ -85,9 +85,9 @@ def measure_size(node: Node) -> tuple[int, int]:
 
 def is_simplified(written: Node, expected: Node) -> bool:
     """Accept a form that is no larger than the solver's, or than a standard rewrite of it."""
+    if has_root_denominator(written) and not has_root_denominator(expected):
+        return False
     for node in walk_tree(written):
-        if isinstance(node, Quotient) and has_square_root(CONVERTER.to_sympy(node.denominator)):
-            return False
         if get_rational(node) is not None and not is_reduced_number(node):
             return False
         if has_like_operands(node):
@@ -115,6 +115,12 @@ def is_simplified(written: Node, expected: Node) -> bool:
         size[0] - allowance <= limit[0] and size[1] <= limit[1]
         for limit in map(measure_size, references)
     )
+
+
+def has_root_denominator(node: Node) -> bool:
+    denominators = (part.denominator for part in walk_tree(node) if isinstance(part, Quotient))
+    terms = (term for denominator in denominators for term in get_terms(denominator))
+    return any(has_square_root(CONVERTER.to_sympy(term)) for term in terms)
 
 
 def has_like_operands(node: Node) -> bool:

@@ -2,14 +2,23 @@
 
 from collections.abc import Callable
 
-from lemma.solver.kinds import calculus, expression, integers, numeric, relations, units, working
+from lemma.solver.kinds import (
+    calculus,
+    expression,
+    factorization,
+    integers,
+    numeric,
+    relations,
+    units,
+    working,
+)
 from lemma.solver.outcome import Outcome
 from lemma.solver.reading.request import Request, Task
 
 SOLVERS: dict[Task, Callable[[Request], Outcome]] = {
     Task.SIMPLIFY: expression.simplify_expression,
     Task.EXPAND: expression.simplify_expression,
-    Task.FACTOR: expression.factor_expression,
+    Task.FACTOR: factorization.factor_expression,
     Task.SUBSTITUTE: numeric.evaluate_at_values,
     Task.ROUND: numeric.round_number,
     Task.PERCENT_BASE: numeric.find_percent_base,

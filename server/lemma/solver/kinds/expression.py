@@ -7,7 +7,6 @@ import sympy
 
 from lemma.solver.algebra.conversion import Converter, RootNotation
 from lemma.solver.algebra.derivation import Derivation, Rewrite
-from lemma.solver.algebra.factoring import derive_factorization
 from lemma.solver.algebra.logarithms import LOGARITHM_RULES, combine_logarithms
 from lemma.solver.algebra.long_division import derive_long_division
 from lemma.solver.algebra.rational_expressions import derive_rational_form, is_division
@@ -82,20 +81,20 @@ def simplify_expression(request: Request) -> Outcome:
     elif not has_variables:
         is_division_only = isinstance(problem, Quotient) and get_rational(problem) is not None
         answer = replace(answer, shows_decimal=is_division_only or contains_decimal(problem))
-    is_lone_percentage = is_call(problem, "percent") and Option.IMPLICIT in options
+    is_lone_percentage = is_call(problem, "percent") and not options & FORMAT_OPTIONS
     if is_lone_percentage or not any(rewrite.reason for rewrite in derivation.rewrites):
-        reject_non_problem(problem, options)
+        reject_non_problem(request)
     verification = POSITIVE_VERIFICATION if is_positive else EXPRESSION_VERIFICATION
     return Outcome(
         problem, derivation.rewrites, answer, verification if has_variables else NUMBER_VERIFICATION
     )
 
 
-def reject_non_problem(problem: Node, options: frozenset[Option]) -> None:
-    """Reject an expression with nothing to do, unless its decimal value is informative."""
+def reject_non_problem(request: Request) -> None:
+    """Reject an expression without steps, unless it was to be expanded or has a decimal to show."""
+    problem = request.formulas[0]
     is_literal = not split_sign(problem)[1].children or is_call(problem, "degrees", "percent")
-    is_unrequested = Option.IMPLICIT in options and bool(find_variables(problem))
-    if is_literal or is_unrequested or (find_variables(problem) and isinstance(problem, Sum)):
+    if is_literal or (find_variables(problem) and request.task is not Task.EXPAND):
         raise UnsupportedProblemError("the expression has nothing to simplify")
 
 
@@ -196,28 +195,3 @@ def add_absolute_values(node: Node, names: tuple[str, ...]) -> Node:
     if is_call(node, "root", "abs"):
         return node
     return node.with_children([add_absolute_values(child, names) for child in node.children])
-
-
-def factor_expression(request: Request) -> Outcome:
-    problem, converter = request.formulas[0], Converter()
-    polynomial = sympy.expand(converter.to_sympy(problem))
-    if not polynomial.is_Add or not polynomial.is_polynomial() or polynomial.is_number:
-        raise UnsupportedProblemError(f"expression {polynomial} is not a polynomial with terms")
-    if not all(
-        term.as_coeff_Mul()[1].free_symbols or term.is_Rational for term in polynomial.args
-    ) or contains_call(problem, "root"):
-        raise UnsupportedProblemError("the polynomial has irrational coefficients")
-    derivation = Derivation(problem)
-    expanded = converter.to_node(polynomial)
-    if any(isinstance(node, Sum) for term in problem.children for node in walk_tree(term)):
-        derivation.add_step("Multiply out the brackets and combine like terms.", expanded)
-    elif len(get_terms(problem)) > len(polynomial.args):
-        derivation.add_step("Combine like terms.", expanded)
-    factorization = derive_factorization(expanded)
-    derivation.add_steps(factorization)
-    if not factorization:
-        reason = "No two polynomials with rational coefficients multiply to this, so it is prime."
-        derivation.add_step(reason, expanded)
-    require_verified(are_equivalent(problem, derivation.current), "factors differ from the problem")
-    answer = ValueAnswer(derivation.current, Form.FACTORED)
-    return Outcome(problem, derivation.rewrites, answer, EXPRESSION_VERIFICATION)

@@ -3,12 +3,18 @@
 import math
 from fractions import Fraction
 
+from lemma.solver.algebra.arithmetic import create_fraction
 from lemma.solver.algebra.derivation import Derivation
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.outcome import Form, ValueAnswer
 from lemma.solver.reading.request import Option
 from lemma.solver.syntax.nodes import TEN, Node, Power, Product, apply_sign, create_call
-from lemma.solver.syntax.numbers import count_decimal_places, create_number, get_rational
+from lemma.solver.syntax.numbers import (
+    contains_decimal,
+    count_decimal_places,
+    create_number,
+    get_rational,
+)
 from lemma.solver.verification.comparison import are_equivalent, require_verified
 
 
@@ -16,6 +22,10 @@ def apply_format(derivation: Derivation, options: frozenset[Option]) -> ValueAns
     original, value = derivation.current, get_rational(derivation.current)
     if value is None:
         raise UnsupportedProblemError(f"result {original} is not rational")
+    if options & {Option.FRACTION, Option.MIXED_NUMBER} and contains_decimal(original):
+        scale = 10 ** (count_decimal_places(value) or 0)
+        fraction = create_fraction(int(value * scale), scale)
+        derivation.add_step("Write the decimal over a power of ten.", fraction)
     derivation.add_change(*describe_format(value, options))
     require_verified(are_equivalent(original, derivation.current), "the format changed the value")
     return ValueAnswer(derivation.current, Form.EXACT_NOTATION)
@@ -28,7 +38,7 @@ def describe_format(value: Fraction, options: frozenset[Option]) -> tuple[str, N
         reason = "Divide the numerator by the denominator. The remainder stays in the fraction."
         return reason, apply_sign(-1 if value < 0 else 1, mixed)
     if options & {Option.MIXED_NUMBER, Option.FRACTION}:
-        return "Write the decimal over a power of ten, and reduce.", create_number(value)
+        return "Reduce the fraction.", create_number(value)
     if count_decimal_places(value) is None:
         raise UnsupportedProblemError(f"value {value} has no terminating decimal")
     if Option.PERCENT in options:

@@ -100,9 +100,7 @@ def convert_units(request: Request) -> Outcome:
     given = format_latex(attach_unit(amount, create_unit_node(source, is_plural=original > 1)))
     problem = Verbatim(rf"{given} \text{{ in}}{create_unit_node(target).latex}", "")
     verification = "The answer was converted back, and it gives the amount you started with."
-    return Outcome(
-        problem, rewrites, ValueAnswer(result, unit=unit, shows_decimal=True), verification
-    )
+    return Outcome(problem, rewrites, ValueAnswer(result, unit=unit), verification)
 
 
 def describe_conversion(amount: Node, source: str, target: str) -> tuple[str, Node]:

@@ -12,7 +12,8 @@ from lemma.solver.equations.context import Context
 from lemma.solver.equations.dispatch import derive_solutions
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.kinds.equation import is_polynomial, solve_equation
-from lemma.solver.kinds.expression import factor_expression, simplify_expression
+from lemma.solver.kinds.expression import simplify_expression
+from lemma.solver.kinds.factorization import factor_expression
 from lemma.solver.kinds.inequality import solve_inequality
 from lemma.solver.kinds.relations import create_context, solve_relations
 from lemma.solver.kinds.system import create_augmented_matrix

@@ -114,7 +114,8 @@ CLAUSES: list[tuple[str, Option | None]] = [
 ]
 COURTESY = re.compile(
     r"^(?:(?:hi|hey|hello|yo|ok|okay|so|um|uh|now|next|also|and|lemma|there|quick question"
-    r"|good (?:morning|afternoon|evening)|question|problem|exercise|homework|math|how about|what about|lets|just|quickly"
+    r"|good (?:morning|afternoon|evening)"
+    r"|question|problem|exercise|homework|math|how about|what about|lets|just|quickly"
     r"|(?:can|could|would|will) (?:you|someone|anyone|V\d+(?= [a-z]))"
     r"|how (?:(?:do|can|would|should) (?:i|you|we)|to)"
     r"|(?:i )?(?:need|want|would like|have) (?:you )?to|id like (?:you )?to|(?:im|i am) stuck on"

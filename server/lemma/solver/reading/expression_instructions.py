@@ -1,7 +1,5 @@
 """Instructions about one expression: evaluate, simplify, expand, factor and round."""
 
-import re
-
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.clauses import match_any
 from lemma.solver.reading.instructions import ASK, Grammar, Slots
@@ -48,15 +46,13 @@ PLACES |= {"ten": -1, "hundred": -2, "thousand": -3}
 @GRAMMAR.register_patterns(
     rf"(?P<verbs>{COMMANDS})(?:by (?:monomial|binomial) )?<body:expression>"
     r"(?:and (?:then )?simplify )?(?:assuming <positive:variable>is positive )?",
-    rf"(?P<verbs>{ASK}?{VALUE}?{OBJECT})<body:expression>(?P<equals>{EQUALS})?",
+    rf"(?P<verbs>{ASK}?{VALUE}?{OBJECT})<body:expression>{EQUALS}?",
     rf"(?P<verbs>what does )<body:expression>{EQUALS}",
     rf"<body:expression>(?P<verbs>{COMMANDS}|simplified |expanded |solve )(?:it )?",
 )
 def read_simplification(slots: Slots) -> Request:
     verbs, body = slots.get_words("verbs"), slots.get_formula("body")
     options = set()
-    if not verbs and not slots.get_words("equals"):
-        options.add(Option.IMPLICIT)
     if verbs.startswith(("divide", "find quotient")):
         options.add(Option.DIVISION)
     if "complex number" in verbs:
@@ -65,8 +61,6 @@ def read_simplification(slots: Slots) -> Request:
         if list(slots.get_variables("positive")) != find_variables(body):
             raise UnsupportedProblemError("the assumption does not cover every variable")
         options.add(Option.POSITIVE)
-    if find_variables(body) and not re.match(VERB, f"{verbs} "):
-        options.add(Option.IMPLICIT)
     is_expansion = any(verb in verbs for verb in ("expand", "multiply out", "collect"))
     task = Task.EXPAND if is_expansion else Task.SIMPLIFY
     return Request(task, (body,), options=frozenset(options))
@@ -103,7 +97,8 @@ def create_simplification(body: Node, *options: Option) -> Request:
 
 
 @GRAMMAR.register_patterns(
-    rf"(?:add |add up |add together |put together |sum |{ASK}?(?:sum|total) of )<terms:expressions>",
+    rf"(?:add |add up |add together |put together |sum |{ASK}?(?:sum|total) of )"
+    r"<terms:expressions>",
     r"add (?P<terms>[EV]\d+ to [EV]\d+ )",
 )
 def read_sum(slots: Slots) -> Request:

@@ -18,8 +18,8 @@ SLOT_PATTERNS = {
     "variables": r"V\d+ (?:(?:and )?V\d+ )*",
 }
 ASK = (
-    r"(?:(?:what is|whats|what are|what|how (?:much|many) is|find|calculate|calc|compute|determine|evaluate"
-    r"|work out|figure out|give|get|list|state|take|solve|do) )"
+    r"(?:(?:what is|whats|what are|what|how (?:much|many) is|find|calculate|calc|compute"
+    r"|determine|evaluate|work out|figure out|give|get|list|state|take|solve|do) )"
 )
 
 

@@ -59,8 +59,6 @@ def read_instruction(text: str) -> Request:
     template, options = remove_clauses(sentence.template)
     request = match_instruction(GRAMMARS, template, sentence.formulas)
     options |= request.options
-    if options & FORMAT_OPTIONS:
-        options.discard(Option.IMPLICIT)
-    elif Option.REQUIRES_FORMAT in options:
+    if Option.REQUIRES_FORMAT in options and not options & FORMAT_OPTIONS:
         raise UnsupportedProblemError("the ratio has no requested format")
     return replace(request, options=frozenset(options))

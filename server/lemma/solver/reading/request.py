@@ -43,7 +43,6 @@ class Option(Enum):
     SCIENTIFIC = auto()
     INTERVAL = auto()
     DIVISION = auto()
-    IMPLICIT = auto()  # The message is a bare formula, with no instruction.
     REQUIRES_FORMAT = auto()  # "3 out of 4" is a problem only "as a percent" or the like.
     ONE_VALUE = auto()  # "If ..., what is y?" asks for a value, not for a whole solution.
     FACTORING = auto()
