@@ -19,6 +19,8 @@ x-server: &server
     migrate: { condition: service_completed_successfully }
     redis: { condition: service_healthy }
   init: true
+  ulimits:
+    nofile: 8192
   restart: unless-stopped
   # A terminated worker finishes its answers first.
   stop_grace_period: 5m

@@ -1,6 +1,7 @@
 """Starts the web server, workers and beat with a private Redis, database and stand-in model."""
 
 import os
+import resource
 import secrets
 import subprocess
 import sys
@@ -25,6 +26,9 @@ from lemma.observability.task_logging import WORKER_READY_EVENT
 from lemma.queues import Queue
 from lemma.settings import Settings
 
+# An open stream takes two descriptors in a web process, and a shell can allow as few as 256.
+OPEN_FILE_LIMIT = 4096
+
 _probe_client = httpx.Client(headers={"Connection": "close"}, trust_env=False)
 
 
@@ -34,6 +38,8 @@ def run_stack(name: str, variables: dict[str, str]) -> Iterator["Stack"]:
 
     `variables` are settings that override the stack's own.
     """
+    _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (OPEN_FILE_LIMIT, hard_limit))
     database_url = add_database_suffix(load_variables()["DATABASE_URL"], name)
     recreate_database(database_url)
     with TemporaryDirectory(prefix="lemma-stack-") as directory:

@@ -27,7 +27,7 @@ def create_logging_config(settings: ObservabilitySettings) -> dict[str, Any]:
     return {
         "version": 1,
         "disable_existing_loggers": False,
-        "formatters": {"default": {"()": _create_formatter, "log_format": settings.log_format}},
+        "formatters": {"default": {"()": create_formatter, "log_format": settings.log_format}},
         "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "default"}},
         "root": {"level": library_level, "handlers": ["stderr"]},
         "loggers": {
@@ -43,7 +43,7 @@ def create_logging_config(settings: ObservabilitySettings) -> dict[str, Any]:
     }
 
 
-def _create_formatter(log_format: str) -> ProcessorFormatter:
+def create_formatter(log_format: str) -> ProcessorFormatter:
     annotators: list[Processor] = [
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.stdlib.add_log_level,

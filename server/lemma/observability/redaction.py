@@ -19,6 +19,9 @@ def redact_library_message(_logger: WrappedLogger, _method: str, event: EventDic
         return event
     if not isinstance(record.msg, str):
         event["event"] = _redact_argument(record.msg)
+    elif record.name == "py.warnings":
+        # The format is "PATH:LINE: CATEGORY: MESSAGE".
+        event["event"] = ": ".join(event["event"].split(": ")[:2])
     elif record.msg.startswith(_INVALID_REQUEST_PREFIX):
         event["event"] = _INVALID_REQUEST_PREFIX
     elif isinstance(arguments, dict):

@@ -4,9 +4,11 @@ from uuid import uuid4
 
 from sqlalchemy import text
 
+from lemma.billing.models import Plan
 from lemma.queues import Queue
 from tests.answers.helpers import PAUSE
 from tests.faults.helpers import (
+    CONCURRENCY,
     DONE,
     FIRST_PART,
     FULL_TEXT,
@@ -89,6 +91,20 @@ def test_redis_restart_fails_the_answer_with_its_delivered_text(stack, client, m
     assert get_questions_used(client) == 1
     assert get_outcome(retry_answer(client, model, stream)) == DONE
     assert get_questions_used(client) == 1
+
+
+def test_beat_ends_an_answer_whose_task_redis_has_lost(stack, create_client, model):
+    for _ in range(CONCURRENCY):
+        start_paused_answer(create_client(Plan.FREE), model)
+    client = create_client(Plan.FREE)
+    queued = send_scripted_question(client, model, FULL_TEXT)
+    queued.response.close()
+
+    restart_redis(stack)
+
+    assert get_outcome(wait_for_final_answer(client, queued)) == ("failed", "queue_timeout", "")
+    assert get_questions_used(client) == 0
+    assert get_outcome(retry_answer(client, model, queued)) == DONE
 
 
 def test_question_is_neither_stored_nor_charged_while_redis_is_down(stack, client):

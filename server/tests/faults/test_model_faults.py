@@ -2,9 +2,11 @@
 
 import pytest
 
+from lemma.billing.models import Plan
 from lemma.queues import Queue
 from tests.answers.helpers import PAUSE
 from tests.faults.helpers import (
+    CONCURRENCY,
     DONE,
     FIRST_PART,
     create_unique_question,
@@ -13,6 +15,7 @@ from tests.faults.helpers import (
     get_stored_answer,
     retry_answer,
     send_question,
+    start_paused_answer,
 )
 
 
@@ -25,11 +28,12 @@ from tests.faults.helpers import (
     ],
 )
 def test_model_fault_leaves_a_retryable_answer_with_its_text(
-    stack, client, model, last_chunk, expected_error_code
+    stack, client, create_client, model, last_chunk, expected_error_code
 ):
     if last_chunk == PAUSE:
-        # The shared worker's timeout has to outlast the pauses of the other tests.
-        stack.workers[Queue.PREMIUM].kill()
+        # Fill the shared worker, whose timeout is long, so that the new one takes the question.
+        for _ in range(CONCURRENCY):
+            start_paused_answer(create_client(Plan.PREMIUM), model)
         stack.start_worker(Queue.PREMIUM, TEXT_MODEL_TIMEOUT_SECONDS="3").wait_until_ready()
     question_text = create_unique_question()
     model.add_reply(FIRST_PART, last_chunk, match=question_text, finishReason=None)
