@@ -42,13 +42,13 @@ test('a problem read from a photo is solved, and can be corrected', async ({ cha
   await chat.selectMode('Math');
   await attachPhoto(page, await renderPrintedPhoto('2x + 6 = 14'));
   await chat.ask('');
-  await expect(page.getByLabel('Answer: x = 4')).toBeVisible();
+  await expect(chat.lastAnswer.getByLabel('Answer: x = 4')).toBeVisible();
 
   await chat.getButton('Edit the text read from your photo').click();
   await expect(chat.field).toHaveValue(/2x ?\+ ?6 ?= ?14/);
   await chat.send('2x + 6 = 16');
 
-  await expect(page.getByLabel('Answer: x = 5')).toBeVisible();
+  await expect(chat.lastAnswer.getByLabel('Answer: x = 5')).toBeVisible();
 });
 
 test('an unreadable photo gets an answer that says so', async ({ chat, page }) => {

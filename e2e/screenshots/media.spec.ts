@@ -54,8 +54,10 @@ test('photo', async ({ chat, page }) => {
   await captureState(page, 'photo-attached');
 
   await chat.ask('');
-  await page.getByLabel('Answer: x = 4').waitFor();
+  await chat.lastAnswer.getByLabel('Answer: x = 4').waitFor();
   await captureStateAtAllWidths(page, 'photo-answer');
+  await chat.lastQuestion.scrollIntoViewIfNeeded();
+  await captureState(page, 'photo-question');
   await chat.getButton('Open your photo').click();
   await captureState(page, 'photo-viewer');
 });
