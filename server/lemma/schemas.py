@@ -6,7 +6,7 @@ import pycountry
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
-from lemma.text import collapse_whitespace, count_graphemes, remove_control_characters
+from lemma.text import clean_text, collapse_whitespace, truncate_graphemes
 
 
 class Schema(BaseModel):
@@ -21,8 +21,8 @@ class Schema(BaseModel):
     )
 
 
-def _clean_text(value: Any) -> Any:
-    return remove_control_characters(value).strip() if isinstance(value, str) else value
+def _clean_value(value: Any) -> Any:
+    return clean_text(value) if isinstance(value, str) else value
 
 
 def _validate_language_code(code: str) -> str:
@@ -35,14 +35,14 @@ def limit_length(*, min_length: int = 0, max_length: int) -> AfterValidator:
     """Return a validator of a text's length in grapheme clusters."""
 
     def validate_length(text: str) -> str:
-        length = count_graphemes(text)
-        if not min_length <= length <= max_length:
-            raise ValueError(f"length {length} is outside {min_length} to {max_length}")
+        # Counting every cluster of a long text would take quadratic time for flag emoji.
+        if len(text) < min_length or truncate_graphemes(text, max_length) != text:
+            raise ValueError(f"length is outside {min_length} to {max_length}")
         return text
 
     return AfterValidator(validate_length)
 
 
-CleanText = Annotated[str, BeforeValidator(_clean_text)]
+CleanText = Annotated[str, BeforeValidator(_clean_value)]
 SingleLineText = Annotated[CleanText, AfterValidator(collapse_whitespace)]
 LanguageCode = Annotated[str, Field(pattern="^[a-z]{2}$"), AfterValidator(_validate_language_code)]

@@ -9,18 +9,18 @@ from wtforms.widgets import HiddenInput
 from lemma.console.labels import CATEGORY_LABELS
 from lemma.help.models import HelpCategory
 from lemma.help.service import ArticleContent
-from lemma.text import collapse_whitespace, remove_control_characters
+from lemma.text import clean_text, collapse_whitespace
 
 MAX_TITLE_LENGTH = 80
 MAX_BODY_LENGTH = 10_000
 
 
-def clean_text(text: str | None) -> str:
-    return remove_control_characters(text or "").strip()
+def _clean_field(text: str | None) -> str:
+    return clean_text(text or "")
 
 
 def normalize_email(email: str | None) -> str:
-    return clean_text(email).lower()
+    return _clean_field(email).lower()
 
 
 class LoginForm(FlaskForm):  # type: ignore[misc]
@@ -35,7 +35,7 @@ class ArticleForm(FlaskForm):  # type: ignore[misc]
             DataRequired("Enter a title."),
             Length(max=MAX_TITLE_LENGTH, message="Use up to %(max)d characters, not %(length)d."),
         ],
-        filters=[clean_text, collapse_whitespace],
+        filters=[_clean_field, collapse_whitespace],
     )
     category = SelectField(
         "Category",
@@ -48,7 +48,7 @@ class ArticleForm(FlaskForm):  # type: ignore[misc]
             DataRequired("Write the article's text."),
             Length(max=MAX_BODY_LENGTH, message="Use up to %(max)d characters, not %(length)d."),
         ],
-        filters=[clean_text],
+        filters=[_clean_field],
     )
     # The article's version when the form was opened.
     version = IntegerField(default=0, widget=HiddenInput())

@@ -5,11 +5,12 @@ from flask import abort, flash, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 
 from lemma.console.authentication import require_editor
-from lemma.console.forms import MAX_BODY_LENGTH, ArticleForm, clean_text
+from lemma.console.forms import MAX_BODY_LENGTH, ArticleForm
 from lemma.console.labels import CATEGORY_LABELS
 from lemma.console.rendering import render_markdown
 from lemma.help import service
 from lemma.help.models import HelpArticle
+from lemma.text import clean_text
 
 blueprint = APIBlueprint("help", __name__, url_prefix="/console/help", enable_openapi=False)
 blueprint.before_request(require_editor)

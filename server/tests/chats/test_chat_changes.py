@@ -26,7 +26,7 @@ def test_rename_normalizes_whitespace_and_control_characters(client, chat):
     assert response.json["title"] == "Physics lab"
 
 
-@pytest.mark.parametrize("title", ["", "   ", "a" * 61, None, 5])
+@pytest.mark.parametrize("title", ["", "   ", "\u200b", "a" * 61, None, 5])
 def test_rename_rejects_invalid_title(client, chat, title):
     response = client.patch(f"/chats/{chat.id}", json={"title": title})
 
@@ -38,6 +38,12 @@ def test_title_length_counts_emoji_as_one_character(client, chat):
     response = client.patch(f"/chats/{chat.id}", json={"title": FAMILY_EMOJI * 60})
 
     assert response.status_code == 200
+
+
+def test_rename_keeps_at_most_30_marks_on_a_letter(client, chat):
+    response = client.patch(f"/chats/{chat.id}", json={"title": "a" + "\u0301" * 1000})
+
+    assert response.json["title"] == "a" + "\u0301" * 30
 
 
 def test_deleted_chat_leaves_list_at_once(client, chat):
