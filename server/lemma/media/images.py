@@ -30,7 +30,6 @@ def normalize_image(content: bytes, quality: int) -> JpegImage:
     """Convert a JPEG, PNG, WebP or HEIC image to a JPEG of at most `MAX_EDGE` pixels a side."""
     try:
         image = _decode_image(content)
-        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"image exceeds {MAX_PIXEL_COUNT} pixels") from error
     except Exception as error:  # The decoders report damage with many unrelated exception types.
@@ -39,7 +38,7 @@ def normalize_image(content: bytes, quality: int) -> JpegImage:
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(image, mask=image if image.mode == "RGBA" else None)
     # Transposing the source instead would rewrite all its EXIF tags, and fail on a malformed one.
-    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    canvas.getexif()[ExifTags.Base.Orientation] = _read_orientation(image)
     ImageOps.exif_transpose(canvas, in_place=True)
     output = BytesIO()
     canvas.save(output, "JPEG", quality=quality)
@@ -61,5 +60,15 @@ def _decode_image(content: bytes) -> Image.Image:
     if image.mode != target_mode:
         image = image.convert(target_mode)
     image.thumbnail((MAX_EDGE, MAX_EDGE))
+    if 0 in image.size:
+        raise ValueError("image is less than one pixel wide or high once downscaled")
     image.load()
     return image
+
+
+def _read_orientation(image: Image.Image) -> int:
+    try:
+        orientation: int = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except Exception:  # Damaged metadata is no reason to reject intact pixels.
+        return 1
+    return orientation

@@ -93,6 +93,12 @@ def test_accepts_photo_with_malformed_exif_tag(store_photo):
     assert is_upright(store_photo(content.replace(gps_pointer, mistyped_pointer)))
 
 
+def test_accepts_photo_with_unreadable_exif_block(store_photo):
+    content = encode_image(Image.new("RGB", (60, 80)), "PNG", exif=b"not a TIFF header")
+
+    assert store_photo(content).size == (60, 80)
+
+
 def test_strips_metadata(store_photo):
     stored = store_photo(create_camera_photo((60, 80), orientation=6))
 
@@ -126,6 +132,7 @@ def test_keeps_incompressible_photo_under_5_megabytes(client):
         pytest.param(b"", id="empty"),
         pytest.param(b"<svg xmlns='http://www.w3.org/2000/svg'/>", id="svg"),
         pytest.param(encode_image(Image.new("RGB", (8, 8)), "TIFF"), id="tiff"),
+        pytest.param(encode_image(Image.new("RGB", (9000, 1)), "PNG"), id="one-pixel-high"),
         *(
             pytest.param(encode_image(create_noise_image(99), name)[:-999], id=name)
             for name in ("JPEG", "PNG", "WEBP", "HEIF")
