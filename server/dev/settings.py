@@ -23,7 +23,7 @@ def load_variables() -> dict[str, str]:
     defaults = create_default_variables(int(variables.get("API_PORT", DEFAULT_API_PORT)))
     if "TEXT_MODEL_URL" in variables:
         # A real text model classifies image prompts in place of the stand-in.
-        del defaults["MODERATION_MODEL_URL"], defaults["MODERATION_MODEL_NAME"]
+        del defaults["MODERATION_MODEL_URL"]
     return defaults | variables
 
 
@@ -42,11 +42,8 @@ def create_default_variables(api_port: int) -> dict[str, str]:
         "TEXT_MODEL_URL": model_url,
         "TEXT_MODEL_NAME": "stand-in",
         "SPEECH_MODEL_URL": model_url,
-        "SPEECH_MODEL_NAME": "stand-in",
         "IMAGE_MODEL_URL": model_url,
-        "IMAGE_MODEL_NAME": "stand-in",
         "MODERATION_MODEL_URL": model_url,
-        "MODERATION_MODEL_NAME": "stand-in",
         "CONSOLE_COOKIE_SECURE": "false",
         "LOG_FORMAT": "text",
         "LOG_LEVEL": "WARNING",

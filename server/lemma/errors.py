@@ -6,9 +6,10 @@ from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from kombu.exceptions import OperationalError as BrokerError
+from psycopg.errors import ForeignKeyViolation
 from pydantic import Field
 from redis import RedisError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from lemma.schemas import Schema
@@ -122,6 +123,14 @@ def register_error_handlers(app: APIFlask) -> None:
     def reject_deep_nesting(_error: RecursionError) -> tuple[dict[str, Any], int, Any]:
         """Python's JSON decoder raises this, not ValueError, for a deeply nested body."""
         return _format_error(HTTPError(400, "request body is nested too deeply"))
+
+    @app.errorhandler(IntegrityError)
+    def report_deleted_user(error: IntegrityError) -> tuple[dict[str, Any], int, Any]:
+        """An account can be deleted after its request, such as an upload, was authenticated."""
+        cause = error.orig
+        if isinstance(cause, ForeignKeyViolation) and "user_id" in str(cause.diag.constraint_name):
+            return _format_error(HTTPError(401, "user was deleted during the request"))
+        raise error
 
     @app.errorhandler(OperationalError)
     @app.errorhandler(PoolTimeoutError)

@@ -4,8 +4,10 @@ import subprocess
 import sys
 
 import pytest
+from pydantic import ValidationError
 
 from dev.processes import SERVER_DIRECTORY
+from lemma.settings import Settings
 
 REQUIRED_VARIABLES = [
     "DATABASE_URL",
@@ -45,6 +47,14 @@ def test_entry_names_each_missing_setting_and_exits(arguments):
 
     assert result.returncode == 1
     assert list_reported_variables(result.stderr) == REQUIRED_VARIABLES
+
+
+@pytest.mark.parametrize(
+    ("name", "value"), [("guest_rate_limit", "200 an hour"), ("image_model_url", "localhost/v1")]
+)
+def test_malformed_optional_setting_is_refused(name, value):
+    with pytest.raises(ValidationError, match=name):
+        Settings(**{name: value})
 
 
 def test_invalid_setting_is_reported_without_any_value():

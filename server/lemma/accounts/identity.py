@@ -44,7 +44,7 @@ def verify_identity(credential: IdentityCredentialSchema) -> Identity:
     try:
         claims = _decode_token(credential.identity_token, keys_url)
         claims_registry.validate(claims)
-    except (JoseError, ValueError) as error:
+    except (JoseError, TypeError, ValueError) as error:  # A malformed header raises any of these.
         message = f"identityToken is invalid: {error}"
         raise ApiError(401, ErrorCode.INVALID_IDENTITY_TOKEN, message) from None
     # Apple sends this claim as a boolean or as a string.

@@ -39,10 +39,14 @@ def find_email_user(email: str) -> User | None:
 
 
 def authenticate_user(email: str, password: str) -> User:
+    """Return the user, whose password cannot be reset until the current transaction ends."""
     user = find_email_user(email)
-    if not (user and user.password_hash and verify_password(password, user.password_hash)):
-        raise ApiError(401, ErrorCode.WRONG_PASSWORD, "email or password is incorrect")
-    return user
+    if user and user.password_hash and verify_password(password, user.password_hash):
+        # A reset or a deletion may have been committed during the verification.
+        query = select(User.id).filter_by(id=user.id, password_hash=user.password_hash)
+        if db.session.scalar(query.with_for_update(read=True)):
+            return user
+    raise ApiError(401, ErrorCode.WRONG_PASSWORD, "email or password is incorrect")
 
 
 def get_or_register_user(identity: Identity) -> User:

@@ -1,6 +1,7 @@
 """Routes for sessions and the current account."""
 
 from apiflask import APIBlueprint, EmptySchema
+from flask import request
 
 from lemma.accounts import deletion, password_reset, registration, service
 from lemma.accounts.apple import exchange_apple_code
@@ -24,6 +25,7 @@ from lemma.accounts.sessions import (
     token_auth,
 )
 from lemma.extensions import get_settings, limiter
+from lemma.rate_limits import enforce_rate_limit
 
 blueprint = APIBlueprint("accounts", __name__)
 
@@ -53,9 +55,10 @@ def sign_up(json_data: SignUpSchema) -> SessionSchema:
 @blueprint.input(LoginSchema)
 @blueprint.output(SessionSchema)
 def log_in(json_data: LoginSchema) -> SessionSchema:
-    with limiter.limit(get_settings().login_email_rate_limit, key_func=lambda: json_data.email):
-        user = registration.authenticate_user(json_data.email, json_data.password)
-    return service.start_session(user)
+    settings, email = get_settings(), json_data.email
+    enforce_rate_limit(settings.login_client_rate_limit, f"login:{email}:{request.remote_addr}")
+    enforce_rate_limit(settings.login_email_rate_limit, f"login:{email}")
+    return service.start_session(registration.authenticate_user(email, json_data.password))
 
 
 @blueprint.post("/auth/oauth")
@@ -101,8 +104,8 @@ def upgrade_with_identity(json_data: IdentityCredentialSchema) -> SessionSchema:
 def request_password_reset(json_data: PasswordResetRequestSchema) -> None:
     """Mail a reset code. The response is the same whether or not the account exists."""
     rate_limit = get_settings().password_reset_email_rate_limit
-    with limiter.limit(rate_limit, key_func=lambda: json_data.email):
-        password_reset.request_password_reset(json_data.email)
+    enforce_rate_limit(rate_limit, f"password-reset:{json_data.email}")
+    password_reset.request_password_reset(json_data.email)
 
 
 @blueprint.post("/auth/password-reset/confirm")

@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+from email_validator import validate_email
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from lemma.accounts.models import ExplanationLevel, IdentityProvider
@@ -16,7 +17,14 @@ MAX_PASSWORD_LENGTH = 128
 MAX_ABOUT_TEXT_LENGTH = 300
 RESET_CODE_LENGTH = 6
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def _normalize_email(email: str) -> str:
+    """Return the ASCII form in lower case. Flask-Mail cannot deliver to any other."""
+    address = validate_email(email, allow_smtputf8=False, check_deliverability=False)
+    return str(address.ascii_email).lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_email)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
 ResetCode = Annotated[str, StringConstraints(pattern=f"^[0-9]{{{RESET_CODE_LENGTH}}}$")]
 AboutText = Annotated[CleanText, limit_length(max_length=MAX_ABOUT_TEXT_LENGTH)]

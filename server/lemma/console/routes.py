@@ -62,18 +62,18 @@ def reject_unknown_path(_path: str) -> ResponseReturnValue:
     abort(404)
 
 
-def _get_login_rate_limit() -> str:
-    return get_settings().console_login_rate_limit
-
-
 def _is_failed_sign_in(response: Response) -> bool:
     return response.status_code == 401
 
 
 @blueprint.route("/console/login", methods=["GET", "POST"])
-@limiter.limit(_get_login_rate_limit, methods=["POST"], deduct_when=_is_failed_sign_in)
 @limiter.limit(
-    _get_login_rate_limit,
+    lambda: get_settings().console_login_rate_limit,
+    methods=["POST"],
+    deduct_when=_is_failed_sign_in,
+)
+@limiter.limit(
+    lambda: get_settings().login_email_rate_limit,
     methods=["POST"],
     deduct_when=_is_failed_sign_in,
     key_func=lambda: f"email:{normalize_email(request.form.get('email'))}",

@@ -4,9 +4,11 @@ from typing import Literal
 
 from pydantic import BaseModel, Field, SecretStr
 
+from lemma.setting_types import HttpAddress
+
 
 class TextModelSettings(BaseModel):
-    text_model_url: str = Field(pattern=r"^https?://\S+$")
+    text_model_url: HttpAddress
     text_model_name: str
     text_model_api_key: SecretStr | None = None
     text_model_timeout_seconds: float = Field(default=45, gt=0)

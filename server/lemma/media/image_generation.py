@@ -16,8 +16,8 @@ from lemma.inference.moderation import ContentFilter, HttpModerationFilter, Text
 from lemma.inference.text_client import HttpTextModel
 from lemma.media.images import InvalidImageError, normalize_image
 from lemma.media.models import Attachment, AttachmentKind
-from lemma.media.rate_limits import enforce_rate_limit
 from lemma.media.service import store_image
+from lemma.rate_limits import enforce_rate_limit
 
 JPEG_QUALITY = 92
 MODERATION_TIMEOUT_SECONDS = 20
@@ -31,7 +31,7 @@ def check_image_request(user: User) -> None:
     settings = get_settings()
     if not settings.image_model_url:
         raise ApiError(503, ErrorCode.IMAGES_NOT_AVAILABLE, _NOT_CONFIGURED_MESSAGE)
-    enforce_rate_limit(user, "image", settings.image_rate_limit)
+    enforce_rate_limit(settings.image_rate_limit, f"image:{user.id}")
 
 
 def generate_image(user_id: UUID, prompt: str, cancellation: Cancellation) -> Attachment:

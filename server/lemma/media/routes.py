@@ -13,13 +13,13 @@ from lemma.database import db
 from lemma.extensions import get_settings
 from lemma.media import service, uploads
 from lemma.media.models import Attachment
-from lemma.media.rate_limits import enforce_rate_limit
 from lemma.media.schemas import (
     AttachmentSchema,
     MediaAvailabilitySchema,
     TranscriptSchema,
     UploadSchema,
 )
+from lemma.rate_limits import enforce_rate_limit
 
 # Admits a camera's original. The stored photo is downscaled and stays under 5 MB.
 MAX_UPLOAD_BYTES = 15 * 1024 * 1024
@@ -35,7 +35,7 @@ def accept_upload(scope: str, get_rate_limit: Callable[[], str]) -> Callable[[Vi
     def decorate(view: View) -> View:
         @wraps(view)
         def prepare_request(**arguments: Any) -> Any:
-            enforce_rate_limit(get_current_user(), scope, get_rate_limit())
+            enforce_rate_limit(get_rate_limit(), f"{scope}:{get_current_user().id}")
             # Ends the transaction that authentication opened.
             db.session.commit()
             request.max_content_length = MAX_UPLOAD_BYTES

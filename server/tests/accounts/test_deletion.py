@@ -1,8 +1,14 @@
+from unittest.mock import Mock
+
 import fsspec
 import pytest
-from sqlalchemy import func, select
+from redis import RedisError
+from sqlalchemy import delete, func, select
 
+from lemma.accounts.models import User
 from lemma.database import Base
+from lemma.media import images
+from lemma.media.tasks import delete_user_files
 from tests.accounts.helpers import EMAIL, create_auth_headers, get_error, log_in, sign_up
 from tests.answers.helpers import send_question, upload_photo
 from tests.factories import (
@@ -13,6 +19,7 @@ from tests.factories import (
     UsageDayFactory,
     UserFactory,
 )
+from tests.media.helpers import upload_file
 
 
 def count_rows_by_table(session, user):
@@ -76,6 +83,23 @@ def test_deletion_stops_an_answer_in_progress(client):
     client.delete("/account")
 
     assert stream.read_until("end").answer["status"] == "stopped"
+
+
+def test_deletion_keeps_the_session_if_the_files_cannot_be_queued(client, monkeypatch):
+    monkeypatch.setattr(delete_user_files, "delay", Mock(side_effect=RedisError))
+
+    assert client.delete("/account").status_code == 503
+    assert client.get("/account").status_code == 200
+
+
+def test_upload_during_a_deletion_reports_the_ended_session(client, session, monkeypatch):
+    def delete_user_and_decode(*_):
+        session.execute(delete(User))
+        return images.JpegImage(b"", 1, 1)
+
+    monkeypatch.setattr(images, "normalize_image", delete_user_and_decode)
+
+    assert get_error(upload_file(client, b"photo")) == (401, "session_expired")
 
 
 def test_guest_logout_deletes_the_account(client, user, session):

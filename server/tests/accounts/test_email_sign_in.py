@@ -1,9 +1,10 @@
 import threading
 
 import pytest
+from sqlalchemy import update
 from werkzeug.security import generate_password_hash
 
-from lemma.accounts import passwords
+from lemma.accounts import passwords, registration
 from lemma.accounts.models import User
 from tests.accounts.helpers import (
     EMAIL,
@@ -62,6 +63,7 @@ def test_sign_up_rejects_a_used_email_in_any_case(anonymous_client):
         ("email", "sam"),
         ("email", "sam@example.com\r\nBcc: kim@example.com"),
         ("email", "sam\x00@example.com"),
+        ("email", "josé@example.com"),
         ("password", "short"),
         ("password", "x" * 129),
         ("password", "surrogate \ud800"),
@@ -90,6 +92,20 @@ def test_login_rejects_wrong_credentials(anonymous_client, email, password):
     sign_up(anonymous_client)
 
     assert get_error(log_in(anonymous_client, email, password)) == (401, "wrong_password")
+
+
+def test_login_fails_if_the_password_is_reset_during_its_verification(
+    anonymous_client, session, monkeypatch
+):
+    sign_up(anonymous_client)
+
+    def reset_and_verify(password, password_hash):
+        session.execute(update(User).values(password_hash="another hash"))
+        return passwords.verify_password(password, password_hash)
+
+    monkeypatch.setattr(registration, "verify_password", reset_and_verify)
+
+    assert get_error(log_in(anonymous_client)) == (401, "wrong_password")
 
 
 def test_logout_ends_the_session(anonymous_client):
@@ -134,6 +150,20 @@ def test_limits_logins_per_email_across_addresses(anonymous_client, settings):
     response = log_in(anonymous_client, EMAIL.upper(), environ_base={"REMOTE_ADDR": "192.0.2.2"})
 
     assert get_error(response) == (429, "rate_limited")
+
+
+def test_guessing_from_one_address_does_not_lock_the_owner_out(anonymous_client, settings):
+    settings.login_client_rate_limit = "1 per hour"
+    settings.login_email_rate_limit = "2 per hour"
+    sign_up(anonymous_client)
+    other_address = {"REMOTE_ADDR": "192.0.2.1"}
+
+    guesses = [
+        log_in(anonymous_client, password="guess", environ_base=other_address) for _ in range(3)
+    ]
+
+    assert [response.status_code for response in guesses] == [401, 429, 429]
+    assert log_in(anonymous_client).status_code == 200
 
 
 def test_default_limits_admit_a_classroom_on_one_address(anonymous_client):

@@ -93,9 +93,18 @@ def test_rejects_a_signature_by_another_key(sign_in, other_key):
         "a.b.c",
         "é.é.é",
         "W10.W10.W10",
+        "ImFsZyI.W10.W10",
         jwt.encode({"alg": "HS256"}, {}, OctKey.generate_key()),
     ],
-    ids=["empty", "no-segments", "not-base64", "not-ascii", "array-header", "symmetric"],
+    ids=[
+        "empty",
+        "no-segments",
+        "not-base64",
+        "not-ascii",
+        "array-header",
+        "text-header",
+        "symmetric",
+    ],
 )
 def test_rejects_a_token_that_is_not_an_rs256_jwt(anonymous_client, token):
     body = {"provider": "google", "identityToken": token}

@@ -115,7 +115,7 @@ def test_limits_failed_sign_ins_per_address(signed_out_browser, settings):
 
 
 def test_limits_failed_sign_ins_per_email(signed_out_browser, settings):
-    settings.console_login_rate_limit = "1 per minute"
+    settings.login_email_rate_limit = "1 per minute"
     signed_out_browser.sign_in(EMAIL.upper(), "wrong")
 
     signed_out_browser.client.environ_base["REMOTE_ADDR"] = "127.0.0.2"
