@@ -67,13 +67,12 @@ class QuestionFactory(BaseFactory):
     mode = Mode.ASK
     status = MessageStatus.DONE
     text = "Why is the sky blue?"
-    search_text = factory.LazyAttribute(lambda question: fold_text(question.text))
+    plain_text = factory.SelfAttribute("text")
+    search_text = factory.LazyAttribute(lambda message: fold_text(message.plain_text))
 
 
 class AnswerFactory(QuestionFactory):
     role = Role.ASSISTANT
     question_id = factory.LazyAttribute(lambda answer: QuestionFactory(chat=answer.chat).id)
     text = "Air scatters blue light most."
-    search_text = factory.LazyAttribute(
-        lambda answer: fold_text(convert_to_plain_text(answer.text))
-    )
+    plain_text = factory.LazyAttribute(lambda answer: convert_to_plain_text(answer.text))

@@ -6,13 +6,15 @@ from apiflask import HTTPTokenAuth
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import InvalidTokenError
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from lemma.accounts.models import User, UserSession
 from lemma.database import db
 from lemma.live.service import disconnect_session
 
 token_auth = HTTPTokenAuth()
+
+_SESSION_QUERY = select(UserSession).filter_by(id=bindparam("session_id"))
 
 
 def create_session(user: User) -> str:
@@ -42,7 +44,7 @@ def find_session(token: str) -> UserSession | None:
         claims = decode_token(token)
     except (InvalidTokenError, JWTExtendedException):
         return None
-    return db.session.get(UserSession, UUID(claims["sub"]))
+    return db.session.scalar(_SESSION_QUERY, {"session_id": UUID(claims["sub"])})
 
 
 token_auth.verify_token(find_session)

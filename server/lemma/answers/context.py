@@ -2,7 +2,8 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import lazyload
 
 from lemma.accounts.models import User
 from lemma.answers import prompts
@@ -17,6 +18,13 @@ CONTEXT_MESSAGE_COUNT = 20
 # Tokenizers differ. This is one token per CJK character, and an overestimate for English.
 BYTES_PER_TOKEN = 3
 TOKENS_PER_PHOTO = 1000
+
+_QUESTION_QUERY = (
+    select(Message, User)
+    .join_from(Message, User)
+    .where(Message.id == bindparam("question_id"))
+    .options(lazyload(User.subscription))
+)
 
 
 @dataclass(frozen=True)
@@ -39,10 +47,10 @@ class AnswerContext:
 
 
 def load_context(answer: Message) -> AnswerContext:
-    question = db.session.get_one(Message, answer.question_id)
+    question, user = db.session.execute(_QUESTION_QUERY, {"question_id": answer.question_id}).one()
     truncated_answer = find_truncated_answer(question) if question.is_continuation else None
     return AnswerContext(
-        user=db.session.get_one(User, answer.user_id),
+        user=user,
         question=question,
         history=_load_history(question) if question.turn_number > 1 else [],
         text_prefix=truncated_answer.text if truncated_answer else "",

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import and_, bindparam, select, update
 from sqlalchemy.orm import contains_eager
 
 from lemma.accounts.models import User
@@ -27,13 +27,42 @@ IS_IN_PROGRESS = Message.status.in_(
     bindparam("in_progress_statuses", IN_PROGRESS_STATUSES, literal_execute=True)
 )
 
+_IS_ATTEMPT = and_(
+    Message.id == bindparam("answer_id"), Message.attempt_number == bindparam("answer_attempt")
+)
+_LOCK_USER = select(User.id).filter_by(id=bindparam("user_id")).with_for_update(key_share=True)
+_CLAIM_ANSWER = (
+    update(Message)
+    .where(_IS_ATTEMPT, Message.status == MessageStatus.PENDING)
+    .values(status=MessageStatus.STREAMING)
+    .returning(Message)
+    .execution_options(synchronize_session=False, populate_existing=True)
+)
+_LOCKED_ANSWER_QUERY = (
+    select(Message)
+    .where(_IS_ATTEMPT, Message.status.in_(bindparam("statuses")))
+    .join(Message.chat)
+    .options(contains_eager(Message.chat))
+    .with_for_update(of=[Chat, Message], key_share=True)
+    .execution_options(populate_existing=True)
+)
+_SUPERSEDE_MESSAGES = (
+    update(Message)
+    .filter_by(
+        chat_id=bindparam("turn_chat_id"), turn_number=bindparam("turn"), is_superseded=False
+    )
+    .where(Message.id.not_in(bindparam("kept_ids")))
+    .values(is_superseded=True)
+    .execution_options(synchronize_session=False)
+)
+
 
 def lock_user(user_id: UUID) -> None:
     """Serialize the transactions that start or end a user's answers.
 
     Each takes this lock first, so their later locks on chats, messages and usage cannot deadlock.
     """
-    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    db.session.execute(_LOCK_USER, {"user_id": user_id})
 
 
 def get_seconds_since_queued(answer: Message) -> float:
@@ -54,12 +83,7 @@ def has_queue_timeout_elapsed(answer: Message) -> bool:
 
 def claim_answer(answer_id: UUID, attempt_number: int) -> Message | None:
     """Move a pending answer to `streaming` in the current transaction."""
-    return db.session.scalar(
-        update(Message)
-        .filter_by(id=answer_id, attempt_number=attempt_number, status=MessageStatus.PENDING)
-        .values(status=MessageStatus.STREAMING)
-        .returning(Message)
-    )
+    return db.session.scalar(_CLAIM_ANSWER, _identify_attempt(answer_id, attempt_number))
 
 
 def store_checkpoint(answer: Message, content: AnswerContent) -> bool:
@@ -90,13 +114,8 @@ def finish_answer(
     """
     lock_user(answer.user_id)
     locked_answer = db.session.scalar(
-        select(Message)
-        .filter_by(id=answer.id, attempt_number=answer.attempt_number)
-        .where(Message.status.in_(expected_statuses))
-        .join(Message.chat)
-        .options(contains_eager(Message.chat))
-        .with_for_update(of=[Chat, Message], key_share=True)
-        .execution_options(populate_existing=True)
+        _LOCKED_ANSWER_QUERY,
+        _identify_attempt(answer.id, answer.attempt_number) | {"statuses": list(expected_statuses)},
     )
     if locked_answer is None:
         db.session.commit()
@@ -114,6 +133,11 @@ def notify_answer_change(answer: Message) -> None:
     notify_change(answer.user_id, "messages", answer.chat_id)
     notify_change(answer.user_id, "chats")
     notify_change(answer.user_id, "usage")
+
+
+def _identify_attempt(answer_id: UUID, attempt_number: int) -> dict[str, object]:
+    """Return the parameters of `_IS_ATTEMPT`."""
+    return {"answer_id": answer_id, "answer_attempt": attempt_number}
 
 
 def _store_outcome(
@@ -135,10 +159,9 @@ def _store_outcome(
 
 def _supersede_other_turns(answer: Message) -> None:
     """Hide every other question and answer that has this answer's turn number."""
-    db.session.execute(
-        update(Message)
-        .filter_by(chat_id=answer.chat_id, turn_number=answer.turn_number, is_superseded=False)
-        .where(Message.id.not_in([answer.id, answer.question_id]))
-        .values(is_superseded=True)
-        .execution_options(synchronize_session=False)
-    )
+    parameters = {
+        "turn_chat_id": answer.chat_id,
+        "turn": answer.turn_number,
+        "kept_ids": [answer.id, answer.question_id],
+    }
+    db.session.execute(_SUPERSEDE_MESSAGES, parameters)

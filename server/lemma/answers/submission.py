@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, select
 
 from lemma.accounts.models import User
 from lemma.answers.content import AnswerContent
@@ -18,7 +18,7 @@ from lemma.answers.schemas import AcceptedEventSchema, SendQuestionSchema
 from lemma.answers.service import get_answer
 from lemma.answers.tasks import generate_answer
 from lemma.chats.models import Chat, Message, MessageStatus, Mode, Role
-from lemma.chats.service import get_or_create_chat, record_question
+from lemma.chats.service import OWN_CHAT_QUERY, insert_chat, record_question
 from lemma.database import db, get_current_time
 from lemma.errors import ApiError, ErrorCode, NotFoundError
 from lemma.media.image_generation import check_image_request
@@ -28,19 +28,36 @@ from lemma.usage.service import reserve_quota
 
 MAX_ANSWERS_IN_PROGRESS = 3
 
+_LOCKED_CHAT_QUERY = OWN_CHAT_QUERY.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
+_CHAT_STATE_QUERY = select(
+    exists().where(Message.id == bindparam("question_id")).label("is_question_stored"),
+    select(Message.turn_number)
+    .filter_by(chat_id=bindparam("chat_id"))
+    .order_by(Message.sequence_number.desc())
+    .limit(1)
+    .label("last_turn_number"),
+)
+_BUSY_CHATS_QUERY = (
+    select(Message.chat_id).filter_by(user_id=bindparam("user_id")).where(IS_IN_PROGRESS)
+)
+
 
 def submit_question(
     user: User, chat_id: UUID, request: SendQuestionSchema
 ) -> tuple[Message, Message]:
     """Return the question and its answer. A repeated `request.id` returns the stored pair."""
     lock_user(user.id)
-    if request.starts_chat:
-        get_or_create_chat(user, chat_id)
-    chat = _lock_chat(user, chat_id)
-    if question := db.session.get(Message, request.id):
-        return question, _get_existing_answer(chat, question)
+    new_chat = insert_chat(user, chat_id) if request.starts_chat else None
+    chat = new_chat or _lock_chat(user, chat_id)
+    state_parameters = {"question_id": request.id, "chat_id": chat.id}
+    state = db.session.execute(_CHAT_STATE_QUERY, state_parameters).one()
+    if state.is_question_stored:
+        return _get_stored_turn(chat, request.id)
 
-    question = _create_question(user, chat, request)
+    turn_number = _get_turn_number(chat, request, state.last_turn_number or 0)
+    question = _create_question(user, chat, request, turn_number)
     answer = Message(
         id=uuid4(),
         chat_id=chat.id,
@@ -73,7 +90,7 @@ def retry_answer(user: User, message_id: UUID) -> tuple[Message, Message]:
     _admit_answer(user, answer)
     answer.attempt_number += 1
     answer.error_code = None
-    answer.search_text = None
+    answer.plain_text = answer.search_text = None
     AnswerContent().apply_to(answer)
     _enqueue_answer(user, question, answer)
     return question, answer
@@ -81,31 +98,28 @@ def retry_answer(user: User, message_id: UUID) -> tuple[Message, Message]:
 
 def _lock_chat(user: User, chat_id: UUID) -> Chat:
     """Keep a concurrent rename or deletion waiting until the question is stored."""
-    chat = db.session.scalar(
-        select(Chat)
-        .filter_by(id=chat_id, user_id=user.id, deleted_at=None)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    chat = db.session.scalar(_LOCKED_CHAT_QUERY, {"chat_id": chat_id, "user_id": user.id})
     if chat is None:
         raise NotFoundError("chat", chat_id)
     return chat
 
 
-def _get_existing_answer(chat: Chat, question: Message) -> Message:
-    answer = db.session.scalar(select(Message).filter_by(question_id=question.id, chat_id=chat.id))
+def _get_stored_turn(chat: Chat, question_id: UUID) -> tuple[Message, Message]:
+    answer = db.session.scalar(select(Message).filter_by(question_id=question_id, chat_id=chat.id))
     if answer is None:
-        raise NotFoundError("question", question.id)
-    return answer
+        raise NotFoundError("question", question_id)
+    return db.session.get_one(Message, question_id), answer
 
 
-def _create_question(user: User, chat: Chat, request: SendQuestionSchema) -> Message:
+def _create_question(
+    user: User, chat: Chat, request: SendQuestionSchema, turn_number: int
+) -> Message:
     target_language = request.target_language or user.answer_language
     return Message(
         id=request.id,
         chat_id=chat.id,
         user_id=user.id,
-        turn_number=_get_turn_number(chat, request),
+        turn_number=turn_number,
         role=Role.USER,
         mode=request.mode,
         text=request.text,
@@ -118,15 +132,9 @@ def _create_question(user: User, chat: Chat, request: SendQuestionSchema) -> Mes
     )
 
 
-def _get_turn_number(chat: Chat, request: SendQuestionSchema) -> int:
-    last_turn_number = db.session.scalar(
-        select(Message.turn_number)
-        .filter_by(chat_id=chat.id)
-        .order_by(Message.sequence_number.desc())
-        .limit(1)
-    )
+def _get_turn_number(chat: Chat, request: SendQuestionSchema, last_turn_number: int) -> int:
     if request.replaces_question_id is None:
-        return (last_turn_number or 0) + 1
+        return last_turn_number + 1
 
     replaced = db.session.scalar(
         select(Message).filter_by(id=request.replaces_question_id, chat_id=chat.id, role=Role.USER)
@@ -145,9 +153,7 @@ def _admit_answer(user: User, answer: Message) -> None:
     if answer.mode is Mode.IMAGE:
         check_image_request(user)
     charged_date = answer.charged_date or reserve_quota(user, answer.mode)
-    busy_chat_ids = db.session.scalars(
-        select(Message.chat_id).filter_by(user_id=user.id).where(IS_IN_PROGRESS)
-    ).all()
+    busy_chat_ids = db.session.scalars(_BUSY_CHATS_QUERY, {"user_id": user.id}).all()
     if answer.chat_id in busy_chat_ids:
         message = f"chat {answer.chat_id} has an answer in progress"
         raise ApiError(409, ErrorCode.ANSWER_IN_PROGRESS, message)

@@ -72,13 +72,14 @@ class TextGeneration:
             logger.warning("using the solver's steps after %s: %s", error.code, error)
             final_answer = None
         else:
-            if reply.is_truncated:
-                return
             final_answer = find_final_answer(reply.text)
+            if reply.is_truncated and final_answer is None:
+                return
         verdict = get_solver().check_answer(problem, final_answer) if final_answer else "missing"
         metrics.SOLVER_VERDICTS.labels(verdict).inc()
         if verdict != "correct":
             self._writer.write_text(format_solution(solution))
+            self._writer.content.is_truncated = False
         self._writer.content.is_verified = True
 
     def _stream_reply(self, context: AnswerContext, solution: Solution | None = None) -> Reply:

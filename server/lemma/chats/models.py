@@ -93,7 +93,9 @@ class Message(Base):
     role: Mapped[Role]
     mode: Mapped[Mode]
     text: Mapped[str] = mapped_column(default="")
-    # `text` without markup, case and accents. None until the text is final.
+    # `photo_transcription` and `text` without markup. None until the text is final.
+    plain_text: Mapped[str | None] = mapped_column(deferred=True)
+    # `plain_text` without case and accents.
     search_text: Mapped[str | None] = mapped_column(deferred=True)
     target_language: Mapped[str | None]
     attachment_id: Mapped[UUID | None] = mapped_column(ForeignKey("attachments.id"))

@@ -13,7 +13,7 @@ from lemma.text import collapse_whitespace
 # only before a non-space, and closes it only after a non-space and not before a digit, so that
 # prices stay literal. An asterisk between two operands is multiplication, not emphasis.
 CODE_OR_MATH = regex.compile(
-    r"""(?P<ticks>`+).*?(?P=ticks)
+    r"""(?<!`)(?P<ticks>`++).*?(?<!`)(?P=ticks)(?!`)
     | (?P<product_sign>(?<=[A-Za-z\d)])\*(?=[A-Za-z\d(]))
     | \$\$(?P<formula>.+?)\$\$
     | \\\[(?P<formula>.+?)\\\]

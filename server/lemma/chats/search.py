@@ -3,17 +3,16 @@
 import unicodedata
 from bisect import bisect_left, bisect_right
 from itertools import accumulate
+from uuid import UUID
 
 import regex
 from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload
 
 from lemma.accounts.models import User
-from lemma.chats.models import Chat, Message, Role
-from lemma.chats.plain_text import convert_to_plain_text
+from lemma.chats.models import Chat, Message
 from lemma.chats.schemas import MessageMatchSchema
 from lemma.database import db
-from lemma.text import collapse_whitespace, truncate_graphemes
+from lemma.text import truncate_graphemes
 
 MAX_MATCH_COUNT = 20
 EXCERPT_LENGTH_BEFORE = 30
@@ -40,31 +39,31 @@ def search_messages(user: User, query: str) -> list[MessageMatchSchema]:
             Message.user_id == user.id,
             Message.search_text.contains(folded_query, autoescape=True),
             ~Message.is_superseded,
+            # Redundant, but without it the join can scan every user's chats.
+            Chat.user_id == user.id,
             Chat.deleted_at.is_(None),
         )
         .group_by(Message.chat_id)
         .order_by(newest_match.desc())
         .limit(MAX_MATCH_COUNT)
     )
-    messages = db.session.scalars(
-        select(Message)
-        .options(joinedload(Message.chat))
+    rows = db.session.execute(
+        select(Chat, Message.id, Message.plain_text)
+        .join_from(Message, Chat)
         .where(Message.user_id == user.id, Message.sequence_number.in_(sequence_numbers))
         .order_by(Message.sequence_number.desc())
     )
-    return [_create_match(message, folded_query) for message in messages]
+    return [_create_match(row.Chat, row.id, row.plain_text, folded_query) for row in rows]
 
 
-def _create_match(message: Message, folded_query: str) -> MessageMatchSchema:
-    is_question = message.role is Role.USER
-    text = collapse_whitespace(message.text) if is_question else convert_to_plain_text(message.text)
+def _create_match(chat: Chat, message_id: UUID, text: str, folded_query: str) -> MessageMatchSchema:
     start, end = _locate_match(text, folded_query)
     before = text[max(start - EXCERPT_LENGTH_BEFORE, 0) : start]
     if start > EXCERPT_LENGTH_BEFORE:
         before = "…" + before.split(" ", 1)[-1]
     return MessageMatchSchema(
-        chat=message.chat,
-        message_id=message.id,
+        chat=chat,
+        message_id=message_id,
         before=before,
         match=text[start:end],
         after=truncate_graphemes(text[end:], EXCERPT_LENGTH_AFTER),

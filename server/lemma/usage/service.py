@@ -1,9 +1,10 @@
 """Reserves, refunds and reports the daily quota."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import Executable, bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -37,15 +38,8 @@ def reserve_quota(user: User, mode: Mode) -> date:
     today = get_current_time().date()
     counter = _get_counter(mode)
     limit = (IMAGE_LIMITS if mode is Mode.IMAGE else QUESTION_LIMITS)[user.plan]
-    used_count = db.session.scalar(
-        insert(UsageDay)
-        .values({UsageDay.user_id: user.id, UsageDay.date: today, counter: 1})
-        .on_conflict_do_update(
-            constraint="pk_usage_days", set_={counter.key: counter + 1}, where=counter < limit
-        )
-        .returning(counter)
-    )
-    if used_count is None:
+    parameters = {"user_id": user.id, "date": today, "limit": limit}
+    if db.session.scalar(_create_increment_statement(counter.key), parameters) is None:
         message = f"{counter.key} has reached the daily limit of {limit}"
         raise ApiError(429, ErrorCode.QUOTA_EXCEEDED, message, reset_at=_get_reset_time(today))
     return today
@@ -58,6 +52,22 @@ def refund_quota(user_id: UUID, mode: Mode, charged_date: date) -> None:
         update(UsageDay)
         .filter_by(user_id=user_id, date=charged_date)
         .values({counter: counter - 1})
+    )
+
+
+@cache
+def _create_increment_statement(counter_name: str) -> Executable:
+    """The statement returns no row if the counter has reached `limit`."""
+    counter = UsageDay.__table__.c[counter_name]
+    return (
+        insert(counter.table)
+        .values({counter: 1})
+        .on_conflict_do_update(
+            constraint="pk_usage_days",
+            set_={counter: counter + 1},
+            where=counter < bindparam("limit"),
+        )
+        .returning(counter)
     )
 
 

@@ -128,6 +128,7 @@ def upgrade() -> None:
         sa.Column("role", sa.String(length=32), nullable=False),
         sa.Column("mode", sa.String(length=32), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("plain_text", sa.Text(), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=True),
         sa.Column("target_language", sa.Text(), nullable=True),
         sa.Column("attachment_id", sa.Uuid(), nullable=True),

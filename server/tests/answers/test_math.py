@@ -74,6 +74,15 @@ def test_truncated_answer_is_neither_verified_nor_completed(ask, model):
     assert (answer["isTruncated"], answer["isVerified"]) == (True, False)
 
 
+def test_replaces_a_wrong_answer_that_runs_on_to_the_length_limit(ask, model):
+    model.add_reply(STEPS, "Answer: $x = 6$\n\nTo check this", finishReason="length")
+
+    answer = ask(PROBLEM, mode="math").answer
+
+    assert answer["text"].endswith("Answer: $x = 5$")
+    assert (answer["isTruncated"], answer["isVerified"]) == (False, True)
+
+
 def test_stopped_answer_keeps_its_solution_and_charge_but_is_not_verified(
     client, model, start_worker
 ):
@@ -134,6 +143,24 @@ def test_solves_the_transcription_of_a_photo(ask, client, model, typed_text):
     assert stream.event_types[:3] == ["accepted", "transcription", "solution"]
     assert stream.answer["photoTranscription"] == PROBLEM
     assert stream.answer["isVerified"]
+
+
+def test_transcription_becomes_the_title_of_a_photos_chat(ask, client, model):
+    model.add_reply(PROBLEM)
+
+    chat_id = ask("", mode="math", attachmentId=upload_photo(client)).chat_id
+
+    assert client.get(f"/chats/{chat_id}").json["title"] == PROBLEM
+
+
+def test_search_finds_the_transcription_of_a_photo(ask, client, model):
+    model.add_reply("A train leaves Bern at noon.")
+    model.add_reply("It arrives at one.")
+    ask("", mode="math", attachmentId=upload_photo(client))
+
+    (match,) = client.get("/messages?query=bern").json["items"]
+
+    assert match["match"] == "Bern"
 
 
 def test_does_not_ignore_typed_text_that_changes_a_photos_problem(ask, client, model):

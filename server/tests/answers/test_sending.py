@@ -58,6 +58,14 @@ def test_title_is_the_first_40_graphemes_of_the_first_question(ask, model, clien
     assert client.get(f"/chats/{chat_id}").json["title"] == "a" * 39 + "👨‍👩‍👧"
 
 
+def test_editing_the_first_question_changes_the_title(ask, client):
+    first = ask("Why is the sea blue?")
+
+    ask("Why is the sky blue?", first.chat_id, replacesQuestionId=first.question["id"])
+
+    assert client.get(f"/chats/{first.chat_id}").json["title"] == "Why is the sky blue?"
+
+
 def test_first_question_keeps_an_edited_title(client, user):
     chat = ChatFactory(user_id=user.id, title="Physics lab", title_edited=True)
 
