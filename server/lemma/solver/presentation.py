@@ -10,6 +10,7 @@ from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.outcome import (
     Answer,
     AntiderivativeAnswer,
+    Form,
     Outcome,
     RealSetAnswer,
     RootsAnswer,
@@ -24,10 +25,10 @@ from lemma.solver.syntax.nodes import (
     Sum,
     Symbol,
     Verbatim,
+    contains_call,
     create_disjunction,
     create_relation,
     find_variables,
-    is_call,
 )
 from lemma.solver.syntax.numbers import (
     count_decimal_places,
@@ -128,9 +129,9 @@ def create_exact_answer(answer: Answer) -> ExactAnswer:
     match answer:
         case ValueAnswer(Verbatim()):
             return None
-        case ValueAnswer(value) if is_call(value, "mixed", "percent"):
-            exact = value.children[0] if is_call(value, "percent") else value
-            return str(Converter().to_sympy(exact))
+        case ValueAnswer(value, Form.EXACT_NOTATION):
+            scale = 100 if contains_call(value, "percent") else 1
+            return str(Converter().to_sympy(value) * scale)
         case ValueAnswer(value) | AntiderivativeAnswer(value):
             return format_sympy(value)
         case RootsAnswer(_, (root,), is_selection=True):

@@ -225,3 +225,10 @@ def test_accepts_the_solvers_own_answer(problem):
 
     assert check_answer(problem, solution.answer_formula) == "correct"
     assert check_answer(problem, solution.answer_text) == "correct"
+
+
+@pytest.mark.parametrize(
+    ("problem", "answer"), [("sqrt(50)", "5√2 ≈ 7.5"), ("100 F to C", "340/9 °C ≈ 39.8 °C")]
+)
+def test_does_not_accept_an_exact_answer_with_a_false_decimal(problem, answer):
+    assert check_answer(problem, answer) != "correct"

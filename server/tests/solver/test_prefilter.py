@@ -4,7 +4,8 @@ from lemma.solver.prefilter import may_be_problem
 
 
 @pytest.mark.parametrize(
-    "text", ["3x−4=11", "½ + ¾", "６×７", "twelve times eleven", "derivative of sin x", "sine of pi"]
+    "text",
+    ["3x−4=11", "½ + ¾", "６×７", "twelve times eleven", "derivative of sin x", "sine of pi"],
 )
 def test_passes_a_problem(text):
     assert may_be_problem(text)

@@ -66,6 +66,10 @@ def test_shows_ambiguous_notation_as_it_was_read(text, expected):
     assert get_reading(text) == expected
 
 
+def test_does_not_take_the_numbers_of_equations_for_factors():
+    assert solve_problem("(1) x + y = 4\n(2) x - y = 2").answer_text == "x = 3, y = 1"
+
+
 @pytest.mark.parametrize(
     "text",
     [
@@ -80,6 +84,7 @@ def test_shows_ambiguous_notation_as_it_was_read(text, expected):
         "If f(x) = 2x + 3, find f(4)",
         "Write 1/3 as a decimal",
         "80 + 20%",
+        "square root of x plus five equals three",
         "5 km + 300 m",
         "d/dx (x^2) + 3x",
         "Tom has 3 apples and buys 4 more. How many does he have?",

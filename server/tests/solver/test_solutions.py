@@ -68,6 +68,8 @@ def test_answers_questions_about_numbers(text, expected):
         ("simplify (x^2 - 4)/(x^2 + x - 6)", "(x + 2)/(x + 3)"),
         ("simplify 1/(x - 1) - 1/(x + 1)", "2/((x + 1)(x − 1))"),
         ("divide x^2 + 4x + 7 by x + 1", "x + 3 + 4/(x + 1)"),
+        ("divide x^2 + 3x + 2 by x^2 - 1", "(x + 2)/(x − 1)"),
+        ("simplify 2^3 x^2", "8x²"),
         ("simplify sqrt(18x^2)", "3|x|√2"),
         ("simplify sqrt(18x^2) assuming x is positive", "3x√2"),
         ("simplify sin(x)^2 + cos(x)^2", "1"),

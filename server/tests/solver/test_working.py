@@ -81,3 +81,7 @@ def test_checks_a_single_numeric_claim_on_request():
 
 def test_abstains_on_a_numbered_list_of_separate_problems():
     assert solve_problem("1) 2x = 4\n2) 3x = 9") is None
+
+
+def test_abstains_on_unrelated_equations_that_nobody_asked_to_check():
+    assert solve_problem("5x = 10\n3x = 9") is None

@@ -18,6 +18,8 @@ def derive_long_division(node: Node) -> list[Rewrite]:
     (symbol,) = divisor.free_symbols
     if not (remainder.is_polynomial(symbol) and divisor.is_polynomial(symbol)):
         return []
+    if 0 < sympy.degree(sympy.gcd(remainder, divisor), symbol) < sympy.degree(divisor, symbol):
+        return []  # Cancelling the common factor gives a simpler result.
     rewrites, quotient_terms = [], []
     while remainder != 0 and sympy.degree(remainder, symbol) >= sympy.degree(divisor, symbol):
         leading, divisor_leading = sympy.LT(remainder, symbol), sympy.LT(divisor, symbol)

@@ -149,9 +149,8 @@ def add_fractions(derivation: Derivation) -> None:
     numerator = Sum(tuple(apply_sign(*split_fraction(term)[:2]) for term in terms))
     derivation.add_step("Combine the numerators.", Quotient(numerator, common_node))
     derivation.add_steps(SIMPLIFIER.derive_steps(numerator), lambda top: Quotient(top, common_node))
-    factored = map_fraction_parts(derivation.current)
-    if derivation.current != create_reduced_node(CONVERTER.to_sympy(factored)):
-        derivation.add_change("Factor.", factored)
+    if derivation.current != create_reduced_node(CONVERTER.to_sympy(derivation.current)):
+        derivation.add_change("Factor.", map_fraction_parts(derivation.current))
     cancel_factors(derivation)
 
 

@@ -118,14 +118,8 @@ class Integrator:
             if substituted.has(x):
                 continue
             integral = self.create_integral(substituted, u)
-            differential = format_latex(
-                create_product(
-                    [
-                        self.converter.to_node(slope),
-                        Verbatim(rf"\,d{format_latex(self.converter.to_node(x))}", ""),
-                    ]
-                )
-            )
+            dx = Verbatim(rf"\,d{format_latex(self.converter.to_node(x))}", "")
+            differential = format_latex(create_product([self.converter.to_node(slope), dx]))
             assignment = f"${u.name} = {format_latex(self.converter.to_node(inner))}$"
             derivation = Derivation(integral)
             derivation.add_step(

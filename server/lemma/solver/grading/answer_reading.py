@@ -5,6 +5,7 @@ import re
 from lemma.solver.algebra.conversion import Expression
 from lemma.solver.algebra.real_sets import REAL_LINE, create_set
 from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.grading.rounding import Side, is_rounding, parse_side
 from lemma.solver.reading.normalization import normalize_numbers, normalize_text
 from lemma.solver.reading.segmentation import FUNCTION_RUN, read_formula
 from lemma.solver.syntax.nodes import (
@@ -14,8 +15,10 @@ from lemma.solver.syntax.nodes import (
     Node,
     Relation,
     Symbol,
+    find_variables,
     replace_nodes,
 )
+from lemma.solver.verification.evaluation import FLOAT
 
 NO_SOLUTION = re.compile(
     r"(?i)(?:[a-z] ?[∈=] ?)?(?:∅|ø|\{ ?\})|none|empty set"
@@ -31,7 +34,7 @@ NEGATIONS = frozenset(["not", "no", "nicht", "pas", "non", "não", "не", "but"
 AND_WORDS = frozenset(["and", "und", "et", "en", "y", "e", "и", "且", "∧"])
 # A run of Latin letters, a run in another script, or a logical sign.
 WORD = re.compile("[A-Za-zÀ-ÖØ-öø-ɏḀ-ỿ]+|[\u0400-\u1dff\u3001-\ud7af]+|ή|και|[∨∧]")
-APPROXIMATION = re.compile(r"(?<![a-z])([a-df-z] ?~.*)|\(? ?~[^=~]*$")
+APPROXIMATION = re.compile(r"(.*?[^\s(])\s*\(?\s*~([^=~()]*)\)?")
 INTERVAL = re.compile(r"([(\[\]])(.+)[,;](.+)([)\]\[])|\{(.+)\}")
 
 
@@ -77,11 +80,27 @@ def is_formula_word(word: str, variables: list[str]) -> bool:
 
 
 def parse_item(text: str, variables: list[str]) -> Node:
-    """Parse one value or relation. The approximation in "√2 ≈ 1.41" goes, that in "x ≈ 1" stays."""
-    text = APPROXIMATION.sub(r"\1", text)
-    node = read_formula(normalize_numbers(text.strip()))
+    """Parse one value or relation. Of "√2 ≈ 1.41" keep the exact part, if the decimal is right."""
+    text = normalize_numbers(text.strip())
+    match = APPROXIMATION.fullmatch(text)
+    is_approximated = match is not None and match[1] not in variables
     constants: dict[Node, Node] = {Symbol(n): Constant(n) for n in "ei" if n not in variables}
-    return replace_nodes(node, constants)
+    node = replace_nodes(read_formula(match[1] if match and is_approximated else text), constants)
+    if match and is_approximated:
+        require_rounding(node.right if isinstance(node, Relation) else node, match[2])
+    return node
+
+
+def require_rounding(exact: Node, decimal_text: str) -> None:
+    value = None if find_variables(exact) else FLOAT.evaluate_node(exact)
+    decimal = parse_side(decimal_text)
+    if (
+        value is None
+        or value.imag
+        or not decimal
+        or not is_rounding(Side("", exact, value), decimal)
+    ):
+        raise UnsupportedProblemError(f"text {decimal_text!r} does not approximate {exact}")
 
 
 def read_items(text: str, variables: list[str], splits_commas: bool) -> list[Node]:

@@ -40,6 +40,7 @@ from lemma.solver.verification.calculus import have_equal_derivatives
 from lemma.solver.verification.comparison import are_equivalent
 
 NO_LIMIT = re.compile(r"(?i)(?:the limit )?does ?n[o']t exist|dne|no limit")
+QUANTITY = re.compile(r"(?s)((?:[-+\d\s.,/()*^{}]|pi(?![a-z]))*)(.*)")
 VALUE_LABEL = re.compile(
     r"(?i)^(?:[a-z]'+(?:\([-\w.]+\))?|[a-z]\([a-z]\)|d(?:\^\S+)? ?[a-z]? ?/ ?d[^=]*"
     r"|(?:lim|∫|gc[df]|hcf|lc[md])[^=]*) ?="
@@ -96,11 +97,11 @@ def is_value_correct(answer: ValueAnswer, text: str) -> bool:
 
 
 def split_unit(text: str) -> tuple[str, str]:
-    """Split "72 km/h = 20 m/s" into "20" and "m/s"."""
-    quantity = text.rpartition("=")[2]
-    amount = re.match(r"(?:[-+\d\s.,/()*^{}]|pi(?![a-z]))*", quantity)
-    end = amount.end() if amount else 0
-    return quantity[:end], re.split(r" ?\(? ?~", quantity[end:])[0].strip()
+    """Split "100 min = 5/3 h ≈ 1.67 h" into "5/3 ≈ 1.67" and "h"."""
+    quantities = [QUANTITY.fullmatch(part) for part in text.rpartition("=")[2].split("~")]
+    amounts = [quantity[1] for quantity in quantities if quantity]
+    units = {quantity[2].strip() for quantity in quantities if quantity} - {""}
+    return "~".join(amounts), " ".join(sorted(units))
 
 
 def is_antiderivative_correct(answer: AntiderivativeAnswer, text: str) -> bool:

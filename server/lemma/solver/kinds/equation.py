@@ -129,7 +129,7 @@ def verify_completeness(equation: Relation, roots: dict[Node, Scalar], context: 
         polynomial = get_polynomial(equation, context)
         if polynomial.degree() > 1:
             polynomial = polynomial.sqf_part()
-        if context.allows_complex or polynomial.degree() <= 1:
+        if polynomial.degree() > 0 and (context.allows_complex or polynomial.degree() == 1):
             require_verified(len(roots) == polynomial.degree(), "root count differs from degree")
             return
     positions = [float(value.real) for value in roots.values()]

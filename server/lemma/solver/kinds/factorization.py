@@ -15,7 +15,8 @@ from lemma.solver.verification.comparison import are_equivalent, require_verifie
 def factor_expression(request: Request) -> Outcome:
     problem = request.formulas[0]
     polynomial = sympy.expand(CONVERTER.to_sympy(problem))
-    if not polynomial.is_Add or not polynomial.is_polynomial() or polynomial.is_number:
+    has_sum = any(isinstance(node, Sum) for node in walk_tree(problem))
+    if not has_sum or not polynomial.is_polynomial() or polynomial.is_number:
         raise UnsupportedProblemError(f"expression {polynomial} is not a polynomial with terms")
     if not all(generator.is_Symbol for generator in sympy.Poly(polynomial).gens):
         raise UnsupportedProblemError(f"polynomial {polynomial} has irrational coefficients")
@@ -34,5 +35,6 @@ def factor_expanded(problem: Node, expanded: Node) -> list[Rewrite]:
     elif len(get_terms(problem)) > len(get_terms(expanded)):
         derivation.add_step("Combine like terms.", expanded)
     prime = "No two polynomials with rational coefficients multiply to this, so it is prime."
-    derivation.add_steps(derive_factorization(expanded) or [Rewrite(prime, expanded)])
+    if isinstance(expanded, Sum):
+        derivation.add_steps(derive_factorization(expanded) or [Rewrite(prime, expanded)])
     return derivation.rewrites

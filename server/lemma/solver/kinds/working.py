@@ -18,7 +18,7 @@ from lemma.solver.kinds.inequality import solve_inequality
 from lemma.solver.kinds.relations import create_context, solve_relations
 from lemma.solver.kinds.system import create_augmented_matrix
 from lemma.solver.outcome import Outcome, RealSetAnswer, RootsAnswer
-from lemma.solver.reading.request import Request, Task
+from lemma.solver.reading.request import Option, Request, Task
 from lemma.solver.reading.working import is_solved, is_statement
 from lemma.solver.results import LineVerdict
 from lemma.solver.syntax.latex import format_latex
@@ -36,7 +36,7 @@ from lemma.solver.syntax.nodes import (
     split_sign,
     walk_tree,
 )
-from lemma.solver.syntax.numbers import count_decimal_places, get_rational
+from lemma.solver.syntax.numbers import count_decimal_places
 from lemma.solver.verification.comparison import are_equivalent, compile_statement
 
 MAX_LINE_COUNT = 20
@@ -55,6 +55,8 @@ def check_working(request: Request) -> Outcome:
         if isinstance(outcome.answer, RootsAnswer) and len(outcome.answer.roots) > 1:
             lines = merge_solution_lines(lines)
         verdicts = check_statements(lines, create_context(names[0], tuple(lines), frozenset()))
+    if Option.UNREQUESTED in request.options and not any(verdicts) and not is_solved(lines[-1]):
+        raise UnsupportedProblemError("the lines are unrelated, so they are separate problems")
     given_count = len(lines) - len(verdicts)
     line_verdicts = [
         LineVerdict(formula=format_latex(line), verdict="given") for line in lines[:given_count]
@@ -68,31 +70,25 @@ def check_working(request: Request) -> Outcome:
 
 def is_rounding_of(written: Node, exact: Expression) -> bool:
     """Return whether `written` is `exact` to two or more decimal places."""
-    value = get_rational(written) if isinstance(split_sign(written)[1], Number) else None
-    place_count = count_decimal_places(value) if value else None
-    if (
-        value is None
-        or not place_count
-        or place_count < 2
-        or not exact.is_real
-        or exact.free_symbols
-    ):
+    magnitude = split_sign(written)[1]
+    if not isinstance(magnitude, Number) or not (exact.is_number and exact.is_real):
         return False
-    return bool(abs(exact - sympy.Rational(value)) * 10**place_count <= sympy.S.Half)
+    place_count = count_decimal_places(magnitude.value) or 0
+    error = abs(exact - Converter().to_sympy(written))
+    return place_count >= 2 and bool(error * 10**place_count <= sympy.S.Half)
 
 
 def check_expressions(lines: list[Node]) -> tuple[Outcome, list[bool]]:
-    is_factoring = (
-        isinstance(lines[0], Sum)
-        and isinstance(split_sign(lines[-1])[1], Product | Power)
-        and any(isinstance(n, Sum) for n in walk_tree(lines[-1]))
-    )
-    solve = factor_expression if is_factoring and find_variables(lines[0]) else simplify_expression
+    """The answer is factored if the working ends in a product of brackets, else simplified."""
+    first, last = lines[0], split_sign(lines[-1])[1]
+    has_brackets = any(isinstance(node, Sum) for node in walk_tree(last))
+    is_factoring = isinstance(first, Sum) and isinstance(last, Product | Power) and has_brackets
+    solve = factor_expression if is_factoring and find_variables(first) else simplify_expression
     verdicts = [
         are_equivalent(previous, line) or is_rounding_of(line, Converter().to_sympy(previous))
         for previous, line in itertools.pairwise(lines)
     ]
-    return solve(Request(Task.SIMPLIFY, (lines[0],))), verdicts
+    return solve(Request(Task.SIMPLIFY, (first,))), verdicts
 
 
 def merge_solution_lines(lines: list[Node]) -> list[Node]:
@@ -126,28 +122,30 @@ def find_equation_set(equation: Relation, context: Context) -> Expression:
 
 
 def check_statements(lines: list[Node], context: Context) -> list[bool]:
+    """A line follows if it has the solutions of the line before, with three exceptions."""
     sets = [find_solution_set(line, context) for line in lines]
     verdicts: list[bool] = []
     for index, (previous, current) in enumerate(itertools.pairwise(sets)):
-        line, is_equation = lines[index + 1], previous.is_FiniteSet or previous.is_empty
-        # Squaring, or clearing a denominator or a logarithm, may add roots that a later line drops.
-        adds_roots = (
-            is_equation and previous.is_subset(current) and is_clearing(lines[index], line, context)
-        )
-        drops_roots = current == sets[0] and current.is_subset(previous) and all(verdicts)
-        is_rounded = (
-            is_solved(line)
-            and previous.is_FiniteSet
-            and len(previous) == 1
-            and is_rounding_of(line.children[1], previous.args[0])
-        )
-        verdicts.append(bool(previous == current or adds_roots or drops_roots or is_rounded))
+        line = lines[index + 1]
+        if previous == current:
+            verdicts.append(True)
+        elif current.is_subset(previous):  # It may drop the extraneous roots.
+            verdicts.append(current == sets[0] and all(verdicts))
+        elif previous.is_subset(current):  # Squaring or clearing a denominator may add roots.
+            verdicts.append(is_clearing(lines[index], line, context))
+        else:  # It may round the only root.
+            has_one_root = is_solved(line) and previous.is_FiniteSet and len(previous) == 1
+            verdicts.append(has_one_root and is_rounding_of(line.children[1], previous.args[0]))
     return verdicts
 
 
 def is_clearing(previous: Node, line: Node, context: Context) -> bool:
     """Return whether `line` has only the roots that clearing `previous` correctly would give."""
-    if is_polynomial(previous, context) or not isinstance(previous, Relation):
+    if (
+        not isinstance(previous, Relation)
+        or not previous.is_equation
+        or is_polynomial(previous, context)
+    ):
         return False
     real_context = replace(context, allows_complex=False)
     candidates = get_result(previous, derive_solutions(previous, real_context))

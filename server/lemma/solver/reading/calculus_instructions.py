@@ -20,6 +20,7 @@ from lemma.solver.syntax.numbers import create_number
 GRAMMAR = Grammar()
 MAX_ORDER = 6
 CONVENTIONAL_VARIABLES = ("x", "θ", "t")
+PARAMETER_LETTERS = "abckmn"
 RESPECT = r"(?:wrt|with respect to|in terms of) "
 FUNCTION = r"(?:of )*(?:functions? |expression )?"
 DERIVATIVE = rf"(?:(?P<order>{ORDINAL}) )?(?:derivatives?|deriv|differential coefficients?) "
@@ -48,7 +49,8 @@ def choose_variable(body: Node, *named_variables: Node | None) -> Node:
     if not named:
         names = [name for name in find_variables(body) if name != "e"] or ["x"]
         conventional = [name for name in CONVENTIONAL_VARIABLES if name in names][:1]
-        is_decidable = len(names) > 1 and "y" not in names
+        conventional = conventional or [name for name in names if name not in PARAMETER_LETTERS]
+        is_decidable = len(names) > 1 and not {"x", "y"} <= set(names)
         named = {Symbol(name) for name in (conventional if is_decidable else names)}
     if len(named) != 1 or not isinstance(variable := named.pop(), Symbol):
         raise UnsupportedProblemError("the independent variable is ambiguous")

@@ -32,7 +32,7 @@ METHOD_MODIFIER = match_any(
     " clearing combining collecting applying rationali[sz]ing pulling out like common same one"
     " pascals gaussian vertical ac trial order long synthetic exponent exponential logarithmic"
     " equation converting rewriting writing it as side with mixed numbers improper lhopitals"
-    " cross natural integration partial prime choice using substitute variable identifying"
+    " cross natural integration partial prime choice using identifying"
 )
 METHOD_CLAUSE = re.compile(
     rf"\b(?:by |using |use |via |through |with )(?:{METHOD_MODIFIER}|{METHOD_NOUN})*"
@@ -65,7 +65,7 @@ CLAUSES: list[tuple[str, Option | None]] = [
         r"by converting (?:mixed numbers )?to improper fractions |after factoring denominators ",
         None,
     ),
-    (r"(?:and )?find all real solutions (?=by|R)(?<!^find all real solutions )", Option.REAL),
+    (r"use substitute variable and find all real solutions ", Option.REAL),
     (r"do not convert any improper fractions to mixed numbers ", None),
     (rf"{FORMAT_PREFIX}decimals? (?:form |number |notation )?(?!place|coeff)", Option.DECIMAL),
     (rf"{FORMAT_PREFIX}(?:simplified |improper )?fractions? (?:form )?(?!coeff)", Option.FRACTION),
@@ -113,15 +113,18 @@ CLAUSES: list[tuple[str, Option | None]] = [
     (r"(?<=\d )and explain (?:it |how )?$", None),
 ]
 COURTESY = re.compile(
-    r"^(?:(?:hi|hey|hello|yo|ok|okay|so|um|uh|now|next|also|and|lemma|there|quick question"
+    r"^(?:(?:hi|hey|hello|hiya|yo|ok|okay|so|um|uh|now|next|also|and|lemma|there|quick question"
     r"|good (?:morning|afternoon|evening)"
     r"|question|problem|exercise|homework|math|how about|what about|lets|just|quickly"
     r"|(?:can|could|would|will) (?:you|someone|anyone|V\d+(?= [a-z]))"
     r"|how (?:(?:do|can|would|should) (?:i|you|we)|to)"
     r"|(?:i )?(?:need|want|would like|have) (?:you )?to|id like (?:you )?to|(?:im|i am) stuck on"
     r"|(?:i )?(?:need )?(?:some )?help(?: me)?(?: out)?(?: with| to| on)?(?: homework)?"
+    r"|(?:i )?(?:dont|do not|cant|cannot) (?:get|know|understand|figure out)|i forgot"
+    r"|explain(?: to me)?(?= how)|(?:i )?(?:am |im )?trying to|sorry"
     r"|do you know|(?:tell|show|give|teach) me|walk me through|(?:in|for) exercises?) )+"
-    r"|\b(?:please|pls|plz|kindly|thanks|thank you|thx|ty|for me|in advance|real quick) "
+    r"|\b(?:please|pls|plz|kindly|thanks|thank you(?: very much| so much)?"
+    r"|cheers|thx|ty|for me|in advance|real quick) "
 )
 CLAUSE_PATTERNS = [(re.compile(rf"\b(?:{pattern})"), option) for pattern, option in CLAUSES]
 

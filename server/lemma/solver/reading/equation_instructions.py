@@ -40,7 +40,7 @@ SOLUTIONS = r"(?:all )?(?:exact |real |complex )?(?:solutions?|solution set|root
     rf"(?:{SOLVE}|{ASK}|simplify and solve )?{OBJECT}{ANY_VARIABLE}<relations:relations>"
     rf"{ANY_VARIABLE}(?:{SOLVE}?for {TARGET}|{SOLVE})?{CONDITION}",
     rf"{SOLVE}{OBJECT}for {TARGET}(?:{GIVEN})?{OBJECT}<relations:relations>{CONDITION}",
-    rf"(?:{ASK}|isolate ){TARGET}(?:{GIVEN})?{OBJECT}<relations:relations>{CONDITION}",
+    rf"(?:{ASK}|isolate |(?=value)){TARGET}(?:{GIVEN})?{OBJECT}<relations:relations>{CONDITION}",
     rf"(?:(?:if|let|suppose|given that|when) )?<relations:relations>(?:then |so )?"
     rf"(?:{ASK}|{SOLVE}for |what does |isolate ){TARGET}(?:equal |is )?",
     rf"{ASK}?{SOLUTIONS}(?:{GIVEN})?{OBJECT}<relations:relations>{CONDITION}",

@@ -10,8 +10,8 @@ LINE_LABEL = re.compile(
 )
 EXERCISE_LABEL = re.compile(
     r"""(?ix)^(?:
-      (?:q|question|problem|exercise|ex|no|task|\#)\.?\ ?\#?\d+[a-z]?[.:)]   # Q3:
-    | (?:\d{1,3}[a-z]?|[a-h])[.)]                                           # 12.  b)
+      (?:q|question|problem|exercise|task|\#)\.?\ ?\#?\d+[a-z]?[.:)]?  # Q3:
+    | (?:\d{1,3}[a-z]?|[a-h])(?:\.?\)|\.)                                   # 12.  b)
     | \((?:\d{1,3}[a-z]?|[a-h])\)(?!\ +\()                                  # (4), but not (4) (5)
     | [-*](?=\ [a-z]{4})                                                    # a bullet
     )\ +(?![*/^=÷]|[-+]\ |x\ \d)"""

@@ -45,6 +45,7 @@ class Option(Enum):
     DIVISION = auto()
     REQUIRES_FORMAT = auto()  # "3 out of 4" is a problem only "as a percent" or the like.
     ONE_VALUE = auto()  # "If ..., what is y?" asks for a value, not for a whole solution.
+    UNREQUESTED = auto()  # Lines that look like working, with no request to check them.
     FACTORING = auto()
     COMPLETING_SQUARE = auto()
     QUADRATIC_FORMULA = auto()

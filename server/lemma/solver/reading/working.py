@@ -1,11 +1,12 @@
 """Recognises several lines of a student's own working."""
 
+import itertools
 import re
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.clauses import remove_clauses
 from lemma.solver.reading.prose import LINE_LABEL
-from lemma.solver.reading.request import Request, Task
+from lemma.solver.reading.request import Option, Request, Task
 from lemma.solver.reading.segmentation import segment_text
 from lemma.solver.syntax.nodes import (
     Node,
@@ -31,36 +32,34 @@ LINE = re.compile(
 
 def read_working(text: str) -> Request | None:
     """Return a request to check `text`, or None if it is one problem, such as a system."""
-    text, request_count = CHECK_REQUEST.subn("\n", text)
-    if not request_count and len(LINE_LABEL.findall(text)) > 1 and not re.search("(?i)step", text):
+    text, request_count = CHECK_REQUEST.subn("\n", text.replace("=>", "\n"))
+    is_requested = request_count > 0
+    lines = read_lines(text, is_requested)
+    if not lines:
         return None
+    is_claim = len(lines) == 1 and is_numeric_chain(lines[0], 1 if is_requested else 2)
+    is_continued = len(lines) > 1 and re.search(r"\n *=", text) is not None
+    if is_claim or is_continued or (is_requested and not any(map(is_statement, lines))):
+        sides = (line.children if is_statement(line) else (line,) for line in lines)
+        return Request(Task.CHECK_WORK, tuple(itertools.chain(*sides)))
+    if len(lines) < 2 or not all(map(is_statement, lines)) or not is_working(lines, is_requested):
+        return None
+    options = frozenset([] if is_requested else [Option.UNREQUESTED])
+    return Request(Task.CHECK_WORK, tuple(lines), options=options)
+
+
+def read_lines(text: str, is_requested: bool) -> list[Node]:
+    """Return nothing unless every line is a formula or courtesy."""
+    is_exercise_list = len(LINE_LABEL.findall(text)) > 1 and not re.search("(?i)step", text)
+    if not is_requested and (is_exercise_list or ("\n" not in text and text.count("=") < 2)):
+        return []
     text = LINE_LABEL.sub("", text)
-    if request_count:
+    if is_requested:
         text = re.sub(r"[;→]|,(?= ?so| ?then)| (?=so |then )", "\n", text)
-    text = text.replace("=>", "\n")
-    if "\n" not in text and text.count("=") < 2:
-        return None
     try:
-        lines = [line for part in text.split("\n") for line in read_line(part)]
+        return [line for part in text.split("\n") for line in read_line(part)]
     except UnsupportedProblemError:
-        return None
-    if len(lines) == 1 and is_chain(lines[0]):
-        return Request(Task.CHECK_WORK, lines[0].children)
-    if len(lines) < (1 if request_count else 2):
-        return None
-    is_continued = re.search(r"\n *=", text) is not None
-    if is_continued or (request_count and not any(map(is_statement, lines))):
-        expressions = (
-            part for line in lines for part in (line.children if is_statement(line) else [line])
-        )
-        return Request(Task.CHECK_WORK, tuple(expressions))
-    if not all(map(is_statement, lines)):
-        return None
-    if len(lines) == 1:
-        is_numeric = not find_variables(*lines) and isinstance(lines[0], Relation)
-        is_claim = is_numeric and isinstance(lines[0], Relation) and lines[0].is_equation
-        return Request(Task.CHECK_WORK, lines[0].children) if is_claim else None
-    return Request(Task.CHECK_WORK, tuple(lines)) if is_working(lines, request_count > 0) else None
+        return []
 
 
 def read_line(text: str) -> list[Node]:
@@ -84,10 +83,11 @@ def is_statement(line: Node) -> bool:
     return isinstance(line, Relation) or any(isinstance(c, Relation) for c in line.children)
 
 
-def is_chain(line: Node) -> bool:
-    """Return whether `line` is numeric working on one line, such as 2+3*4 = 5*4 = 20."""
-    is_long = isinstance(line, Relation) and len(line.operators) > 1
-    return is_long and set(getattr(line, "operators", ())) == {"="} and not find_variables(line)
+def is_numeric_chain(line: Node, min_sign_count: int) -> bool:
+    """Return whether `line` is numeric working on one line, such as 2 + 3*4 = 5*4 = 20."""
+    if not isinstance(line, Relation) or find_variables(line):
+        return False
+    return set(line.operators) == {"="} and len(line.operators) >= min_sign_count
 
 
 def is_solved(line: Node) -> bool:
