@@ -22,7 +22,7 @@ def load_variables() -> dict[str, str]:
     variables = {name: value for name, value in configured.items() if value}
     defaults = create_default_variables(int(variables.get("API_PORT", DEFAULT_API_PORT)))
     if "TEXT_MODEL_URL" in variables:
-        # A real text model classifies image prompts in place of the stand-in.
+        # A real text model classifies image prompts instead of the stand-in.
         del defaults["MODERATION_MODEL_URL"]
     return defaults | variables
 

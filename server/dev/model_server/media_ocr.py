@@ -1,4 +1,4 @@
-"""Reads a printed photo with Tesseract, in place of a vision model."""
+"""Reads a printed photo with Tesseract, instead of a vision model."""
 
 import os
 import re

@@ -1,5 +1,7 @@
 """Describes and updates accounts."""
 
+from sqlalchemy import select
+
 from lemma.accounts.models import User
 from lemma.accounts.schemas import (
     PreviewFeatureSchema,
@@ -9,6 +11,7 @@ from lemma.accounts.schemas import (
 )
 from lemma.accounts.sessions import create_session
 from lemma.database import db
+from lemma.errors import ApiError, ErrorCode
 from lemma.flags.service import list_available_features, select_feature
 from lemma.live.service import notify_change
 
@@ -21,7 +24,9 @@ def start_session(user: User) -> SessionSchema:
 
 def update_account(user: User, changes: UpdateAccountSchema) -> None:
     # The lock keeps concurrent requests from overwriting each other's feature selection.
-    db.session.refresh(user, ["selected_features"], with_for_update={"key_share": True, "of": User})
+    query = select(User).filter_by(id=user.id).with_for_update(key_share=True, of=User)
+    if db.session.scalar(query.execution_options(populate_existing=True)) is None:
+        raise ApiError(401, ErrorCode.SESSION_EXPIRED, f"user {user.id} was deleted")
     for feature in changes.preview_features:
         select_feature(user, feature.key, is_selected=feature.is_active)
     if changes.answer_language is not None:

@@ -20,7 +20,7 @@ subscription_commands = AppGroup("subscription", help="Grant and end Premium.")
 @click.argument("email_or_id")
 @click.option("--days", type=click.IntRange(1, 100 * DAYS_PER_YEAR), default=30, show_default=True)
 def grant_subscription(email_or_id: str, days: int) -> None:
-    """Give a user Premium from now, without renewal, in place of any subscription."""
+    """Give a user Premium from now, without renewal, replacing any subscription."""
     user = get_user_by_argument(email_or_id)
     subscription = Subscription(
         provider_customer_id=OPERATOR_PROVIDER_ID,

@@ -18,7 +18,7 @@ from lemma.database import db, get_current_time
 from lemma.errors import NotFoundError
 from lemma.live.service import notify_change
 from lemma.media.models import Attachment
-from lemma.pagination import decode_cursor, encode_cursor
+from lemma.pagination import decode_cursor, split_page
 from lemma.text import collapse_whitespace, truncate_graphemes
 
 PAGE_SIZE = 30
@@ -97,9 +97,7 @@ def list_chats(user: User, title_query: str, cursor: str) -> ChatPageSchema:
     if cursor:
         query = query.where(tuple_(Chat.updated_at, Chat.id) < decode_cursor(cursor, _CHAT_KEY))
     rows = db.session.execute(query, {"user_id": user.id}).all()
-    page = rows[:PAGE_SIZE]
-    has_more = len(rows) > PAGE_SIZE
-    next_cursor = encode_cursor((page[-1].updated_at, page[-1].id)) if has_more else None
+    page, next_cursor = split_page(rows, PAGE_SIZE, lambda row: (row.updated_at, row.id))
     return ChatPageSchema(items=[row._asdict() for row in page], next_cursor=next_cursor)
 
 
@@ -108,9 +106,7 @@ def list_messages(chat: Chat, cursor: str) -> MessagePageSchema:
     if cursor:
         query = query.where(Message.sequence_number < decode_cursor(cursor, _MESSAGE_KEY))
     rows = db.session.execute(query, {"chat_id": chat.id}).all()
-    page = rows[:PAGE_SIZE]
-    has_more = len(rows) > PAGE_SIZE
-    next_cursor = encode_cursor(page[-1].sequence_number) if has_more else None
+    page, next_cursor = split_page(rows, PAGE_SIZE, lambda row: row.sequence_number)
     return MessagePageSchema(items=[row._asdict() for row in page], next_cursor=next_cursor)
 
 

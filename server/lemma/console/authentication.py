@@ -9,7 +9,7 @@ SESSION_ID_KEY = "editor_session_id"
 
 
 def require_editor() -> ResponseReturnValue | None:
-    """A `before_request` function that sets `g.editor`, or answers in place of the page."""
+    """A `before_request` function that sets `g.editor`, or answers instead of the page."""
     session_id = session.get(SESSION_ID_KEY)
     g.editor = service.find_session_editor(session_id) if session_id else None
     if g.editor:

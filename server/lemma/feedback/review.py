@@ -12,7 +12,7 @@ from sqlalchemy import func, select, tuple_, update
 from lemma.chats.models import Chat, Message, Mode
 from lemma.database import db
 from lemma.feedback.models import Feedback, FeedbackReason, FeedbackStatus
-from lemma.pagination import decode_cursor, encode_cursor
+from lemma.pagination import decode_cursor, split_page
 
 PAGE_SIZE = 25
 
@@ -48,9 +48,7 @@ def list_items(feedback_filter: FeedbackFilter, cursor: str) -> tuple[list[Revie
         query = query.where(tuple_(Feedback.created_at, Feedback.id) < key)
     query = query.order_by(Feedback.created_at.desc(), Feedback.id.desc()).limit(PAGE_SIZE + 1)
     records = db.session.scalars(query).all()
-    page = records[:PAGE_SIZE]
-    has_more = len(records) > PAGE_SIZE
-    next_cursor = encode_cursor((page[-1].created_at, page[-1].id)) if has_more else None
+    page, next_cursor = split_page(records, PAGE_SIZE, lambda item: (item.created_at, item.id))
     return _load_items(page), next_cursor
 
 
