@@ -15,6 +15,7 @@ from markdown_it.token import Token
 from markupsafe import Markup
 
 from lemma.chats.plain_text import CODE_OR_MATH
+from lemma.concurrency import run_in_thread
 
 LINK_PREFIXES = ("http://", "https://", "mailto:")
 # Leaves out `href`, `style` and `class`, which LaTeX commands can set.
@@ -33,7 +34,8 @@ MATHML_ATTRIBUTES = {
 
 
 def render_markdown(source: str) -> Markup:
-    return Markup(_markdown.render(source))
+    # A long or unusual answer can take seconds.
+    return Markup(run_in_thread(_markdown.render, source))
 
 
 def _parse_math(state: StateInline, is_silent: bool) -> bool:
