@@ -3,7 +3,7 @@
 from pathlib import Path
 
 from apiflask import APIFlask
-from flask import request
+from flask import Response, request
 from redis import Redis
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -79,6 +79,7 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
     register_request_logging(app)
     register_task_logging()
     app.before_request(_read_json_body)
+    app.after_request(_disable_caching)
 
 
 def _read_json_body() -> None:
@@ -87,6 +88,12 @@ def _read_json_body() -> None:
         request.get_data()
         # Werkzeug cuts a chunked body at the limit, and raises 413 only for a read beyond it.
         request.stream.read(1)
+
+
+def _disable_caching(response: Response) -> Response:
+    """A phone's or browser's HTTP cache would keep tokens and chats on disk after sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
 
 
 def _register_extensions(app: APIFlask, settings: Settings) -> None:

@@ -24,7 +24,7 @@ PING_INTERVAL_MS = 5000
 OUTAGE_RETRY_SECONDS = 1
 
 _PING = ": ping\n\n"
-_HEADERS = {"Cache-Control": "no-cache, no-transform", "X-Accel-Buffering": "no"}
+_HEADERS = {"Cache-Control": "no-store, no-transform", "X-Accel-Buffering": "no"}
 # An event id is `<attempt number>:<entry id>`.
 _EVENT_ID = re.compile(r"([0-9]{1,9}):([0-9]{1,15}-[0-9]{1,9})")
 
@@ -61,7 +61,9 @@ class _AnswerStream:
             yield _PING  # Sends the headers, although no new event may exist yet.
         while not self._has_ended:
             try:
-                yield self._read_log() or self._read_row()
+                with self._event_log.hold_connection():
+                    while not self._has_ended:
+                        yield self._read_log() or self._read_row()
             except (RedisError, OperationalError):
                 yield _PING
                 time.sleep(OUTAGE_RETRY_SECONDS)

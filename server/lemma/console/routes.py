@@ -39,8 +39,6 @@ blueprint.before_request(csrf.protect)
 @blueprint.after_request
 def add_security_headers(response: Response) -> Response:
     response.headers.update(SECURITY_HEADERS)
-    # Pages hold users' text and photos. Static files set their own value.
-    response.headers.setdefault("Cache-Control", "no-store")
     return response
 
 

@@ -95,6 +95,7 @@ def test_deletion_keeps_the_session_if_the_files_cannot_be_queued(client, monkey
 def test_upload_during_a_deletion_reports_the_ended_session(client, session, monkeypatch):
     def delete_user_and_decode(*_):
         session.execute(delete(User))
+        session.remove()  # This runs in a pool thread, whose session no fixture closes.
         return images.JpegImage(b"", 1, 1)
 
     monkeypatch.setattr(images, "normalize_image", delete_user_and_decode)

@@ -1,0 +1,2 @@
+def test_api_response_forbids_caching(client):
+    assert client.get("/chats").headers["Cache-Control"] == "no-store"
