@@ -10,7 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from lemma import health
 from lemma.accounts.setup import register_accounts
-from lemma.answers.setup import register_answers
+from lemma.answers import routes as answer_routes
 from lemma.billing.setup import register_billing
 from lemma.chats import routes as chat_routes
 from lemma.console.setup import register_console
@@ -115,9 +115,16 @@ def _register_extensions(app: APIFlask, settings: Settings) -> None:
 
 
 def _register_domains(app: APIFlask, settings: Settings) -> None:
-    for routes in (health, chat_routes, usage_routes, media_routes, feedback_routes, help_routes):
+    for routes in (
+        health,
+        answer_routes,
+        chat_routes,
+        usage_routes,
+        media_routes,
+        feedback_routes,
+        help_routes,
+    ):
         app.register_blueprint(routes.blueprint)
     register_accounts(app)
-    register_answers(app, settings)
     register_billing(app)
     register_console(app, settings)
