@@ -24,8 +24,8 @@ const unref = <Timer>(timer: Timer) => (timer as { unref(): Timer }).unref();
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => unref(setTimeout(callback, delayMs)),
   setInterval: (callback, delayMs) => unref(setInterval(callback, delayMs)),
-  clearTimeout: timer => clearTimeout(timer as number),
-  clearInterval: timer => clearInterval(timer as number),
+  clearTimeout: timer => clearTimeout(Number(timer)),
+  clearInterval: timer => clearInterval(Number(timer)),
 });
 
 // FlashList sets state from an animation frame, also outside the test's act() scopes.

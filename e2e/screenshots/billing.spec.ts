@@ -12,6 +12,13 @@ const SUBSCRIPTIONS: Record<string, AccountOptions> = {
   expired: { plan: 'premium', remainingDays: -1 },
 };
 
+/** The text that identifies each simulated state of the store. */
+const STORE_STATES = {
+  unavailable: 'available yet',
+  loading: 'Loading prices',
+  failed: 'load the prices',
+};
+
 async function openSubscription(page: Page) {
   await pressButton(page, 'Settings');
   await pressButton(page, 'Manage subscription');
@@ -46,13 +53,15 @@ test('paywall of a guest whose purchase is not confirmed yet', async ({ page, cr
   await captureState(page, 'paywall-confirming');
 });
 
-test('paywall of the release build', async ({ page, createAccount }) => {
-  await page.addInitScript(() => localStorage.setItem('simulate.billing', 'unavailable'));
-  await (await createAccount()).openApp(page);
-  await pressButton(page, /^Ad:/);
-  await page.getByText('available yet').waitFor();
-  await captureState(page, 'paywall-unavailable');
-});
+for (const [state, text] of Object.entries(STORE_STATES)) {
+  test(`paywall: store ${state}`, async ({ page, createAccount }) => {
+    await page.addInitScript(value => localStorage.setItem('simulate.billing', value), state);
+    await (await createAccount()).openApp(page);
+    await pressButton(page, /^Ad:/);
+    await page.getByText(text).or(page.getByLabel(text)).waitFor();
+    await captureState(page, `paywall-${state}`);
+  });
+}
 
 test('active subscription and its cancellation', async ({ page, createAccount }) => {
   await (await createAccount({ plan: 'premium' })).openApp(page);
@@ -71,7 +80,7 @@ for (const [name, options] of Object.entries(SUBSCRIPTIONS)) {
   test(`subscription: ${name}`, async ({ page, createAccount }) => {
     await (await createAccount(options)).openApp(page);
     await openSubscription(page);
-    await page.getByText('What’s included').waitFor();
+    await page.getByText("What's included").waitFor();
     await captureState(page, `subscription-${name}`);
   });
 }

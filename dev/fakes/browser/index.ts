@@ -1,6 +1,6 @@
 import { createHttpTransport } from '../../../src/api/transport';
 import { unavailableBilling } from '../../../src/billing/unavailableBilling';
-import type { AppServices } from '../../../src/services';
+import type { AppServices, BillingService } from '../../../src/services';
 import { createFakeAdSlot } from '../ads';
 import { createDevelopmentBilling } from '../billing';
 import { createFileStore } from './fileStore';
@@ -10,6 +10,19 @@ import { recorder } from './recorder';
 import { getSimulation } from './simulation';
 import { keyValueStore, tokenStore } from './storage';
 import { clipboard, network, permissions, photoLibrary, share } from './system';
+
+function createBilling(apiUrl: string): BillingService {
+  switch (getSimulation('billing')) {
+    case 'unavailable':
+      return unavailableBilling;
+    case 'loading':
+      return { ...unavailableBilling, getPlans: () => new Promise(() => {}) };
+    case 'failed':
+      return { ...unavailableBilling, getPlans: () => Promise.reject(new Error('store is down')) };
+    default:
+      return createDevelopmentBilling(apiUrl);
+  }
+}
 
 /** Services for the browser preview: the real server, with browser stand-ins for the device. */
 export function createBrowserServices(apiUrl: string): AppServices {
@@ -26,10 +39,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     photoLibrary,
     fileStore: createFileStore(apiUrl),
     identity: createIdentity(apiUrl),
-    billing:
-      getSimulation('billing') === 'unavailable'
-        ? unavailableBilling
-        : createDevelopmentBilling(apiUrl),
+    billing: createBilling(apiUrl),
     ads: createFakeAdSlot(() => getSimulation('ads') === 'failed'),
   };
 }

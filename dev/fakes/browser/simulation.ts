@@ -6,7 +6,7 @@ interface Simulations extends Record<PermissionName, PermissionStatus> {
   identity: 'cancelled' | 'unavailable';
   identityEmail: string;
   ads: 'failed';
-  billing: 'unavailable';
+  billing: 'unavailable' | 'loading' | 'failed';
 }
 
 export function getSimulation<K extends keyof Simulations>(name: K): Simulations[K] | null {
