@@ -9,5 +9,7 @@ module.exports = api => {
       '@babel/plugin-transform-export-namespace-from',
       ['transform-define', { BUILD_CONFIG: buildConfig }],
     ],
+    // Leaves the unused Paper components out of a release, which would load all of them at launch.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
   };
 };

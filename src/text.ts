@@ -8,3 +8,10 @@ export function foldText(text: string): string {
 export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
 }
+
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+
+/** The time of day in the device's locale, such as "9:41 AM" or "09:41". */
+export function formatTime(date: Date): string {
+  return timeFormat.format(date);
+}

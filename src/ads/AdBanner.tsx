@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
   typography,
+  useIsLargeText,
 } from '../design';
 import { useAppNavigation } from '../navigation';
 import { useServices, type AdPlacement } from '../services';
@@ -30,6 +31,7 @@ export function AdBanner({ placement, style }: AdBannerProps) {
   const navigation = useAppNavigation();
   const { ads } = useServices();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isFreePlan = useUser().plan === 'free';
   const { data: result } = useQuery({
     queryKey: queryKeys.ad(placement),
@@ -58,9 +60,11 @@ export function AdBanner({ placement, style }: AdBannerProps) {
           >
             {result.ad.text}
           </Text>
-          <Text variant="secondaryStrong" color="accent">
-            {result.ad.actionLabel}
-          </Text>
+          {!isLargeText && (
+            <Text variant="secondaryStrong" color="accent">
+              {result.ad.actionLabel}
+            </Text>
+          )}
         </Touchable>
       )}
     </View>

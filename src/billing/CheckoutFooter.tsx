@@ -16,7 +16,7 @@ export function CheckoutFooter({ plan }: { plan: BillingPlan }) {
   if (entitlement?.status === 'active' && !purchase.isPending) {
     return (
       <>
-        <Banner tone="accent" message="We’re confirming your purchase. This can take a minute." />
+        <Banner tone="accent" message="We're confirming your purchase. This can take a minute." />
         <RestoreButton label="Check again" variant="secondary" />
       </>
     );

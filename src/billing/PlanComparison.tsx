@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ListPanel, spacing, Text } from '../design';
+import { Icon, ListPanel, spacing, Text, useIsLargeText } from '../design';
 
 /** A benefit without amounts is one that only Premium has. */
 const BENEFITS = [
@@ -13,6 +13,7 @@ const BENEFITS = [
 ];
 
 export function PlanComparison() {
+  const styles = useIsLargeText() ? stackedStyles : inlineStyles;
   return (
     <ListPanel role="list" aria-label="Free and Premium compared">
       <View aria-hidden style={[styles.row, styles.header]}>
@@ -55,10 +56,19 @@ export function PlanComparison() {
   );
 }
 
-const styles = StyleSheet.create({
+const inlineStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: 14, paddingVertical: 10 },
   header: { paddingVertical: spacing.md },
   name: { flex: 1 },
   freeCell: { minWidth: '20%' },
   premiumCell: { minWidth: '30%', alignItems: 'center' },
+});
+
+/** The name takes a line of its own above the two cells. */
+const stackedStyles = StyleSheet.create({
+  ...inlineStyles,
+  row: { ...inlineStyles.row, flexWrap: 'wrap', paddingEnd: 14 },
+  name: { width: '100%' },
+  freeCell: { width: '50%' },
+  premiumCell: { width: '50%', alignItems: 'center' },
 });

@@ -12,6 +12,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../design';
 import type { BillingPlan } from '../services';
 import { formatPrice, getSavingPercentage, INTERVAL_NAMES } from './prices';
@@ -26,11 +27,12 @@ interface PlanPickerProps {
 
 export function PlanPicker({ selectedPlan, onSelect }: PlanPickerProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { data: plans, error, refetch } = usePlans();
 
   if (!plans) {
     return error ? (
-      <Banner message="Couldn’t load the prices." action={{ label: 'Retry', onPress: refetch }} />
+      <Banner message="Couldn't load the prices." action={{ label: 'Retry', onPress: refetch }} />
     ) : (
       <SkeletonGroup label="Loading prices" style={styles.cards}>
         <Skeleton height={CARD_HEIGHT} radius={radii.panel} style={styles.cardSize} />
@@ -42,12 +44,16 @@ export function PlanPicker({ selectedPlan, onSelect }: PlanPickerProps) {
     return (
       <Banner
         tone="accent"
-        message="Purchases aren’t available yet. Your free questions and images come back every day."
+        message="Purchases aren't available yet. Your free questions and images come back every day."
       />
     );
   }
   return (
-    <View role="radiogroup" aria-label="Plan" style={styles.cards}>
+    <View
+      role="radiogroup"
+      aria-label="Plan"
+      style={isLargeText ? styles.stackedCards : styles.cards}
+    >
       {plans.map(plan => {
         const isSelected = plan.id === selectedPlan?.id;
         const savingPercentage = getSavingPercentage(plan, plans);
@@ -57,7 +63,11 @@ export function PlanPicker({ selectedPlan, onSelect }: PlanPickerProps) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(plan)}
-            style={[styles.cardSize, styles.card, isSelected && styles.selectedCard]}
+            style={[
+              !isLargeText && styles.cardSize,
+              styles.card,
+              isSelected && styles.selectedCard,
+            ]}
           >
             <View style={styles.cardHeader}>
               <Text variant="secondary" color="textMuted">
@@ -80,6 +90,7 @@ export function PlanPicker({ selectedPlan, onSelect }: PlanPickerProps) {
 
 const useStyles = createThemedStyles(colors => ({
   cards: { flexDirection: 'row', gap: spacing.md },
+  stackedCards: { gap: spacing.md },
   cardSize: { flex: 1, minHeight: CARD_HEIGHT },
   card: {
     justifyContent: 'center',

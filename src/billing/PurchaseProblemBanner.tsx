@@ -2,10 +2,10 @@ import { Banner } from '../design';
 import { useAppNavigation } from '../navigation';
 
 const MESSAGES: Partial<Record<string, string>> = {
-  declined: 'The payment was declined, and you weren’t charged. Try another payment method.',
-  unavailable: 'The store isn’t available right now. Try again later.',
+  declined: "The payment was declined, and you weren't charged. Try another payment method.",
+  unavailable: "The store isn't available right now. Try again later.",
 };
-const FAILURE_MESSAGE = 'Couldn’t finish with the store. Check your connection and try again.';
+const FAILURE_MESSAGE = "Couldn't finish with the store. Check your connection and try again.";
 
 interface PurchaseProblemBannerProps {
   /** The state of a call to the store. */

@@ -12,7 +12,7 @@ export function RestoreButton(props: Omit<ButtonProps, 'onPress'>) {
         status === 'restored'
           ? showToast('Purchase restored')
           : showErrorToast('No purchase found to restore'),
-      onError: () => showErrorToast('Couldn’t reach the store. Try again.'),
+      onError: () => showErrorToast("Couldn't reach the store. Try again."),
     });
   }
 

@@ -87,7 +87,7 @@ function CancelButton({ premiumUntil }: { premiumUntil: string }) {
         isVisible={isDialogVisible}
         onDismiss={() => setIsDialogVisible(false)}
         title="Cancel Premium?"
-        message={`You keep Premium until ${formatDate(premiumUntil)}, and won’t be charged again.`}
+        message={`You keep Premium until ${formatDate(premiumUntil)}, and won't be charged again.`}
         cancelLabel="Keep Premium"
         confirmLabel="Cancel Premium"
         isDestructive

@@ -42,14 +42,14 @@ export function useEntitlement() {
 }
 
 /** Calls the store, and stays pending until the plan, limits and subscription are refetched. */
-export function useStoreMutation<Result, Input = void>(
-  callStore: (billing: BillingService, session: BillingSession, input: Input) => Promise<Result>
+export function useStoreMutation<Result>(
+  callStore: (billing: BillingService, session: BillingSession) => Promise<Result>
 ) {
   const { billing } = useServices();
   const session = useBillingSession();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (input: Input) => callStore(billing, session, input),
+    mutationFn: () => callStore(billing, session),
     onSuccess: () =>
       Promise.all(
         [queryKeys.user, queryKeys.usage, queryKeys.subscription, queryKeys.entitlement].map(

@@ -25,13 +25,13 @@ export function describeSubscription(subscription: Subscription): StatusDescript
     return {
       label: status === 'canceled' ? 'Canceled' : 'Expired',
       tone: 'neutral',
-      message: 'Premium has ended, and you’re on the free plan. Your chats are all still here.',
+      message: "Premium has ended, and you're on the free plan. Your chats are all still here.",
     };
   }
   const date = formatDate(premiumUntil);
   if (!willRenew) {
     return {
-      label: 'Won’t renew',
+      label: "Won't renew",
       tone: 'neutral',
       message: `You keep Premium until ${date}, then move to the free plan.`,
     };
@@ -41,7 +41,7 @@ export function describeSubscription(subscription: Subscription): StatusDescript
       return {
         label: 'Payment problem',
         tone: 'warning',
-        message: `Your last payment didn’t go through. Update it by ${date} to keep Premium.`,
+        message: `Your last payment didn't go through. Update it by ${date} to keep Premium.`,
       };
     case 'trialing':
       return { label: 'Free trial', tone: 'accent', message: `Your first payment is on ${date}.` };

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
+import { useIsLargeText } from './largeText';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radii, sizes, spacing } from './tokens';
@@ -21,9 +22,17 @@ interface BannerProps {
 export function Banner({ message, tone = 'danger', icon, action, style }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const isLargeText = useIsLargeText();
   const isProblem = tone === 'danger' || tone === 'warning';
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View
+      style={[
+        styles.banner,
+        isLargeText && styles.stacked,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
       <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} color={foreground} />
       <Text
         role={isProblem ? 'alert' : undefined}
@@ -33,7 +42,14 @@ export function Banner({ message, tone = 'danger', icon, action, style }: Banner
       >
         {message}
       </Text>
-      {action && <Button variant="text" isCompact style={styles.action} {...action} />}
+      {action && (
+        <Button
+          variant="text"
+          isCompact
+          style={isLargeText ? styles.stackedAction : styles.action}
+          {...action}
+        />
+      )}
     </View>
   );
 }
@@ -48,5 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   message: { flex: 1, paddingVertical: spacing.md },
+  stacked: { flexWrap: 'wrap', rowGap: 0 },
+  stackedAction: { width: '100%', justifyContent: 'flex-end', paddingTop: 0 },
   action: { maxWidth: '40%', marginEnd: -spacing.sm },
 });

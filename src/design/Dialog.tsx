@@ -17,14 +17,17 @@ interface DialogProps extends OverlayProps {
   children?: ReactNode;
 }
 
+/** While an action is loading the dialog cannot be left, since that would not cancel the action. */
 export function Dialog({ title, message, actions, children, ...overlayProps }: DialogProps) {
   const styles = useStyles();
+  const isBusy = actions.some(action => action.isLoading);
+  const onDismiss = () => !isBusy && overlayProps.onDismiss();
 
   function renderContent(progress: Animated.Value) {
     const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.95, 1] });
     return (
       <Animated.View
-        onAccessibilityEscape={overlayProps.onDismiss}
+        onAccessibilityEscape={onDismiss}
         style={[styles.dialog, { opacity: progress, transform: [{ scale }] }]}
       >
         <ScrollView
@@ -43,7 +46,12 @@ export function Dialog({ title, message, actions, children, ...overlayProps }: D
           {children}
           <View style={styles.actions}>
             {actions.map(action => (
-              <Button key={action.label} {...action} style={styles.action} />
+              <Button
+                key={action.label}
+                isDisabled={isBusy && !action.isLoading}
+                {...action}
+                style={styles.action}
+              />
             ))}
           </View>
         </ScrollView>
@@ -51,7 +59,9 @@ export function Dialog({ title, message, actions, children, ...overlayProps }: D
     );
   }
 
-  return <Overlay {...overlayProps} label={title} renderContent={renderContent} />;
+  return (
+    <Overlay {...overlayProps} onDismiss={onDismiss} label={title} renderContent={renderContent} />
+  );
 }
 
 interface ConfirmDialogProps extends OverlayProps {

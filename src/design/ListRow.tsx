@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Icon, type IconComponent } from './Icon';
+import { useIsLargeText } from './largeText';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { sizes, spacing } from './tokens';
@@ -38,6 +39,8 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps) {
+  const isValueStacked = useIsLargeText() && subtitle === undefined;
+  const secondLine = isValueStacked ? value : subtitle;
   const content = (
     <>
       {leading}
@@ -46,13 +49,13 @@ export function ListRow({
         <Text variant={leading ? 'rowStrong' : 'row'} color={isDestructive ? 'danger' : 'text'}>
           {title}
         </Text>
-        {subtitle !== undefined && (
+        {secondLine !== undefined && (
           <Text variant="secondary" color="textSubtle">
-            {subtitle}
+            {secondLine}
           </Text>
         )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isValueStacked && (
         <Text variant="secondary" color="textSubtle" align="right" style={styles.value}>
           {value}
         </Text>

@@ -6,7 +6,7 @@ import { renderWithProviders } from '../../dev/testing';
 import { ApiError } from '../api';
 import { Button, ConfirmDialog, Sheet, useToast } from '.';
 
-function ChatActions({ onClosed = () => {}, error = null }) {
+function ChatActions({ onClosed = () => {}, error = null, isLoading = false }) {
   const [overlay, setOverlay] = useState('sheet');
   const { showToast } = useToast();
   const dismiss = () => setOverlay('none');
@@ -27,6 +27,7 @@ function ChatActions({ onClosed = () => {}, error = null }) {
         confirmLabel="Confirm"
         isVisible={overlay === 'dialog'}
         error={error}
+        isLoading={isLoading}
         onDismiss={dismiss}
         onConfirm={dismiss}
       />
@@ -69,6 +70,18 @@ test("a confirmation dialog shows its action's failure", async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Check your connection/);
 });
+
+test.each(['Cancel', 'Dismiss'])(
+  '%s does not close a dialog whose action is running',
+  async name => {
+    await renderWithProviders(<ChatActions isLoading />);
+    await pressButton('Delete');
+
+    await pressButton(name);
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Delete chat?');
+  }
+);
 
 test('a toast shows once while a sheet is open', async () => {
   await renderWithProviders(<ChatActions />);

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Divider as PaperDivider } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 
 import { Text, type TextProps } from './Text';
 import { createThemedStyles } from './theme';
@@ -20,16 +20,12 @@ export function ListPanel({ style, children, ...props }: ViewProps) {
     <View {...props} style={[panelStyles.panel, style]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider />}
+          {index > 0 && <Divider bold />}
           {row}
         </Fragment>
       ))}
     </View>
   );
-}
-
-export function Divider() {
-  return <PaperDivider bold />;
 }
 
 /** The uppercase heading above a panel. */

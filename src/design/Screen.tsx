@@ -3,13 +3,14 @@ import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
+import { useIsLargeText } from './largeText';
 import { OfflineBanner } from './OfflineBanner';
 import { createThemedStyles } from './theme';
 import { sizes, spacing } from './tokens';
 
 interface ScreenProps {
   header?: ReactNode;
-  /** Stays below the content and above the keyboard. */
+  /** Stays below the content and above the keyboard. With large text, it scrolls with the content. */
   footer?: ReactNode;
   /** Puts the children in a padded scroll view. Otherwise they fill the screen with no padding. */
   isScrollable?: boolean;
@@ -21,6 +22,7 @@ interface ScreenProps {
 export function Screen({ header, footer, isScrollable, contentStyle, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFooterScrolling = useIsLargeText() && isScrollable;
   return (
     <View style={styles.screen}>
       <KeyboardSafeView style={{ marginBottom: insets.bottom }}>
@@ -33,11 +35,12 @@ export function Screen({ header, footer, isScrollable, contentStyle, children }:
               contentContainerStyle={[styles.scrollContent, contentStyle]}
             >
               {children}
+              {isFooterScrolling && footer}
             </ScrollView>
           ) : (
             <View style={[styles.content, contentStyle]}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && !isFooterScrolling && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardSafeView>
     </View>

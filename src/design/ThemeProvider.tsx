@@ -1,9 +1,9 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { useServices } from '../services';
-import { createPaperTheme } from './libraryThemes';
+import { createPaperOverrides } from './libraryThemes';
 import { ReducedMotionContext, useIsReducedMotion, useSystemReducedMotion } from './motion';
 import { ThemeContext, themes } from './theme';
 import type { ColorScheme } from './tokens';
@@ -32,6 +32,13 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       () => setPreference('system')
     );
   }, [keyValueStore]);
+
+  // The system's own surfaces follow this: share sheet, pickers and Android's navigation bar.
+  useEffect(() => {
+    if (preference !== null) {
+      Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);
+    }
+  }, [preference]);
 
   if (preference === null) {
     return null;
@@ -62,10 +69,11 @@ interface ColorSchemeProviderProps {
 export function ColorSchemeProvider({ scheme, children }: ColorSchemeProviderProps) {
   const isReducedMotion = useIsReducedMotion();
   const theme = themes[scheme];
-  const paperTheme = useMemo(
-    () => createPaperTheme(theme, isReducedMotion),
+  const paperOverrides = useMemo(
+    () => createPaperOverrides(theme, isReducedMotion),
     [theme, isReducedMotion]
   );
+  const paperTheme = usePaperTheme(paperOverrides);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

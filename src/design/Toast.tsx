@@ -4,6 +4,7 @@ import { createContext, useContext, useEffect, useMemo, useState, type ReactNode
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '../api/connectivity';
 import { getErrorMessage } from '../api/errors';
 import { Icon } from './Icon';
 import { useTopOverlayId } from './overlayStack';
@@ -14,6 +15,7 @@ import { radii, spacing } from './tokens';
 const CONFIRMATION_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 5000;
 const HEADER_CLEARANCE = 56;
+const OFFLINE_BANNER_CLEARANCE = 36;
 
 interface Toast {
   message: string;
@@ -78,11 +80,12 @@ export function ToastOutlet({ overlayId }: { overlayId?: string }) {
   const toast = useContext(ToastContext);
   const insets = useSafeAreaInsets();
   const topOverlayId = useTopOverlayId();
+  const clearance = HEADER_CLEARANCE + (useIsOnline() ? 0 : OFFLINE_BANNER_CLEARANCE);
   if (!toast || topOverlayId !== overlayId) {
     return null;
   }
   return (
-    <View style={[styles.outlet, { top: insets.top + HEADER_CLEARANCE }]}>
+    <View style={[styles.outlet, { top: insets.top + clearance }]}>
       <View role="status" style={styles.toast}>
         <Icon icon={toast.isError ? CircleAlert : CircleCheck} color="background" size={18} />
         <Text variant="secondaryStrong" color="background" style={styles.message}>

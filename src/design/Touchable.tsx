@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -19,7 +19,7 @@ export function Touchable({ children, disabled, ...props }: TouchableProps) {
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
       disabled={disabled ?? false}
-      {...(props as Partial<React.ComponentProps<typeof TouchableRipple>>)}
+      {...(props as Partial<ComponentProps<typeof TouchableRipple>>)}
     >
       <>{children}</>
     </TouchableRipple>

@@ -9,11 +9,12 @@ export { ErrorState } from './ErrorState';
 export { Icon, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { useIsLargeText } from './largeText';
 export { createNavigationTheme } from './libraryThemes';
 export { ListRow, OptionRow, SwitchRow } from './ListRow';
 export { Logo } from './Logo';
 export { useIsReducedMotion } from './motion';
-export { Divider, ListPanel, Panel, SectionLabel } from './Panel';
+export { ListPanel, Panel, SectionLabel } from './Panel';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
@@ -21,9 +22,9 @@ export { SearchField } from './SearchField';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Spinner } from './Spinner';
-export { Text, type TextProps } from './Text';
+export { Text } from './Text';
 export { TextField, type TextFieldProps, type TextFieldRef } from './TextField';
-export { createThemedStyles, useTheme, type Theme } from './theme';
+export { createThemedStyles, useTheme } from './theme';
 export {
   ColorSchemeProvider,
   ThemeProvider,

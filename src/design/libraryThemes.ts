@@ -1,19 +1,18 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 import type { Theme } from './theme';
 import { fonts } from './tokens';
 
-export function createPaperTheme({ scheme, colors }: Theme, isReducedMotion: boolean): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+/** Importing Paper's MD3 themes as a base would put every Paper component in the release bundle. */
+export function createPaperOverrides({ scheme, colors }: Theme, isReducedMotion: boolean) {
   return {
-    ...baseTheme,
+    dark: scheme === 'dark',
     animation: { scale: isReducedMotion ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       primaryContainer: colors.accentContainer,

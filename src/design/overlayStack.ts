@@ -1,5 +1,5 @@
 import { useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
-import { Animated, Easing } from 'react-native';
+import { Animated, Easing, Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { useIsReducedMotion } from './motion';
@@ -41,10 +41,12 @@ export function useOverlayTransition(isVisible: boolean, onClosed?: () => void) 
   );
 
   useEffect(() => {
-    if (isVisible && useOverlayStore.getState().closingIds.length === 0) {
+    if (isVisible && !isMounted && useOverlayStore.getState().closingIds.length === 0) {
+      // On Android, a keyboard that is already open would stay above the modal and cover it.
+      Keyboard.dismiss();
       setIsMounted(true);
     }
-  }, [isVisible, isWaiting]);
+  }, [isVisible, isMounted, isWaiting]);
 
   useEffect(() => {
     if (!isMounted) {

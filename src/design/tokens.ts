@@ -56,6 +56,14 @@ const lightColors: Colors = {
 
 export const palettes: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };
 
+/** Google's sign-in branding rules require its mark in these colours in both themes. */
+export const googleColors = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
 export const radii = {
@@ -76,7 +84,7 @@ export const sizes = {
 } as const;
 
 /** Animation durations in milliseconds. */
-export const durations = { fast: 120, normal: 200, slow: 320 } as const;
+export const durations = { normal: 200, slow: 320 } as const;
 
 /** PostScript names of the files in assets/fonts. Choose weight here, never with `fontWeight`. */
 export const fonts = {

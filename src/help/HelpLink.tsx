@@ -4,7 +4,7 @@ import { Button } from '../design';
 import { useAppNavigation } from '../navigation';
 
 /** The ids of the built-in articles, from the file names in server/migrations/help_articles. */
-export type HelpArticleId =
+type HelpArticleId =
   | 'modes'
   | 'math'
   | 'checked'

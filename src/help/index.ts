@@ -1,4 +1,4 @@
 export { HelpArticleList } from './HelpArticleList';
-export { HelpLink, type HelpArticleId } from './HelpLink';
+export { HelpLink } from './HelpLink';
 export { HelpSkeleton } from './HelpSkeleton';
 export { CATEGORY_TITLES, useHelpArticles, useHelpPrefetch } from './helpArticles';

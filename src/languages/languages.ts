@@ -1,5 +1,7 @@
 import ISO6391 from 'iso-639-1';
 
+import { foldText } from '../text';
+
 export interface Language {
   /** ISO 639-1. */
   code: string;
@@ -32,11 +34,4 @@ export function searchLanguages(query: string): Language[] {
     getNames(language).some(name => name.includes(foldedQuery))
   );
   return [...new Set([...prefixMatches, ...innerMatches])];
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }

@@ -100,6 +100,6 @@ test('buying is disabled offline', async () => {
 test('the release build shows the comparison and says that purchases are not available', async () => {
   await renderApp({ route: { name: 'Paywall' } });
 
-  expect(await screen.findByText(/Purchases aren’t available yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Purchases aren't available yet/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Questions a day: 15 on Free, 300 on Premium')).toBeOnTheScreen();
 });

@@ -47,7 +47,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
       <PlanPicker selectedPlan={selectedPlan} onSelect={setChosenPlan} />
       {selectedPlan && isAnonymous && (
         <Text variant="secondary" color="textSubtle">
-          You’re a guest. Create an account in Settings to use Premium on your other devices too.
+          You're a guest. Create an account in Settings to use Premium on your other devices too.
         </Text>
       )}
     </Screen>

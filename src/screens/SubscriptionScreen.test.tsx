@@ -50,7 +50,7 @@ test('a failed cancellation is reported', async () => {
 
   await pressButton('Cancel Premium');
 
-  expect(await screen.findByText(/Couldn’t finish with the store/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn't finish with the store/)).toBeOnTheScreen();
 });
 
 test('renewal can be turned on again', async () => {

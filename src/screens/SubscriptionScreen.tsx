@@ -27,7 +27,7 @@ export function SubscriptionScreen() {
     return (
       <Screen header={header} isScrollable={!error}>
         {error ? (
-          <ErrorState title="Couldn’t load your subscription" error={error} onRetry={refetch} />
+          <ErrorState title="Couldn't load your subscription" error={error} onRetry={refetch} />
         ) : (
           <SkeletonGroup label="Loading subscription" style={styles.content}>
             <Skeleton height={108} radius={radii.panel} />
@@ -42,7 +42,7 @@ export function SubscriptionScreen() {
     <Screen header={header} isScrollable contentStyle={styles.content}>
       <SubscriptionSummary subscription={subscription} />
       <SubscriptionActions subscription={subscription} />
-      <SectionLabel style={styles.sectionLabel}>What’s included</SectionLabel>
+      <SectionLabel style={styles.sectionLabel}>What's included</SectionLabel>
       <PlanComparison />
       <HelpLink articleId="purchase-problems" label="Help with a purchase" />
     </Screen>

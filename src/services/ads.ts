@@ -1,11 +1,11 @@
 export type AdPlacement = 'list' | 'thread';
 
-export interface Ad {
+interface Ad {
   text: string;
   actionLabel: string;
 }
 
-export type AdResult = { status: 'loaded'; ad: Ad } | { status: 'failed' };
+type AdResult = { status: 'loaded'; ad: Ad } | { status: 'failed' };
 
 export interface AdSlot {
   loadAd(placement: AdPlacement): Promise<AdResult>;

@@ -52,12 +52,12 @@ export function AboutYouSheet({ isVisible, onDismiss }: AboutYouSheetProps) {
       }
     >
       <Text variant="row" color="textMuted">
-        Lemma fits its answers to what you write here. It’s sent to the AI model with your
+        Lemma fits its answers to what you write here. It's sent to the AI model with your
         questions.
       </Text>
       <TextField
         label="What should Lemma know?"
-        placeholder="I’m a first-year nursing student. I like worked examples and metric units."
+        placeholder="I'm a first-year nursing student. I like worked examples and metric units."
         multiline
         value={draft ?? aboutText}
         onChangeText={setDraft}
@@ -69,7 +69,7 @@ export function AboutYouSheet({ isVisible, onDismiss }: AboutYouSheetProps) {
         isVisible={isDiscardVisible}
         onDismiss={() => setIsDiscardVisible(false)}
         title="Discard your changes?"
-        message="What you wrote hasn’t been saved."
+        message="What you wrote hasn't been saved."
         cancelLabel="Keep editing"
         confirmLabel="Discard"
         isDestructive

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useUsage } from '../auth';
 import { Banner, ProgressBar, Skeleton, SkeletonGroup, spacing, Text } from '../design';
-
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+import { formatTime } from '../text';
 
 export function UsageMeters() {
   const { data: usage, error, refetch } = useUsage();
@@ -18,7 +17,7 @@ export function UsageMeters() {
         />
         <Meter label="Images today" usedCount={usage.imagesUsed} limit={usage.imageLimit} />
         <Text variant="caption" color="textSubtle">
-          Resets at {timeFormat.format(new Date(usage.resetAt))}
+          Resets at {formatTime(new Date(usage.resetAt))}
         </Text>
       </View>
     );
@@ -26,7 +25,7 @@ export function UsageMeters() {
   if (error) {
     return (
       <Banner
-        message="Couldn’t load today’s usage."
+        message="Couldn't load today's usage."
         action={{ label: 'Retry', onPress: refetch }}
       />
     );
