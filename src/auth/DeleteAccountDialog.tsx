@@ -6,9 +6,9 @@ import { useSession } from './SessionProvider';
 import { useUser } from './useUser';
 
 const CONSEQUENCES =
-  'All your chats, photos and images are deleted for good. This can’t be undone.';
+  "All your chats, photos and images are deleted for good. This can't be undone.";
 const SUBSCRIPTION_WARNING =
-  'If your subscription still renews, cancel it first. Deleting your account doesn’t stop the charges.';
+  "If your subscription still renews, cancel it first. Deleting your account doesn't stop the charges.";
 
 interface DeleteAccountDialogProps {
   isVisible: boolean;

@@ -62,7 +62,7 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps) 
   const api = useApi();
   const { showToast, showErrorToast } = useToast();
   const codeRequest = useCodeRequest();
-  const { authenticate, getButtonState, error, retry } = useAuthentication();
+  const { authenticate, getButtonState, error } = useAuthentication();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(resetSchema),
     defaultValues: { code: '', password: '' },
@@ -85,7 +85,7 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps) 
 
   return (
     <>
-      <AuthErrorBanner error={error} onRetry={retry} />
+      <AuthErrorBanner error={error} onRetry={submit} />
       <FormField
         control={control}
         name="code"

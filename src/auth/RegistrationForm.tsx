@@ -10,14 +10,20 @@ import { IdentityButtons } from './IdentityButtons';
 import { useSession } from './SessionProvider';
 import { useAuthentication } from './useAuthentication';
 
+interface RegistrationFormProps {
+  initialEmail?: string;
+  /** Called when the user chooses to sign in to the account that already has `email`. */
+  onSignIn(email: string): void;
+}
+
 /** Creates an account. For a signed-in guest, it upgrades theirs. */
-export function RegistrationForm({ onSignIn }: { onSignIn(): void }) {
+export function RegistrationForm({ initialEmail = '', onSignIn }: RegistrationFormProps) {
   const api = useApi();
   const authentication = useAuthentication();
   const path = useSession().session ? '/auth/upgrade' : '/auth/signup';
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signUpSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: initialEmail, password: '' },
   });
   const submit = handleSubmit(body =>
     authentication.authenticate('email', () => api.post(path, { body }))
@@ -27,8 +33,8 @@ export function RegistrationForm({ onSignIn }: { onSignIn(): void }) {
     <>
       <AuthErrorBanner
         error={authentication.error}
-        onRetry={authentication.retry}
-        onSignIn={onSignIn}
+        onRetry={() => authentication.retry(submit)}
+        onSignIn={() => onSignIn(getValues('email'))}
       />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <NewPasswordField control={control} name="password" onSubmitEditing={() => submit()} />

@@ -67,6 +67,16 @@ test("ending the session erases the account's token, keys and files", async () =
   expect(services.fileStore.uris.size).toBe(0);
 });
 
+test('a restart finishes a sign-out that was interrupted', async () => {
+  const user = createUser();
+  const { services, restart } = await renderSession({ user });
+  await services.tokenStore.clearToken();
+
+  await restart();
+
+  expect([...services.keyValueStore.items].flat().join()).not.toContain(user.id);
+});
+
 test('a draft saved after the session has ended is not stored', async () => {
   const { services } = await renderSession();
   const { store } = current.cache;

@@ -13,7 +13,8 @@ import { LinkRow } from './LinkRow';
 import { useSession } from './SessionProvider';
 import { useAuthentication } from './useAuthentication';
 
-export function SignInForm() {
+/** A change of `initialEmail` resets the fields. */
+export function SignInForm({ initialEmail = '' }: { initialEmail?: string }) {
   const api = useApi();
   const navigation = useAppNavigation();
   const { signOutReason } = useSession();
@@ -21,7 +22,7 @@ export function SignInForm() {
   const { authenticate, getButtonState, error, retry } = authentication;
   const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    values: { email: initialEmail, password: '' },
   });
   const submit = handleSubmit(body =>
     authenticate('email', () => api.post('/auth/login', { body }))
@@ -32,7 +33,7 @@ export function SignInForm() {
       {signOutReason === 'expired' && !error && (
         <Banner tone="accent" message={getErrorCodeMessage('session_expired')} />
       )}
-      <AuthErrorBanner error={error} onRetry={retry} />
+      <AuthErrorBanner error={error} onRetry={() => retry(submit)} />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <PasswordField control={control} name="password" onSubmitEditing={() => submit()} />
       <Button label="Sign in" onPress={submit} {...getButtonState('email')} />
@@ -41,7 +42,7 @@ export function SignInForm() {
           variant="text"
           isCompact
           label="Create account"
-          onPress={() => navigation.navigate('SignUp')}
+          onPress={() => navigation.navigate('SignUp', { email: getValues('email') })}
         />
         <Button
           variant="text"

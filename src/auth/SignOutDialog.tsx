@@ -40,7 +40,7 @@ export function SignOutDialog({ isVisible, onDismiss, onCreateAccount }: SignOut
       isVisible={isVisible}
       onDismiss={onDismiss}
       title="Sign out and lose your chats?"
-      message={`${losses} belong to this guest account. Signing out deletes it, and you can’t get it back.`}
+      message={`${losses} belong to this guest account. Signing out deletes it, and you can't get it back.`}
       actions={[
         cancel,
         { label: 'Sign out', variant: 'danger', isLoading, onPress: signOut },

@@ -8,6 +8,8 @@ export const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.c
 /** Catches typing mistakes; the server decides which addresses are valid. */
 const email = z
   .string()
+  // East Asian keyboards type full-width characters, and pasted addresses carry invisible ones.
+  .overwrite(text => text.normalize('NFKC').replace(/\p{Cf}/gu, ''))
   .trim()
   .min(1, 'Enter your email.')
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, INVALID_EMAIL_MESSAGE);

@@ -8,7 +8,7 @@ import { persistQueries } from '../api/queryPersistence';
 import { createScopedStore, type ScopedStore } from '../api/scopedStore';
 import type { AppServices } from '../services';
 
-/** The user at sign-in, which lets the app start offline. */
+/** The user at sign-in, which lets the app start offline. It stays until their data is erased. */
 const USER_STORAGE_KEY = 'device/user';
 
 export type SignOutReason = 'expired';
@@ -53,14 +53,22 @@ export function createSessionStore(services: AppServices) {
     state.setState({ status: 'ready', session, signOutReason, cache }, true);
 
     if (previous.status === 'ready' && previous.session && !isSameAccount) {
-      await previous.cache.store.destroy();
-      await fileStore.clearAccount(previous.session.user.id);
+      await eraseAccount(previous.session.user.id, previous.cache.store);
     }
     return cache;
   }
 
+  function openStore(accountId: string | undefined): ScopedStore {
+    return createScopedStore(keyValueStore, accountId ? `account/${accountId}/` : 'public/');
+  }
+
+  async function eraseAccount(accountId: string, store = openStore(accountId)) {
+    await store.destroy();
+    await fileStore.clearAccount(accountId);
+  }
+
   async function openCache(accountId: string | undefined): Promise<Cache> {
-    const store = createScopedStore(keyValueStore, accountId ? `account/${accountId}/` : 'public/');
+    const store = openStore(accountId);
     const queryClient = createQueryClient();
     await persistQueries(queryClient, store);
     return { store, queryClient };
@@ -69,14 +77,18 @@ export function createSessionStore(services: AppServices) {
   async function restoreSession() {
     try {
       const token = await tokenStore.getToken();
-      if (!token) {
-        await activateSession(null, null);
-        return;
-      }
+      const storedText = await keyValueStore.getItem(USER_STORAGE_KEY);
+      const storedUser = storedText ? (JSON.parse(storedText) as User) : null;
       currentToken = token;
-      const storedUser = await keyValueStore.getItem(USER_STORAGE_KEY);
-      if (storedUser) {
-        await activateSession({ token, user: JSON.parse(storedUser) as User }, null);
+      if (!token) {
+        // A user without a token means that the app was closed in the middle of `endSession`.
+        if (storedUser) {
+          await eraseAccount(storedUser.id);
+          await keyValueStore.removeItem(USER_STORAGE_KEY);
+        }
+        await activateSession(null, null);
+      } else if (storedUser) {
+        await activateSession({ token, user: storedUser }, null);
       } else {
         await startSession({ token, user: await api.get('/account') });
       }
@@ -90,8 +102,9 @@ export function createSessionStore(services: AppServices) {
 
   /** Signs in. A session of the current account, as after a guest upgrade, keeps its data. */
   async function startSession(session: Session) {
-    await tokenStore.setToken(session.token);
+    // The user is stored first, so that a token is never restored with another account's user.
     await keyValueStore.setItem(USER_STORAGE_KEY, JSON.stringify(session.user));
+    await tokenStore.setToken(session.token);
     const { queryClient } = await activateSession(session, null);
     queryClient.setQueryData(queryKeys.user, session.user);
   }
@@ -100,8 +113,8 @@ export function createSessionStore(services: AppServices) {
   async function endSession(reason: SignOutReason | null = null) {
     currentToken = null;
     await tokenStore.clearToken();
-    await keyValueStore.removeItem(USER_STORAGE_KEY);
     await activateSession(null, reason);
+    await keyValueStore.removeItem(USER_STORAGE_KEY);
   }
 
   return { state, api, restoreSession, startSession, endSession };

@@ -33,7 +33,9 @@ export function useAuthentication() {
         mutate({ method, requestSession });
       }
     },
-    retry: () => variables && mutate(variables),
+    /** An email attempt goes through `submitForm`, because the fields may have changed since. */
+    retry: (submitForm: () => void) =>
+      variables && variables.method !== 'email' ? mutate(variables) : submitForm(),
     /** The button of the running attempt shows progress, and the others are disabled. */
     getButtonState: (method: AuthenticationMethod) => ({
       isLoading: isPending && variables.method === method,

@@ -7,8 +7,8 @@ import type {
 import type { Attachment } from '../api';
 
 export type RootStackParamList = {
-  SignIn: undefined;
-  SignUp: undefined;
+  SignIn: { email?: string } | undefined;
+  SignUp: { email?: string } | undefined;
   ForgotPassword: { email?: string } | undefined;
 
   ChatList: undefined;

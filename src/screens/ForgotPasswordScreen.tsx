@@ -30,7 +30,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>) {
     <AuthLayout
       emblem={<IconTile icon={KeyRound} size={56} />}
       title="Reset your password"
-      subtitle="Enter your email and we’ll send you a code."
+      subtitle="Enter your email and we'll send you a code."
     >
       <ResetRequestForm initialEmail={email} onSent={showCodeStep} />
     </AuthLayout>

@@ -24,14 +24,17 @@ async function submitCredentials(buttonName, overrides = {}) {
 }
 
 describe('sign-in', () => {
-  test('an email with surrounding spaces signs in and stores the token', async () => {
-    const { api, services } = await renderSignIn();
+  test.each([' Sam@example.com ', '\u200esam＠example.com'])(
+    'the email %j signs in and stores the token',
+    async email => {
+      const { api, services } = await renderSignIn();
 
-    await submitCredentials('Sign in', { email: ' Sam@example.com ' });
+      await submitCredentials('Sign in', { email });
 
-    await findChatList();
-    expect(api.userIdsByToken.has(await services.tokenStore.getToken())).toBe(true);
-  });
+      await findChatList();
+      expect(api.userIdsByToken.has(await services.tokenStore.getToken())).toBe(true);
+    }
+  );
 
   test('a wrong password is explained and the email is kept', async () => {
     await renderSignIn();
@@ -55,6 +58,17 @@ describe('sign-in', () => {
     const { api } = await renderSignIn();
     api.failNext('post', '/auth/login', code);
     await submitCredentials('Sign in');
+
+    await pressButton('Retry');
+
+    expect(await findChatList()).toBeOnTheScreen();
+  });
+
+  test('Retry sends what the fields hold now', async () => {
+    const { api } = await renderSignIn();
+    api.failNext('post', '/auth/login', 'network');
+    await submitCredentials('Sign in', { email: 'typo@example.com' });
+    await fillField('Email', CREDENTIALS.email);
 
     await pressButton('Retry');
 
@@ -139,7 +153,7 @@ describe('sign-up', () => {
     expect(await findChatList()).toBeOnTheScreen();
   });
 
-  test('a used email offers sign-in', async () => {
+  test('a used email offers sign-in with that email', async () => {
     const { getCurrentRoute } = await renderSignUp();
     await submitCredentials('Create account');
     await screen.findByText('That email is already in use.');
@@ -147,6 +161,7 @@ describe('sign-up', () => {
     await pressButton('Sign in');
 
     expect(getCurrentRoute().name).toBe('SignIn');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(CREDENTIALS.email);
   });
 
   test('a short password is reported', async () => {

@@ -1,7 +1,8 @@
 import { AiDisclosure, AuthLayout, SignInForm } from '../auth';
 import { Logo } from '../design';
+import type { ScreenProps } from '../navigation';
 
-export function SignInScreen() {
+export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   return (
     <AuthLayout
       isRoot
@@ -9,7 +10,7 @@ export function SignInScreen() {
       title={'Work it out\nwith Lemma'}
       subtitle="Type it, snap it or say it. Get clear steps and math that has been checked."
     >
-      <SignInForm />
+      <SignInForm initialEmail={route.params?.email} />
       <AiDisclosure />
     </AuthLayout>
   );

@@ -24,7 +24,7 @@ export function UpgradeAccountScreen({ navigation }: ScreenProps<'UpgradeAccount
     <AuthLayout
       emblem={<IconTile icon={ShieldCheck} size={56} />}
       title="Keep your chats"
-      subtitle="Create an account and everything you’ve asked as a guest comes with you."
+      subtitle="Create an account and everything you've asked as a guest comes with you."
     >
       <RegistrationForm onSignIn={() => setIsSignOutVisible(true)} />
       <Button
