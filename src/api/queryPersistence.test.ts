@@ -56,6 +56,14 @@ test('keeps the first pages of a query that exceeds maxEntryLength', async () =>
   );
 });
 
+test('stores only the first 5 pages of a list that was scrolled far', async () => {
+  queryClient.setQueryData(queryKeys.chatList, createPages(1, 2, 3, 4, 5, 6));
+
+  expect((await openClient(store)).getQueryData(queryKeys.chatList)).toEqual(
+    createPages(1, 2, 3, 4, 5)
+  );
+});
+
 test('evicts the least recently updated query beyond maxTotalLength', async () => {
   const chatIds = ['c1', 'c2', 'c3'];
   chatIds.forEach(chatId => queryClient.setQueryData(queryKeys.messages(chatId), createPages(700)));

@@ -16,6 +16,9 @@ const FORMAT_VERSION = 1;
 /** Lengths in UTF-16 code units. An entry stays below Android's 2 MB row limit at 3 bytes each. */
 const DEFAULT_LIMITS = { maxEntryLength: 500_000, maxTotalLength: 2_000_000 };
 
+/** Every restored page costs a request at each refetch of its query. */
+const MAX_PAGE_COUNT = 5;
+
 interface StoredQuery {
   version: number;
   queryKey: QueryKey;
@@ -114,26 +117,25 @@ function parseStoredQuery(text: string): StoredQuery | null {
 
 /** Drops a paginated query's last pages until it fits. Returns null if nothing fits. */
 function serializeQuery({ queryKey, state }: Query, maxLength: number): string | null {
-  let data = state.data;
-  while (data !== undefined) {
+  for (let pageCount = MAX_PAGE_COUNT; pageCount > 0 && state.data !== undefined; pageCount--) {
     const query: StoredQuery = {
       version: FORMAT_VERSION,
       queryKey,
       updatedAt: state.dataUpdatedAt,
-      data,
+      data: takeFirstPages(state.data, pageCount),
     };
     const text = JSON.stringify(query);
     if (text.length <= maxLength) {
       return text;
     }
-    data = dropLastPage(data);
   }
   return null;
 }
 
-function dropLastPage(data: unknown): InfiniteData<unknown> | undefined {
-  const { pages = [], pageParams = [] } = data as Partial<InfiniteData<unknown>>;
-  return pages.length > 1
-    ? { pages: pages.slice(0, -1), pageParams: pageParams.slice(0, -1) }
-    : undefined;
+/** Returns data that is not paginated unchanged. */
+function takeFirstPages(data: unknown, pageCount: number): unknown {
+  const { pages, pageParams = [] } = data as Partial<InfiniteData<unknown>>;
+  return pages
+    ? { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) }
+    : data;
 }

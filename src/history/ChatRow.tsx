@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Chat } from '../api';
-import { createThemedStyles, IconTile, spacing, Text, Touchable } from '../design';
+import { createThemedStyles, IconTile, spacing, Text, Touchable, useIsLargeText } from '../design';
 import { formatUpdatedAt } from './chatDates';
 import { MODE_ICONS } from './modeIcons';
 import type { Excerpt } from './useChatSearch';
@@ -23,6 +23,7 @@ interface ChatRowProps {
 
 export function ChatRow({ chat, onAction }: ChatRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { title, preview, excerpt } = chat;
   const time = formatUpdatedAt(new Date(chat.updatedAt), new Date());
   const summary = excerpt ? excerpt.before + excerpt.match + excerpt.after : preview;
@@ -35,10 +36,15 @@ export function ChatRow({ chat, onAction }: ChatRowProps) {
       onLongPress={() => onAction('showMenu', chat)}
       style={styles.row}
     >
-      <IconTile icon={MODE_ICONS[chat.lastMode ?? 'ask']} />
+      {!isLargeText && <IconTile icon={MODE_ICONS[chat.lastMode ?? 'ask']} />}
       <View style={styles.fill}>
-        <View style={styles.titleLine}>
-          <Text variant="rowStrong" align="left" numberOfLines={1} style={styles.fill}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text
+            variant="rowStrong"
+            align="left"
+            numberOfLines={isLargeText ? 2 : 1}
+            style={!isLargeText && styles.fill}
+          >
             {title}
           </Text>
           <Text variant="caption" color="textSubtle">

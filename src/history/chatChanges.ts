@@ -12,6 +12,7 @@ import {
   type ApiClient,
   type Chat,
 } from '../api';
+import { useDraftStorage } from '../chat/composer/DraftStorage';
 import { useToast } from '../design';
 import { updateChatPages } from './chatCache';
 
@@ -42,6 +43,7 @@ export function usePendingChanges(): ChatChange[] {
 export function useChangeChat() {
   const api = useApi();
   const queryClient = useQueryClient();
+  const draftStorage = useDraftStorage();
   const { showErrorToast } = useToast();
 
   return useMutation({
@@ -53,6 +55,7 @@ export function useChangeChat() {
       if (change.type === 'delete') {
         queryClient.removeQueries({ queryKey: chatKey });
         queryClient.removeQueries({ queryKey: queryKeys.messages(change.chatId) });
+        void draftStorage.purgeDraft(change.chatId);
       } else {
         queryClient.setQueryData<Chat>(chatKey, chat => chat && applyChanges([chat], [change])[0]);
       }

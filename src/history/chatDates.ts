@@ -3,10 +3,9 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import type { Chat } from '../api';
+import { formatTime } from '../text';
 
 const DAYS_PER_WEEK = 7;
-
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 /** Splits chats, which are newest first, into sections by the device's calendar. */
 export function groupChatsByDate(chats: Chat[], now: Date): { title: string; chats: Chat[] }[] {
@@ -36,7 +35,7 @@ function formatSectionTitle(date: Date, now: Date): string {
 export function formatUpdatedAt(date: Date, now: Date): string {
   const dayCount = differenceInCalendarDays(now, date);
   if (dayCount <= 0) {
-    return timeFormat.format(date);
+    return formatTime(date);
   }
   if (dayCount < DAYS_PER_WEEK) {
     return format(date, 'EEE');

@@ -99,3 +99,15 @@ test('chats are listed after a restart without a network', async () => {
 
   expect(screen.getByText('Chat 0')).toBeVisible();
 });
+
+test('a recent chat that was never opened on this device is readable offline', async () => {
+  const api = createApiWithChats(1);
+  api.addMessage({ chatId: [...api.chats.keys()][0], role: 'user', text: 'Asked on the tablet' });
+  const { setOnline } = await renderApp({ api });
+  await waitFor(() => expect(api.getRequests('get', '/chats/{chat_id}/messages')).toHaveLength(1));
+  await setOnline(false);
+
+  await userEvent.press(screen.getByRole('button', { name: /^Chat 0/ }));
+
+  expect(await screen.findByText('Asked on the tablet')).toBeOnTheScreen();
+});

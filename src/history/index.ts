@@ -7,3 +7,4 @@ export { RenameChatDialog } from './RenameChatDialog';
 export { useChat, useRecordQuestion } from './useChat';
 export { useChatList } from './useChatList';
 export { MAX_QUERY_LENGTH } from './useChatSearch';
+export { useRecentChatPrefetch } from './useRecentChatPrefetch';

@@ -12,6 +12,7 @@ import {
   MAX_QUERY_LENGTH,
   useChatActions,
   useChatList,
+  useRecentChatPrefetch,
 } from '../history';
 import type { ScreenProps } from '../navigation';
 import { collapseWhitespace } from '../text';
@@ -22,6 +23,7 @@ export function ChatListScreen({ navigation }: ScreenProps<'ChatList'>) {
   const [typedText, setTypedText] = useState('');
   const searchText = collapseWhitespace(typedText);
   const isSearchable = list.query.isPending || list.chats.length > 0 || typedText !== '';
+  useRecentChatPrefetch(list.query.data?.pages[0]);
 
   return (
     <Screen
