@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from pathlib import Path
 
 from apiflask import APIFlask
@@ -31,6 +32,7 @@ from lemma.usage import routes as usage_routes
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 256 * 1024
+DATABASE_POOL_SIZE = 10
 # Each open answer stream holds one connection in a blocking read, shorter than the timeout.
 MAX_REDIS_CONNECTIONS = 5000
 REDIS_TIMEOUT_SECONDS = 15
@@ -40,7 +42,11 @@ def create_production_app() -> APIFlask:
     """Create the app from the environment's settings, and configure the process's logging."""
     settings = load_settings()
     configure_logging(settings)
-    return create_app(settings)
+    app = create_app(settings)
+    # A full collection that scans every imported module pauses the process for about 100 ms.
+    gc.collect()
+    gc.freeze()
+    return app
 
 
 def create_app(settings: Settings) -> APIFlask:
@@ -64,8 +70,14 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=database_url,
-        # hide_parameters keeps users' text out of logged exceptions.
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "pool_size": DATABASE_POOL_SIZE,
+            # An overflow connection is closed after one use, so each burst would reconnect.
+            "max_overflow": 0,
+            # Keeps users' text out of logged exceptions.
+            "hide_parameters": True,
+        },
         RATELIMIT_STORAGE_URI=settings.redis_url,
         JWT_ACCESS_TOKEN_EXPIRES=False,
         OPENAPI_VERSION="3.1.0",

@@ -1,23 +1,27 @@
-"""The Celery application: queues, task routing and the periodic schedule."""
+"""The Celery application: queues, task routing and the periodic schedule.
+
+Beat imports this module, so it loads neither Flask nor a model.
+"""
 
 from datetime import timedelta
 from enum import StrEnum
-from typing import Any
+from typing import TYPE_CHECKING, Any
 
 from celery import Celery, Task
-from flask import Flask
 
-from lemma.billing.models import Plan
 from lemma.settings import Settings
+
+if TYPE_CHECKING:
+    from flask import Flask
 
 
 class Queue(StrEnum):
+    """An answer's queue has the name of its user's plan."""
+
     PREMIUM = "premium"
     FREE = "free"
     MAINTENANCE = "maintenance"
 
-
-QUEUES_BY_PLAN = {Plan.PREMIUM: Queue.PREMIUM.value, Plan.FREE: Queue.FREE.value}
 
 _TASK_INTERVALS = {
     "lemma.answers.tasks.expire_stale_answers": timedelta(seconds=5),
@@ -26,7 +30,7 @@ _TASK_INTERVALS = {
 }
 
 
-def register_celery(app: Flask, settings: Settings) -> None:
+def register_celery(app: "Flask", settings: Settings) -> None:
     """Create the Celery application that `shared_task` binds to; tasks run in `app`'s context."""
 
     class AppContextTask(Task):  # type: ignore[type-arg]
@@ -34,7 +38,14 @@ def register_celery(app: Flask, settings: Settings) -> None:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery = Celery("lemma", task_cls=AppContextTask)
+    celery = create_celery(settings, AppContextTask)
+    celery.conf.imports = [name.rpartition(".")[0] for name in _TASK_INTERVALS]
+    celery.set_default()
+    app.extensions["celery"] = celery
+
+
+def create_celery(settings: Settings, task_class: "type[Task[Any, Any]]" = Task) -> Celery:
+    celery = Celery("lemma", task_cls=task_class)
     celery.conf.update(
         broker_url=settings.redis_url,
         # Otherwise each request's greenlet builds its own backend object when it enqueues.
@@ -46,7 +57,6 @@ def register_celery(app: Flask, settings: Settings) -> None:
         worker_prefetch_multiplier=1,
         task_acks_late=True,
         worker_enable_remote_control=False,
-        imports=[name.rpartition(".")[0] for name in _TASK_INTERVALS],
         beat_schedule={
             name: {
                 "task": name,
@@ -56,5 +66,4 @@ def register_celery(app: Flask, settings: Settings) -> None:
             for name, interval in _TASK_INTERVALS.items()
         },
     )
-    celery.set_default()
-    app.extensions["celery"] = celery
+    return celery

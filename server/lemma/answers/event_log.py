@@ -1,5 +1,7 @@
 """The Redis stream that holds the events of one attempt at an answer."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
@@ -44,6 +46,16 @@ class EventLog:
     def close(self, event: EndEventSchema) -> None:
         self.append(event)
         self._redis.expire(self._key, LIFETIME_AFTER_END)
+
+    @contextmanager
+    def hold_connection(self) -> Iterator[None]:
+        """Use one connection for many reads. A checkout from the pool costs as much as a read."""
+        pooled_client = self._redis
+        with pooled_client.client() as self._redis:
+            try:
+                yield
+            finally:
+                self._redis = pooled_client
 
     def read(self, after_id: str = START_ENTRY_ID, block_ms: int | None = None) -> list[LogEntry]:
         """Return the entries after `after_id`, waiting up to `block_ms` for the first."""

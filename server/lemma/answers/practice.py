@@ -14,7 +14,7 @@ from lemma.chats.models import Message
 from lemma.database import db
 from lemma.errors import ApiError, ErrorCode
 from lemma.extensions import get_redis
-from lemma.queues import QUEUES_BY_PLAN
+from lemma.queues import Queue
 from lemma.solver.results import PracticeProblem
 
 TASK_TIMEOUT_SECONDS = 10
@@ -38,7 +38,7 @@ def check_practice_answer(user: User, request: CheckPracticeSchema) -> PracticeR
 
 
 def _run_task(user: User, task: "Signature[None]") -> Any:
-    queue = QUEUES_BY_PLAN[user.plan]
+    queue = Queue(user.plan).value
     db.session.commit()  # Returns the connection to the pool before the wait.
     reply_key = f"practice:{uuid4()}"
     task.apply_async(kwargs={"reply_key": reply_key}, queue=queue, expires=TASK_TIMEOUT_SECONDS)

@@ -23,7 +23,7 @@ from lemma.database import db, get_current_time
 from lemma.errors import ApiError, ErrorCode, NotFoundError
 from lemma.media.image_generation import check_image_request
 from lemma.media.service import get_photo
-from lemma.queues import QUEUES_BY_PLAN
+from lemma.queues import Queue
 from lemma.usage.service import reserve_quota
 
 MAX_ANSWERS_IN_PROGRESS = 3
@@ -172,7 +172,7 @@ def _enqueue_answer(user: User, question: Message, answer: Message) -> None:
     EventLog(answer).create(AcceptedEventSchema(question=question, answer=answer))
     db.session.commit()
     generate_answer.apply_async(
-        (str(answer.id), answer.attempt_number), queue=QUEUES_BY_PLAN[user.plan]
+        (str(answer.id), answer.attempt_number), queue=Queue(user.plan).value
     )
     notify_answer_change(answer)
 

@@ -1,5 +1,7 @@
 """Imported by the fork server, so that every solver process starts with SymPy's caches filled."""
 
+import gc
+
 from lemma.solver.tasks import solve_problem
 
 WARMUP_PROBLEMS = (
@@ -15,3 +17,7 @@ WARMUP_PROBLEMS = (
 
 for problem in WARMUP_PROBLEMS:
     solve_problem(problem)
+
+# A collection would write to, and so copy, the pages that the forked processes share.
+gc.collect()
+gc.freeze()
