@@ -122,3 +122,16 @@ test('Correct marks the changed words and copies the clean text', async ({
   );
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(corrected);
 });
+
+test('a new chat keeps Send above the keyboard', async ({ page, createAccount }) => {
+  await (await createAccount()).openApp(page);
+  const chat = new ChatPage(page);
+  await chat.openNew();
+  await chat.selectMode('Math');
+
+  await page.setViewportSize({ width: 360, height: 400 });
+  await chat.field.fill('2x = 4\n'.repeat(6));
+
+  await expect(chat.getButton('Send')).toBeInViewport({ ratio: 1 });
+  await expect(chat.getButton('Power')).toBeInViewport({ ratio: 1 });
+});

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 import type { Account } from '../support/account';
 import { ChatPage } from '../support/chat';
@@ -96,6 +99,37 @@ test('Continue extends an answer that reached the output limit', async ({
   await expect(chat.answers).toHaveText([/^Divide both.+/]);
 });
 
+test('requests no image that an answer links to', async ({ chat, request, question }) => {
+  const requestedUrls: unknown[] = [];
+  const imageServer = createServer((imageRequest, response) => {
+    requestedUrls.push(imageRequest.url);
+    response.end();
+  }).listen(0, '127.0.0.1');
+  await once(imageServer, 'listening');
+  const url = `http://127.0.0.1:${(imageServer.address() as AddressInfo).port}/a.png?text=salary`;
+  await scriptModel(request, {
+    match: question,
+    chunks: [`![Sales chart](${url})\n\n`, `<img src="${url}">`],
+  });
+
+  await chat.ask(question).finally(() => imageServer.close());
+
+  await expect(chat.lastAnswer).toContainText('Sales chart');
+  await expect(chat.lastAnswer.locator('img')).toHaveCount(0);
+  expect(requestedUrls).toEqual([]);
+});
+
+test('leaves the reader at the start of a long answer', async ({ chat, request, question }) => {
+  await chat.ask('An earlier question');
+  await scriptModel(request, { match: question, chunks: LINES });
+
+  await chat.ask(question);
+
+  await expect(chat.getButton('Jump to latest')).toBeVisible();
+  await expect(chat.questions.getByText(question)).toBeInViewport();
+  await expect(chat.answers.getByText('Line 1.')).toBeInViewport();
+});
+
 test('follows a stream only while the reader is at the bottom', async ({
   chat,
   request,
@@ -104,6 +138,7 @@ test('follows a stream only while the reader is at the bottom', async ({
   const chunks = [...LINES.slice(0, 30), PAUSE, ...LINES.slice(30)];
   const script = await scriptModel(request, { match: question, chunks, delayMs: 10 });
   await chat.send(question);
+  await chat.getButton('Jump to latest').click();
   await expect(chat.lastAnswer.getByText('Line 30.')).toBeInViewport();
   const thirdLine = chat.lastAnswer.getByText('Line 3.');
   await thirdLine.scrollIntoViewIfNeeded();

@@ -40,6 +40,7 @@ export function EmptyChat({ onSelect }: { onSelect(starter: Starter): void }) {
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      style={styles.starters}
       contentContainerStyle={styles.content}
     >
       <Logo size={44} />
@@ -62,6 +63,8 @@ export function EmptyChat({ onSelect }: { onSelect(starter: Starter): void }) {
 }
 
 const styles = StyleSheet.create({
+  // A zero basis gives the composer its full height first.
+  starters: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: 10, padding: spacing.lg },
   title: { marginTop: spacing.sm, marginBottom: spacing.md },
 });

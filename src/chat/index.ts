@@ -1,4 +1,5 @@
 export { ChatBody } from './ChatBody';
+export { useDraftStorage } from './composer/DraftStorage';
 export { useDraftStore } from './composer/useDraftStore';
 export { ChatHeader } from './header/ChatHeader';
 export { ThreadSkeleton } from './thread/ThreadSkeleton';

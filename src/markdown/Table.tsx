@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, memo, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
@@ -21,7 +21,8 @@ const WIDE_CHARACTER = /[\u2e80-\ud7af\uff00-\uff60]/g;
 const MIN_CHARACTER_COUNT = 3;
 const MAX_CHARACTER_COUNT = 22;
 
-const ColumnWidthsContext = createContext<number[]>([]);
+/** Comma-separated. Unlike an array, an equal string does not render the cells again. */
+const ColumnWidthsContext = createContext('');
 
 interface NodeProps {
   node: ASTNode;
@@ -43,7 +44,7 @@ export function Table({ node, children }: NodeProps) {
     <View style={styles.frame}>
       <HorizontalScroll backgroundColor="surface">
         <View role="table" style={[styles.table, { width: tableWidth }]}>
-          <ColumnWidthsContext value={columnWidths}>
+          <ColumnWidthsContext value={columnWidths.join()}>
             <AppearanceOverride override={CELL_APPEARANCE}>{children}</AppearanceOverride>
           </ColumnWidthsContext>
         </View>
@@ -52,27 +53,42 @@ export function Table({ node, children }: NodeProps) {
   );
 }
 
-export function TableRow({ isHeader, children }: { isHeader: boolean; children: ReactNode }) {
-  const styles = useStyles();
-  return (
-    <View role="row" style={[styles.row, !isHeader && styles.bodyRow]}>
-      {isHeader ? (
-        <AppearanceOverride override={HEADER_APPEARANCE}>{children}</AppearanceOverride>
-      ) : (
-        children
-      )}
-    </View>
-  );
-}
+/** A table is parsed again for each streamed chunk, but only a changed row renders again. */
+export const TableRow = memo(
+  function TableRowView({ isHeader, children }: NodeProps & { isHeader: boolean }) {
+    const styles = useStyles();
+    return (
+      <View role="row" style={[styles.row, !isHeader && styles.bodyRow]}>
+        {isHeader ? (
+          <AppearanceOverride override={HEADER_APPEARANCE}>{children}</AppearanceOverride>
+        ) : (
+          children
+        )}
+      </View>
+    );
+  },
+  (previous, next) => areNodesEqual(previous.node, next.node)
+);
 
 export function TableCell({ node, children }: NodeProps) {
-  const width = useContext(ColumnWidthsContext)[node.index];
+  const width = Number(useContext(ColumnWidthsContext).split(',')[node.index]);
   return (
     <View role={node.type === 'th' ? 'columnheader' : 'cell'} style={[useStyles().cell, { width }]}>
       <AppearanceOverride override={ALIGNMENTS[node.attributes.style] ?? DEFAULT_ALIGNMENT}>
         {children}
       </AppearanceOverride>
     </View>
+  );
+}
+
+function areNodesEqual(left: ASTNode, right: ASTNode): boolean {
+  return (
+    left.type === right.type &&
+    left.content === right.content &&
+    left.attributes.href === right.attributes.href &&
+    left.attributes.style === right.attributes.style &&
+    left.children.length === right.children.length &&
+    left.children.every((child, index) => areNodesEqual(child, right.children[index]!))
   );
 }
 

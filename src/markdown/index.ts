@@ -4,5 +4,4 @@ export { DisplayFormula, measureFormulaWidth } from './formula/DisplayFormula';
 export { convertFormulaToText } from './formula/formulaText';
 export { Markdown } from './Markdown';
 export { convertToPlainText } from './plainText';
-export { SelectTextSheet } from './SelectTextSheet';
 export { matchFormula } from './syntax/formulaDelimiters';

@@ -107,7 +107,7 @@ export const renderRules: RenderRules = {
   thead: renderChildren,
   tbody: renderChildren,
   tr: (node, children, parents) => (
-    <TableRow key={node.index} isHeader={hasParents(parents, 'thead')}>
+    <TableRow key={node.index} node={node} isHeader={hasParents(parents, 'thead')}>
       {children}
     </TableRow>
   ),

@@ -39,7 +39,7 @@ export function CheckedBadge({ solution }: { solution: Solution }) {
           </Section>
         </ListPanel>
         <Text variant="secondary" color="textMuted">
-          The check covers the final answer, not the wording of each step. If this isn’t the problem
+          The check covers the final answer, not the wording of each step. If this isn't the problem
           you meant, add brackets and send it again.
         </Text>
       </Sheet>

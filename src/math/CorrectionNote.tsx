@@ -13,7 +13,7 @@ export function CorrectionNote({ correction }: { correction: StepCorrection }) {
       <View style={styles.header}>
         <Icon icon={TriangleAlert} color="warning" size={16} />
         <Text variant="secondaryStrong" color="warning" style={styles.title}>
-          This doesn’t add up
+          This doesn't add up
         </Text>
       </View>
       <DisplayFormula

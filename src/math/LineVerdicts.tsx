@@ -69,8 +69,8 @@ function describeVerdict(
       return `Follows from line ${index}`;
     case 'does_not_follow':
       return index === firstErrorIndex
-        ? 'This is the first line that doesn’t follow.'
-        : `This doesn’t follow from line ${index}.`;
+        ? "This is the first line that doesn't follow."
+        : `This doesn't follow from line ${index}.`;
   }
 }
 

@@ -1,9 +1,8 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
-import type { Solution } from '../api';
+import type { Message, Solution } from '../api';
 import { Button, spacing, Text } from '../design';
 import { DisplayFormula, Markdown } from '../markdown';
 import { AnswerCard } from './AnswerCard';
@@ -15,10 +14,10 @@ import { GraphView } from './graph/GraphView';
 import { LineVerdicts } from './LineVerdicts';
 import { type ExplainStepHandler, StepList } from './StepList';
 import { TutorControls } from './TutorControls';
-import type { MathMessage } from './types';
+import { useTutorProgress } from './useTutorProgress';
 
 interface MathAnswerProps {
-  message: MathMessage;
+  message: Message;
   /** Reveals the steps, and then the answer, one at a time. */
   isTutorMode: boolean;
   onExplainStep?: ExplainStepHandler;
@@ -27,16 +26,15 @@ interface MathAnswerProps {
 }
 
 /** Whether `message` is laid out by MathAnswer rather than as plain Markdown. */
-export function isMathAnswer({ mode, solution, stepCorrections }: MathMessage): boolean {
+export function isMathAnswer({ mode, solution, stepCorrections }: Message): boolean {
   return mode === 'math' || solution !== null || stepCorrections.length > 0;
 }
 
 /** A whole math answer. If rendering fails, the message's text is shown as it is. */
 export function MathAnswer(props: MathAnswerProps) {
-  const { id, text } = props.message;
-  // The key resets the tutor's progress when a list recycles this row for another message.
+  const { text } = props.message;
   return (
-    <ErrorBoundary key={id} fallback={<Text selectable>{text}</Text>} resetKeys={[text]}>
+    <ErrorBoundary fallback={<Text selectable>{text}</Text>} resetKeys={[text]}>
       <MathAnswerContent {...props} />
     </ErrorBoundary>
   );
@@ -44,7 +42,7 @@ export function MathAnswer(props: MathAnswerProps) {
 
 function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: MathAnswerProps) {
   const { solution, stepCorrections, status } = message;
-  const [revealedCount, setRevealedCount] = useState(0);
+  const { revealedCount, setRevealedCount } = useTutorProgress(message.id);
   const isStreaming = status === 'pending' || status === 'streaming';
   const isCutOff = !isStreaming && (status !== 'done' || message.isTruncated);
   const { introduction, steps, finalAnswer, closingText } = parseAnswerStructure(
@@ -66,7 +64,13 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
 
   return (
     <View style={styles.answer}>
-      {solution && <Problem solution={solution} />}
+      {solution && solution.lineVerdicts.length > 0 && (
+        <LineVerdicts lines={solution.lineVerdicts} />
+      )}
+      {/* The card with a photo's transcription already shows the problem. */}
+      {solution?.lineVerdicts.length === 0 && !message.photoTranscription && (
+        <Problem solution={solution} />
+      )}
       {!isConcealed && (introduction !== '' || isIntroductionStreaming) && (
         <Markdown text={introduction} isStreaming={isIntroductionStreaming} isCutOff={isCutOff} />
       )}
@@ -117,9 +121,6 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
 
 /** The problem as the solver read it, so that a misreading of "1/2x" is seen at once. */
 function Problem({ solution }: { solution: Solution }) {
-  if (solution.lineVerdicts.length > 0) {
-    return <LineVerdicts lines={solution.lineVerdicts} />;
-  }
   return (
     <View style={styles.problem}>
       <Text variant="label" color="textSubtle">

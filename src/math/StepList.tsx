@@ -91,7 +91,7 @@ const Step = memo(function StepView({
           color="textSubtle"
           label={`Explain step ${stepNumber}`}
           style={styles.explainButton}
-          onPress={() => onExplain(stepNumber, convertToPlainText(text))}
+          onPress={() => onExplain(stepNumber, convertToPlainText(text).replace(/\n+/g, '\n'))}
         />
       )}
     </View>

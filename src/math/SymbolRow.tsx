@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { createThemedStyles, fonts, radii, sizes, spacing, Text, Touchable } from '../design';
@@ -17,6 +18,8 @@ const SYMBOLS = [
   { symbol: '×', name: 'Times' },
 ];
 
+const KEY_GAP = spacing.xs;
+
 interface SymbolRowProps {
   onInsert(symbol: string): void;
 }
@@ -24,6 +27,8 @@ interface SymbolRowProps {
 /** Math symbols that phone keyboards hide or lack. Pressing one leaves the keyboard open. */
 export function SymbolRow({ onInsert }: SymbolRowProps) {
   const styles = useStyles();
+  const [rowWidth, setRowWidth] = useState(0);
+  const keyWidth = computeKeyWidth(rowWidth);
   return (
     <ScrollView
       horizontal
@@ -33,12 +38,13 @@ export function SymbolRow({ onInsert }: SymbolRowProps) {
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
     >
       {SYMBOLS.map(({ symbol, name }) => (
         <Touchable
           key={symbol}
           aria-label={name}
-          style={styles.key}
+          style={[styles.key, { width: keyWidth }]}
           onPress={() => onInsert(symbol)}
         >
           <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.symbol}>
@@ -50,21 +56,22 @@ export function SymbolRow({ onInsert }: SymbolRowProps) {
   );
 }
 
+/** Unless all keys fit, the row ends in half a key, which shows that it scrolls. */
+function computeKeyWidth(rowWidth: number): number {
+  const wholeKeyCount = Math.floor((rowWidth + KEY_GAP) / (sizes.touchTarget + KEY_GAP) - 0.5);
+  const visibleKeyCount = Math.min(wholeKeyCount + 0.5, SYMBOLS.length);
+  return Math.max((rowWidth + KEY_GAP) / visibleKeyCount - KEY_GAP, sizes.touchTarget);
+}
+
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexGrow: 0,
-    flexShrink: 0,
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceRaised,
-  },
-  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: KEY_GAP },
   key: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     borderRadius: radii.tile,
+    backgroundColor: colors.surfaceRaised,
   },
   symbol: { fontFamily: fonts.regular },
 }));

@@ -2,15 +2,18 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Panel, sizes, spacing, Text } from '../design';
+import { DisplayFormula } from '../markdown';
 
 interface PhotoTranscriptionCardProps {
   text: string;
+  /** `text` as the solver understood it. It is shown in place of `text`. */
+  formula?: string;
   /** Lets the user correct a misreading and ask again. */
   onEdit?(): void;
 }
 
 /** The problem as the model read it, which is what the answer solves. */
-export function PhotoTranscriptionCard({ text, onEdit }: PhotoTranscriptionCardProps) {
+export function PhotoTranscriptionCard({ text, formula, onEdit }: PhotoTranscriptionCardProps) {
   return (
     <Panel style={styles.card}>
       <View style={styles.header}>
@@ -28,7 +31,11 @@ export function PhotoTranscriptionCard({ text, onEdit }: PhotoTranscriptionCardP
           />
         )}
       </View>
-      <Text selectable>{text}</Text>
+      {formula ? (
+        <DisplayFormula latex={formula} backgroundColor="surface" />
+      ) : (
+        <Text selectable>{text}</Text>
+      )}
     </Panel>
   );
 }

@@ -1,10 +1,12 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { useEffect } from 'react';
 
 import {
   ChatBody,
   ChatHeader,
   ThreadSkeleton,
   useConversation,
+  useDraftStorage,
   useDraftStore,
   useIsChatDeleted,
 } from '../chat';
@@ -22,9 +24,16 @@ function ChatPage({ chatId, isNew = false }: ScreenProps<'Chat'>['route']['param
   const chat = useChat(chatId, { isNew });
   const isCreated = !isNew || chat !== undefined;
   const conversation = useConversation(chatId, isCreated);
-  const drafts = useDraftStore(isCreated ? chatId : null, chat?.lastMode ?? null);
+  const drafts = useDraftStore(isCreated ? chatId : null, chat?.lastMode ?? undefined);
   const isDeleted = useIsChatDeleted(chatId);
+  const draftStorage = useDraftStorage();
   const { history } = conversation;
+
+  useEffect(() => {
+    if (isDeleted) {
+      void draftStorage.purgeDraft(chatId);
+    }
+  }, [isDeleted, draftStorage, chatId]);
 
   if (isDeleted) {
     return (

@@ -116,6 +116,7 @@ export function registerAnswerRoutes(api: InMemoryApi) {
       attachment,
       replacesQuestionId,
       isVoiceNote: body.isVoiceNote ?? false,
+      isContinuation: body.isContinuation ?? false,
     });
     return startAttempt(question, api.addMessage({ ...shared, questionId: question.id }));
   }

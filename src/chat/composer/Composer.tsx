@@ -8,7 +8,7 @@ import { getErrorMessage, useIsOnline, type Mode } from '../../api';
 import { useUser } from '../../auth';
 import { Banner, IconButton, spacing, useToast, type TextFieldRef } from '../../design';
 import { ImagesUnavailableNotice } from '../../images';
-import { SymbolRow } from '../../math';
+import { SymbolRow, useCaretInsertion } from '../../math';
 import { ComposerPhoto, type PhotoInput } from '../../photo';
 import { VoiceButton } from '../../voice';
 import { LimitCard } from '../limits/LimitCard';
@@ -24,7 +24,6 @@ import { ModeChips } from './ModeChips';
 import { SendButton } from './SendButton';
 import { ShrinkableStack } from './ShrinkableStack';
 import { TargetLanguageChip } from './TargetLanguageChip';
-import { useCaretInsertion } from './useCaretInsertion';
 import { useDraftSubmission } from './useDraftSubmission';
 import { useRecentLanguages } from './useRecentLanguages';
 

@@ -1,13 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { KeyValueStore } from '../../services';
 import type { Question } from '../messages/question';
 import { createDraft, createNextDraft, mergeDrafts, type Draft } from './draft';
-
-/** All chats that are not created yet share one draft, since each gets a new id. */
-export function getDraftKey(chatId: string | null): string {
-  return `draft:${chatId ?? 'new'}`;
-}
+import type { DraftStorage } from './DraftStorage';
 
 /** One chat's draft, written to the device on every change. */
 export class DraftStore {
@@ -16,8 +11,8 @@ export class DraftStore {
   private sendingDraft: Draft | null = null;
 
   constructor(
-    private readonly storage: KeyValueStore,
-    private key: string,
+    private readonly storage: DraftStorage,
+    private chatId: string | null,
     initialDraft: Draft
   ) {
     this.store = createStore(() => initialDraft);
@@ -61,10 +56,9 @@ export class DraftStore {
   }
 
   private moveToChat(chatId: string): void {
-    const previousKey = this.key;
-    this.key = getDraftKey(chatId);
-    if (previousKey !== this.key) {
-      this.storage.removeItem(previousKey).catch(warnOfStorageFailure);
+    if (this.chatId === null) {
+      this.storage.removeDraft(null);
+      this.chatId = chatId;
       this.save();
     }
   }
@@ -76,10 +70,6 @@ export class DraftStore {
 
   private save(): void {
     const draft = this.sendingDraft ? mergeDrafts(this.sendingDraft, this.draft) : this.draft;
-    this.storage.setItem(this.key, JSON.stringify(draft)).catch(warnOfStorageFailure);
+    this.storage.saveDraft(this.chatId, draft);
   }
-}
-
-export function warnOfStorageFailure(error: unknown): void {
-  console.warn('Failed to access the stored draft', error);
 }

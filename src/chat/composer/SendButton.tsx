@@ -1,9 +1,13 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Square from 'lucide-react-native/icons/square';
+import { useEffect, useState } from 'react';
 
 import { useIsOnline } from '../../api';
 import { IconButton, sizes } from '../../design';
 import type { ConversationStatus } from '../useConversation';
+
+/** Stop appears only after this long, so that a double tap on Send does not stop the answer. */
+const STOP_DELAY_MS = 350;
 
 interface SendButtonProps {
   status: ConversationStatus;
@@ -15,16 +19,28 @@ interface SendButtonProps {
 /** Send, which becomes Stop while an answer is in progress. */
 export function SendButton({ status, canSend, onSend, onStop }: SendButtonProps) {
   const isOnline = useIsOnline();
-  if (status !== 'idle') {
+  const isBusy = status !== 'idle';
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(isBusy);
+
+  useEffect(() => {
+    if (!isBusy) {
+      return setHasDelayElapsed(false);
+    }
+    const timer = setTimeout(() => setHasDelayElapsed(true), STOP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isBusy]);
+
+  if (isBusy) {
+    const isSending = status === 'sending' || !hasDelayElapsed;
     return (
       <IconButton
         icon={Square}
-        label={status === 'sending' ? 'Sending' : 'Stop'}
+        label={isSending ? 'Sending' : 'Stop'}
         color="background"
         backgroundColor="text"
         iconSize={14}
         isFilled
-        isLoading={status === 'sending'}
+        isLoading={isSending}
         isDisabled={!isOnline}
         onPress={onStop}
       />

@@ -132,6 +132,52 @@ test('clears the draft when only the response to its send was lost', async () =>
   expect(screen.queryByText(/^Not sent/)).toBeNull();
 });
 
+test('starts the next new chat empty when only the first response was lost', async () => {
+  const { api, openNewChat } = await renderChat();
+  const release = api.delayNext('post', SEND_ROUTE);
+  await sendText('Delivered');
+  await act(async () => api.dropConnections());
+  await screen.findByText(/^Not sent/);
+  await act(async () => release());
+
+  await openNewChat();
+
+  await waitFor(() => expect(getComposerField()).toHaveDisplayValue(''));
+});
+
+test('offers a first question that never arrived in the next new chat', async () => {
+  const { api, openNewChat } = await renderChat();
+  api.failNext('post', SEND_ROUTE, 'network');
+  await sendText('Undelivered');
+  await screen.findByText(/^Not sent/);
+
+  await openNewChat();
+
+  await waitFor(() => expect(api.getRequests('get', '/chats/{chat_id}')).toHaveLength(1));
+  expect(getComposerField()).toHaveDisplayValue('Undelivered');
+});
+
+test.each(['this', 'another'])(
+  'erases the draft of a chat that %s device deletes',
+  async device => {
+    const { api, services } = await renderExistingChat();
+    fireEvent.changeText(getComposerField(), 'Private note');
+    await attachPhoto();
+
+    if (device === 'this') {
+      await pressButton('Chat options');
+      await pressButton('Delete');
+      await pressButton('Delete');
+    } else {
+      api.chats.clear();
+      await act(async () => api.notifyChange({ resource: 'chats' }));
+    }
+
+    await waitFor(() => expect(services.fileStore.uris.size).toBe(0));
+    expect([...services.keyValueStore.items.values()].join()).not.toContain('Private note');
+  }
+);
+
 test('uploads the photo again when the server has purged it', async () => {
   const { api } = await renderExistingChat();
   await attachPhoto();

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
-import { useStore } from 'zustand';
 
 import { usePhotoUploads } from '../../photo';
 import type { Conversation } from '../useConversation';
 import type { DraftStore } from './DraftStore';
+import { useIsDraftDelivered } from './useIsDraftDelivered';
 
 /** Sends the draft, and keeps the error of a send that failed until the draft changes. */
 export function useDraftSubmission(drafts: DraftStore, conversation: Conversation) {
@@ -13,12 +13,7 @@ export function useDraftSubmission(drafts: DraftStore, conversation: Conversatio
   const { discardPhoto } = usePhotoUploads();
   const [error, setError] = useState<unknown>(null);
 
-  // If only the response was lost, the question turns up in the thread and the draft is obsolete.
-  const isDelivered = useStore(
-    drafts.store,
-    ({ submission }) =>
-      !!submission && history.messages.some(({ id }) => id === submission.questionId)
-  );
+  const isDelivered = useIsDraftDelivered(drafts, conversation);
   useEffect(() => {
     if (isDelivered) {
       if (drafts.draft.photo) {

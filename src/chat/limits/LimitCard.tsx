@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Mode } from '../../api';
 import { Button, IconTile, Panel, spacing, Text } from '../../design';
 import { useAppNavigation } from '../../navigation';
+import { formatTime } from '../../text';
 import type { ReachedLimit } from './useReachedLimit';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -23,7 +24,6 @@ interface LimitCardProps {
 export function LimitCard({ limit, draftText, onSelectMode }: LimitCardProps) {
   const navigation = useAppNavigation();
   const otherKind = OTHER_KINDS[limit.kind];
-  const resetTime = limit.resetAt.toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
   const canUpgrade = limit.plan === 'free';
 
   return (
@@ -35,7 +35,7 @@ export function LimitCard({ limit, draftText, onSelectMode }: LimitCardProps) {
             {`You've used today's ${limit.count} ${limit.kind}`}
           </Text>
           <Text variant="secondary" color="textSubtle">
-            {`They reset at ${resetTime}, in ${formatDuration(limit.remainingMs)}`}
+            {`They reset at ${formatTime(limit.resetAt)}, in ${formatDuration(limit.remainingMs)}`}
           </Text>
         </View>
       </View>

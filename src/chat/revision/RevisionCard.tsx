@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner, Button, createThemedStyles, Panel, sizes, spacing, Text } from '../../design';
-import { convertToPlainText, getDirectionStyle } from '../../markdown';
+import { getDirectionStyle } from '../../markdown';
+import { removeBoldMarkers } from '../messages/answerText';
 import { findMissingValues } from './missingValues';
 import { diffWords, type DiffSegment } from './wordDiff';
 
@@ -16,7 +17,7 @@ export function RevisionCard({ original, revised }: RevisionCardProps) {
   const styles = useStyles();
   const [areChangesVisible, setAreChangesVisible] = useState(true);
   const { text, segments, missingValues, changeCount, summary } = useMemo(
-    () => compareTexts(convertToPlainText(original), convertToPlainText(revised)),
+    () => compareTexts(removeBoldMarkers(original), removeBoldMarkers(revised)),
     [original, revised]
   );
 
@@ -113,11 +114,14 @@ const useStyles = createThemedStyles(colors => ({
   card: { paddingTop: 0, paddingBottom: 14 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     marginEnd: -spacing.sm,
   },
-  summary: { flex: 1 },
+  summary: { paddingVertical: spacing.sm },
   text: { lineHeight: LINE_HEIGHT },
   removed: { lineHeight: LINE_HEIGHT, textDecorationLine: 'line-through' },
   added: { lineHeight: LINE_HEIGHT, borderRadius: 4, backgroundColor: colors.successContainer },

@@ -8,7 +8,7 @@ const FIRST_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 
 /** Sends a request whose response is an answer's event stream. */
-export type StreamRequest = (options: {
+type StreamRequest = (options: {
   signal: AbortSignal;
   onEvent(event: AnswerEvent, eventId: string | undefined): void;
 }) => Promise<void>;

@@ -8,6 +8,8 @@ import { addTurn, pressButton, renderChat, sendText } from '../../../dev/testing
 const EVENTS_ROUTE = '/messages/{message_id}/events';
 const WORDS = Array.from({ length: 100 }, (_value, index) => `word${index + 1} `);
 
+afterEach(() => jest.useRealTimers());
+
 async function startAnswer() {
   const app = await renderChat();
   const answer = app.api.answers.holdNext();
@@ -31,6 +33,19 @@ test('shows the typing indicator until the first text arrives', async () => {
 
   expect(await findWords(2)).toBeOnTheScreen();
   expect(screen.queryByRole('progressbar', { name: 'Lemma is answering' })).toBeNull();
+});
+
+test('does not offer Stop to the second tap of a double tap on Send', async () => {
+  const { api } = await renderChat();
+  jest.useFakeTimers();
+  api.answers.holdNext();
+
+  await sendText('Count to 100');
+
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect(screen.getByRole('button', { name: 'Sending' })).toBeDisabled();
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeEnabled();
 });
 
 test('shows every word once, and counts once, after the network returns', async () => {

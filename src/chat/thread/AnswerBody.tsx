@@ -6,6 +6,7 @@ import { GeneratedImage } from '../../images';
 import { Markdown } from '../../markdown';
 import { isMathAnswer, MathAnswer } from '../../math';
 import { hasContent, isCutOff, isInProgress } from '../messages/answerStatus';
+import { isRevision } from '../messages/answerText';
 import type { Question } from '../messages/question';
 import { RevisionCard } from '../revision/RevisionCard';
 import type { ThreadActionHandler } from './threadActions';
@@ -28,10 +29,9 @@ export function AnswerBody({ answer, question, onAction }: AnswerBodyProps) {
   if (isMathAnswer(answer)) {
     return <MathAnswerBody answer={answer} onAction={onAction} />;
   }
-  const isRevision = answer.mode === 'correct' || answer.mode === 'paraphrase';
   const isComplete = !isInProgress(answer) && !isCutOff(answer);
   // With a photo, the original is in the photo and the question's text is an instruction.
-  if (isRevision && isComplete && question && !question.attachment) {
+  if (isRevision(answer) && isComplete && question && !question.attachment) {
     return <RevisionCard original={question.text} revised={answer.text} />;
   }
   return (

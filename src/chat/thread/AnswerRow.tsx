@@ -18,19 +18,27 @@ interface AnswerRowProps {
   /** Null until the server accepts the question. */
   storedAnswer: Message | null;
   question: Question | null;
+  /** Stays on screen until the first text of its continuation arrives. */
+  continuedAnswer: Message | null;
   isLastTurn: boolean;
   stream: AnswerStream;
   onAction: ThreadActionHandler;
 }
 
 export const AnswerRow = memo(function AnswerRowView(props: AnswerRowProps) {
-  const { storedAnswer, question, isLastTurn, stream, onAction } = props;
+  const { storedAnswer, question, continuedAnswer, isLastTurn, stream, onAction } = props;
   // For every other row the selector's result stays the same, so a chunk does not render it.
-  const answer = useStore(stream.store, streamed =>
+  const latestAnswer = useStore(stream.store, streamed =>
     storedAnswer && isInProgress(storedAnswer) && streamed?.id === storedAnswer.id
       ? streamed
       : storedAnswer
   );
+  const isWaitingForText =
+    !latestAnswer || (isInProgress(latestAnswer) && latestAnswer.text === '');
+  const answer: Message | null =
+    continuedAnswer && isWaitingForText
+      ? { ...continuedAnswer, status: 'streaming' }
+      : latestAnswer;
   if (!answer) {
     return (
       <View testID="answer" style={styles.row}>
@@ -41,7 +49,7 @@ export const AnswerRow = memo(function AnswerRowView(props: AnswerRowProps) {
 
   const hasEnded = !isInProgress(answer);
   const replaceableQuestion = isLastTurn && hasEnded ? question : null;
-  const transcription = answer.photoTranscription;
+  const { photoTranscription: transcription, solution } = answer;
   // Without the photo, the corrected text is what gets solved.
   const editTranscription = (asked: Question, text: string) => () =>
     onAction({ type: 'edit', question: { ...asked, text, attachment: null } });
@@ -51,6 +59,7 @@ export const AnswerRow = memo(function AnswerRowView(props: AnswerRowProps) {
       {!!transcription && (
         <PhotoTranscriptionCard
           text={transcription}
+          formula={solution?.lineVerdicts.length === 0 ? solution.problemFormula : undefined}
           onEdit={
             replaceableQuestion ? editTranscription(replaceableQuestion, transcription) : undefined
           }

@@ -12,6 +12,7 @@ import type { ThreadActionHandler } from './threadActions';
 
 /** A pasted document is collapsed, so that it does not push its answer off the screen. */
 const COLLAPSIBLE_LENGTH = 600;
+const COLLAPSIBLE_LINE_COUNT = 16;
 const COLLAPSED_LINE_COUNT = 8;
 
 interface QuestionRowProps {
@@ -26,7 +27,8 @@ export const QuestionRow = memo(function QuestionRowView(props: QuestionRowProps
   const { text, photo, attachment, isVoiceNote, targetLanguage } = question;
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsible = text.length > COLLAPSIBLE_LENGTH;
+  const isCollapsible =
+    text.length > COLLAPSIBLE_LENGTH || text.split('\n').length > COLLAPSIBLE_LINE_COUNT;
 
   const photoView = photo ? (
     <PendingPhoto photo={photo} />

@@ -10,7 +10,7 @@ import { AnswerRow } from './AnswerRow';
 import { QuestionRow } from './QuestionRow';
 import type { ThreadActionHandler } from './threadActions';
 import type { ThreadRow } from './threadRows';
-import { useFollowLatest } from './useFollowLatest';
+import { useThreadScroll } from './useThreadScroll';
 
 /** The list opens at the end of its last row, however tall: the scroll view clamps the offset. */
 const END_OF_ROW = { viewOffset: 100_000 };
@@ -23,15 +23,18 @@ interface ThreadProps {
 
 export function Thread({ rows, conversation, onAction }: ThreadProps) {
   const styles = useStyles();
-  const { history, stream, status } = conversation;
-  const { isFollowing, jumpToLatest, listProps } = useFollowLatest<ThreadRow>();
+  const { history, stream, status, pendingQuestion } = conversation;
+  const { isEndVisible, followTarget, listProps } = useThreadScroll();
   const [initialIndex] = useState(rows.length - 1);
 
+  // The reader starts a new answer at its beginning, and a continued one where it broke off.
+  const answerKey = rows.filter(({ type }) => type === 'answer').at(-1)?.key;
+  const isContinuation = Boolean(pendingQuestion?.isContinuation);
   useEffect(() => {
-    if (status === 'sending') {
-      jumpToLatest();
+    if (status === 'sending' && answerKey) {
+      followTarget(isContinuation ? 'end' : { answerKey });
     }
-  }, [status, jumpToLatest]);
+  }, [status, answerKey, isContinuation, followTarget]);
 
   // The keys keep a recycled cell from showing another message's state, such as a hidden diff.
   const renderRow = useCallback(
@@ -44,6 +47,7 @@ export function Thread({ rows, conversation, onAction }: ThreadProps) {
           <AnswerRow
             storedAnswer={row.answer}
             question={row.question}
+            continuedAnswer={row.continuedAnswer}
             isLastTurn={row.isLastTurn}
             stream={stream}
             onAction={onAction}
@@ -87,14 +91,14 @@ export function Thread({ rows, conversation, onAction }: ThreadProps) {
           ) : null
         }
       />
-      {!isFollowing && (
+      {!isEndVisible && (
         <IconButton
           icon={ArrowDown}
           label="Jump to latest"
           color="text"
           iconSize={sizes.icon}
           style={styles.jumpButton}
-          onPress={jumpToLatest}
+          onPress={() => followTarget('end')}
         />
       )}
     </View>
@@ -109,7 +113,8 @@ const useStyles = createThemedStyles(colors => ({
   jumpButton: {
     position: 'absolute',
     bottom: spacing.sm,
-    alignSelf: 'center',
+    // Clear of the answer's actions, so that a double tap cannot press Regenerate.
+    end: spacing.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,

@@ -36,6 +36,18 @@ test('copies and shares text without Markdown markers', async () => {
   expect(services.share.texts).toEqual([services.clipboard.text]);
 });
 
+test('copies a corrected text with the punctuation that the user typed', async () => {
+  const text = '# of guests: 4\n1) Bring C:\\_new\nThanks';
+  const { services } = await renderTurn({
+    mode: 'correct',
+    text: text.replace('Bring', '**Bring**'),
+  });
+
+  await pressButton('Copy');
+
+  expect(services.clipboard.text).toBe(text);
+});
+
 test('opens the whole answer in one selectable field', async () => {
   await renderTurn({ text: 'Dear Sam,\n\nSee you **Friday**.' });
 
@@ -66,6 +78,17 @@ test('shows the earlier answer again when its replacement fails', async () => {
   expect(await screen.findByText('Earlier answer')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getAllByTestId('question')).toHaveLength(1);
+});
+
+test('shows only the earlier answer when its replacement is stopped before any text', async () => {
+  const { api } = await renderTurn({ text: 'Earlier answer' });
+  api.answers.holdNext();
+  await pressButton('Regenerate');
+
+  await pressButton('Stop');
+
+  await screen.findByText('Earlier answer');
+  expect(screen.getAllByTestId('answer')).toHaveLength(1);
 });
 
 test('replaces the last question with its edit, and then restores the draft', async () => {
@@ -119,6 +142,16 @@ test('offers Continue, and no final answer, when the output limit was reached', 
     isContinuation: true,
     replacesQuestionId: answer.questionId,
   });
+});
+
+test('keeps a truncated answer on screen until its continuation has text', async () => {
+  const { api } = await renderTurn({ text: 'The first half', isTruncated: true });
+  api.answers.holdNext();
+
+  await pressButton('Continue');
+
+  await screen.findByRole('button', { name: 'Stop' });
+  expect(screen.getByTestId('answer')).toHaveTextContent(/^The first half/);
 });
 
 test('asks for an explanation of a step', async () => {

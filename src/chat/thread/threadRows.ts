@@ -13,6 +13,8 @@ export type ThreadRow =
       answer: Message | null;
       /** Null if it is on a page that is not loaded. */
       question: Question | null;
+      /** The truncated answer that this one continues. */
+      continuedAnswer: Message | null;
       isLastTurn: boolean;
     }
   | { type: 'ad'; key: string };
@@ -34,7 +36,7 @@ export function createThreadRows(
     attempts.push({ question: pendingQuestion, answer: null });
   }
   return groupByTurn(attempts).flatMap((turn, index, turns) =>
-    createTurnRows(selectVisibleAttempts(turn), index === turns.length - 1, hasAds)
+    createTurnRows(turn, index === turns.length - 1, hasAds)
   );
 }
 
@@ -72,25 +74,42 @@ function selectVisibleAttempts(turn: Attempt[]): Attempt[] {
   const latest = turn.at(-1)!;
   const answered = turn.filter(isAnswered).at(-1);
   const isRunning = !latest.answer || isInProgress(latest.answer);
-  return isRunning || !answered || answered === latest ? [latest] : [answered, latest];
+  if (isRunning || !answered || answered === latest) {
+    return [latest];
+  }
+  // A Regenerate or Continue that was stopped before its first word leaves nothing to show.
+  const isCancelled = latest.answer?.status === 'stopped' && hasSameQuestion(latest, answered);
+  return isCancelled ? [answered] : [answered, latest];
+}
+
+function hasSameQuestion(left: Attempt, right: Attempt): boolean {
+  return left.question?.text === right.question?.text;
 }
 
 function isAnswered({ answer }: Attempt): boolean {
   return answer !== null && answer.status !== 'failed' && hasContent(answer);
 }
 
-function createTurnRows(attempts: Attempt[], isLastTurn: boolean, hasAds: boolean): ThreadRow[] {
+function findContinuedAnswer(turn: Attempt[], question: Question | null): Message | null {
+  const continuedId = question?.isContinuation && question.replacesQuestionId;
+  return turn.find(attempt => continuedId && attempt.question?.id === continuedId)?.answer ?? null;
+}
+
+function createTurnRows(turn: Attempt[], isLastTurn: boolean, hasAds: boolean): ThreadRow[] {
+  const attempts = selectVisibleAttempts(turn);
   const rows: ThreadRow[] = [];
   const hasEnded = attempts.every(({ answer }) => answer && !isInProgress(answer));
-  attempts.forEach(({ question, answer }, index) => {
-    const isRepeated = index > 0 && question?.text === attempts[0]?.question?.text;
+  attempts.forEach((attempt, index) => {
+    const { question, answer } = attempt;
+    const isRepeated = index > 0 && hasSameQuestion(attempt, attempts[0]!);
     if (question && !isRepeated) {
       const isEditable = isLastTurn && hasEnded;
       rows.push({ type: 'question', key: question.id, question, isEditable });
     }
     // The question's id keeps the key the same before and after the server accepts it.
     const key = `answer:${question?.id ?? answer?.id}`;
-    rows.push({ type: 'answer', key, answer, question, isLastTurn });
+    const continuedAnswer = findContinuedAnswer(turn, question);
+    rows.push({ type: 'answer', key, answer, question, continuedAnswer, isLastTurn });
   });
   const turnNumber = attempts.find(isAnswered)?.answer?.turnNumber;
   if (hasAds && hasEnded && turnNumber && turnNumber % ANSWERS_PER_AD === 0) {

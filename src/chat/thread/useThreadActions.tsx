@@ -4,13 +4,14 @@ import { v4 as createUuid } from 'uuid';
 import type { Message } from '../../api';
 import { useToast } from '../../design';
 import { useShareImage } from '../../images';
-import { convertToPlainText, SelectTextSheet } from '../../markdown';
 import { PracticeSheet } from '../../math';
 import { useServices } from '../../services';
 import { FeedbackSheet } from '../feedback/FeedbackSheet';
 import { useFeedback } from '../feedback/useFeedback';
+import { getPlainText } from '../messages/answerText';
 import type { Question } from '../messages/question';
 import type { Conversation } from '../useConversation';
+import { SelectTextSheet } from './SelectTextSheet';
 import type { ThreadAction, ThreadActionHandler } from './threadActions';
 
 type OpenSheet = { type: 'selectText' | 'dislike' | 'practice'; answer: Message };
@@ -26,12 +27,12 @@ export function useThreadActions(conversation: Conversation, onEdit: (question: 
   async function runAction(action: ThreadAction) {
     switch (action.type) {
       case 'copy':
-        await clipboard.copyText(convertToPlainText(action.answer.text));
+        await clipboard.copyText(getPlainText(action.answer));
         return showToast('Copied');
       case 'share':
         return action.answer.attachment
           ? shareImage(action.answer.attachment)
-          : share.shareText(convertToPlainText(action.answer.text));
+          : share.shareText(getPlainText(action.answer));
       case 'dislike':
         setOpenSheet({ type: action.type, answer: action.answer });
         return recordThumbsDown(action.answer);
@@ -77,11 +78,7 @@ export function useThreadActions(conversation: Conversation, onEdit: (question: 
   const closeSheet = () => setOpenSheet(null);
   const sheets = (
     <>
-      <SelectTextSheet
-        text={getAnswer('selectText')?.text ?? ''}
-        isVisible={openSheet?.type === 'selectText'}
-        onDismiss={closeSheet}
-      />
+      <SelectTextSheet answer={getAnswer('selectText')} onDismiss={closeSheet} />
       <FeedbackSheet answer={getAnswer('dislike')} onDismiss={closeSheet} />
       <PracticeSheet messageId={getAnswer('practice')?.id ?? null} onDismiss={closeSheet} />
     </>

@@ -40,6 +40,8 @@ describe('delimiters', () => {
     'Pay 5 $ now and 6 $ later',
     'Either US$5 or CA$ 7',
     'Set $HOME and $PATH',
+    'Open $HOME/$USER',
+    'Use =SUM($A$1:$A$10)+$C$1 or =SUM($A1:$B2)',
     '笔是$3，本子是$12。',
     'Prices: $$ or more',
   ])('keeps the dollar signs of %j', async text => {

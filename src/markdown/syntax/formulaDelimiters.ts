@@ -8,6 +8,10 @@ const OPENER =
   /\$\$?|\\[([]|\\begin\{((?:align(?:ed)?|equation|gather(?:ed)?|cases|array|[pbvBV]?matrix)\*?)\}/y;
 const CLOSERS: Record<string, string> = { $: '$', $$: '$$', '\\(': '\\)', '\\[': '\\]' };
 const TEX_SYNTAX = /[\\^_=<>]/;
+/** The row sign of a spreadsheet's `A$1`, or the currency sign of `US$5`. */
+const SIGN_INSIDE_WORD = /^[A-Z]\$\d/;
+/** The end of the text between the signs of `$A1:$B2` or `$HOME/$USER`. */
+const DANGLING_OPERATOR = /[:;,(*/+-]$/;
 /** A word after a space, or a character of a script that is written without spaces. */
 const PROSE = /\s\p{L}{2}|[\u0e00-\u0eff\u3000-\ud7af\uff00-\uffef]/u;
 
@@ -15,7 +19,7 @@ const PROSE = /\s\p{L}{2}|[\u0e00-\u0eff\u3000-\ud7af\uff00-\uffef]/u;
 export function matchFormula(source: string, index: number): FormulaMatch | null {
   OPENER.lastIndex = index;
   const [opener, environment] = OPENER.exec(source) ?? [];
-  if (!opener) {
+  if (!opener || SIGN_INSIDE_WORD.test(source.slice(index - 1, index + 2))) {
     return null;
   }
   const closer = CLOSERS[opener] ?? `\\end{${environment}}`;
@@ -28,7 +32,7 @@ export function matchFormula(source: string, index: number): FormulaMatch | null
   }
   const endIndex = closerIndex + closer.length;
   const content = source.slice(contentIndex, closerIndex);
-  if (content.trim() === '' || (opener === '$' && isCurrency(content, source.charAt(endIndex)))) {
+  if (content.trim() === '' || (opener === '$' && isLiteral(content, source.charAt(endIndex)))) {
     return null;
   }
   const latex = environment ? source.slice(index, endIndex) : content.trim();
@@ -49,13 +53,16 @@ function isProse(content: string): boolean {
 }
 
 /**
- * Whether the dollar signs around `content` are currency signs. This is Pandoc's rule (no space
+ * Whether the dollar signs around `content` are not delimiters. This is Pandoc's rule (no space
  * inside either sign, no digit after the second), except that models also write `$ x = 5 $`.
  */
-function isCurrency(content: string, nextCharacter: string): boolean {
+function isLiteral(content: string, nextCharacter: string): boolean {
   const hasLeadingSpace = /^\s/.test(content);
   const hasTrailingSpace = /\s$/.test(content);
   if (/\d/.test(nextCharacter) || hasLeadingSpace !== hasTrailingSpace || content.includes('\n')) {
+    return true;
+  }
+  if (content.includes('`') || (DANGLING_OPERATOR.test(content) && /[A-Z]/.test(nextCharacter))) {
     return true;
   }
   return (hasLeadingSpace || /^\d/.test(content)) && isProse(content);

@@ -71,7 +71,8 @@ export function computeGraphLayout(graph: Graph, width: number, height: number):
     }),
     ...yTicks.map(value => {
       const label = measureLabel(formatCoordinate(value), TICK_FONT_SIZE);
-      const x = clamp(origin.x - TICK_LABEL_GAP - label.width, 2, width - label.width - 2);
+      const leftX = origin.x - TICK_LABEL_GAP - label.width;
+      const x = clamp(leftX < 0 ? origin.x + TICK_LABEL_GAP : leftX, 2, width - label.width - 2);
       return { ...label, value, x, y: projectY(value) - label.height / 2 };
     }),
   ];

@@ -1,7 +1,6 @@
-import { useRef } from 'react';
-
 import { TextField } from '../../design';
 import { SymbolRow } from '../SymbolRow';
+import { useCaretInsertion } from '../useCaretInsertion';
 
 const MAX_ANSWER_LENGTH = 200;
 
@@ -14,14 +13,7 @@ interface AnswerFieldProps {
 
 /** A text field for a math answer, with a symbol row that inserts at the caret. */
 export function AnswerField({ value, error, onChange, onSubmit }: AnswerFieldProps) {
-  const selection = useRef({ start: Infinity, end: Infinity });
-
-  function insertSymbol(symbol: string) {
-    const { start, end } = selection.current;
-    onChange(value.slice(0, start) + symbol + value.slice(end));
-    selection.current = { start: start + symbol.length, end: start + symbol.length };
-  }
-
+  const { insertText, inputProps } = useCaretInsertion(value, onChange);
   return (
     <>
       <TextField
@@ -32,11 +24,10 @@ export function AnswerField({ value, error, onChange, onSubmit }: AnswerFieldPro
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-        onChangeText={onChange}
-        onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
         onSubmitEditing={onSubmit}
+        {...inputProps}
       />
-      <SymbolRow onInsert={insertSymbol} />
+      <SymbolRow onInsert={insertText} />
     </>
   );
 }

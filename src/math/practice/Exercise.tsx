@@ -12,7 +12,7 @@ import { AnswerField } from './AnswerField';
 
 const VERDICT_ERRORS: Record<string, string> = {
   incorrect: 'Not quite. Check your working and try again.',
-  unreadable: 'Lemma couldn’t read that. Write it like x = 3, or x = 1 or x = 4.',
+  unreadable: "Lemma couldn't read that. Write it like x = 3, or x = 1 or x = 4.",
 };
 
 interface ExerciseProps {

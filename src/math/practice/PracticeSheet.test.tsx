@@ -57,7 +57,7 @@ it('shows the worked solution on request', async () => {
 it('says how to write an answer that cannot be read', async () => {
   await renderSheet();
   await submitAnswer('no idea');
-  expect(await screen.findByText(/^Lemma couldn’t read that/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Lemma couldn't read that/)).toBeOnTheScreen();
 });
 
 it('keeps the answer when the check fails', async () => {

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { renderWithProviders } from '../../dev/testing';
+import { createMessage, renderWithProviders } from '../../../dev/testing';
 import { SelectTextSheet } from './SelectTextSheet';
 
-const sheet = (
-  <SelectTextSheet text={'Dear Sam,\n\nSee you **Friday**.'} isVisible onDismiss={jest.fn()} />
-);
+const answer = createMessage({ text: 'Dear Sam,\n\nSee you **Friday**.' });
+const sheet = <SelectTextSheet answer={answer} onDismiss={jest.fn()} />;
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,20 +1,20 @@
 import { Platform, ScrollView, TextInput } from 'react-native';
 
-import { createThemedStyles, MAX_FONT_SCALE, Sheet, Text, typography } from '../design';
-import { convertToPlainText } from './plainText';
+import type { Message } from '../../api';
+import { createThemedStyles, MAX_FONT_SCALE, Sheet, Text, typography } from '../../design';
+import { getPlainText } from '../messages/answerText';
 
 interface SelectTextSheetProps {
-  /** Markdown. */
-  text: string;
-  isVisible: boolean;
+  /** The sheet is visible while this is not null. */
+  answer: Message | null;
   onDismiss(): void;
 }
 
 /** Shows a whole answer as one plain text, so that a selection can cover any part of it. */
-export function SelectTextSheet({ text, isVisible, onDismiss }: SelectTextSheetProps) {
+export function SelectTextSheet({ answer, onDismiss }: SelectTextSheetProps) {
   return (
-    <Sheet title="Select text" isFullHeight isVisible={isVisible} onDismiss={onDismiss}>
-      <SelectableText markdown={text} />
+    <Sheet title="Select text" isFullHeight isVisible={answer !== null} onDismiss={onDismiss}>
+      {answer && <SelectableText text={getPlainText(answer)} />}
     </Sheet>
   );
 }
@@ -23,9 +23,8 @@ export function SelectTextSheet({ text, isVisible, onDismiss }: SelectTextSheetP
  * On iOS a selectable Text can only be copied whole, but a read-only TextInput has selection
  * handles. On Android it is the other way round.
  */
-function SelectableText({ markdown }: { markdown: string }) {
+function SelectableText({ text }: { text: string }) {
   const styles = useStyles();
-  const text = convertToPlainText(markdown);
   return Platform.OS === 'ios' ? (
     <TextInput
       multiline
