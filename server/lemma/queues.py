@@ -5,14 +5,11 @@ Beat imports this module, so it loads neither Flask nor a model.
 
 from datetime import timedelta
 from enum import StrEnum
-from typing import TYPE_CHECKING, Any
+from typing import Any
 
 from celery import Celery, Task
 
 from lemma.settings import Settings
-
-if TYPE_CHECKING:
-    from flask import Flask
 
 
 class Queue(StrEnum):
@@ -28,20 +25,6 @@ _TASK_INTERVALS = {
     "lemma.chats.tasks.purge_deleted_chats": timedelta(minutes=15),
     "lemma.media.tasks.purge_unused_attachments": timedelta(minutes=15),
 }
-
-
-def register_celery(app: "Flask", settings: Settings) -> None:
-    """Create the Celery application that `shared_task` binds to; tasks run in `app`'s context."""
-
-    class AppContextTask(Task):  # type: ignore[type-arg]
-        def __call__(self, *args: Any, **kwargs: Any) -> Any:
-            with app.app_context():
-                return self.run(*args, **kwargs)
-
-    celery = create_celery(settings, AppContextTask)
-    celery.conf.imports = [name.rpartition(".")[0] for name in _TASK_INTERVALS]
-    celery.set_default()
-    app.extensions["celery"] = celery
 
 
 def create_celery(settings: Settings, task_class: "type[Task[Any, Any]]" = Task) -> Celery:

@@ -1,4 +1,4 @@
-"""The production entries refuse to start without valid settings."""
+"""The production entries refuse to start without valid settings, and load every task."""
 
 import subprocess
 import sys
@@ -7,6 +7,7 @@ import pytest
 from pydantic import ValidationError
 
 from dev.processes import SERVER_DIRECTORY
+from lemma.base_app import TASK_MODULES
 from lemma.settings import Settings
 
 REQUIRED_VARIABLES = [
@@ -69,3 +70,11 @@ def test_invalid_setting_is_reported_without_any_value():
 
     assert list_reported_variables(result.stderr) == REQUIRED_VARIABLES
     assert "hunter2" not in result.stdout + result.stderr
+
+
+def test_worker_imports_the_module_of_every_task(app):
+    tasks = app.extensions["celery"].tasks
+
+    task_modules = {name.rpartition(".")[0] for name in tasks if name.startswith("lemma.")}
+
+    assert task_modules == set(TASK_MODULES)

@@ -1,15 +1,13 @@
-"""Registers the account routes, Flask-Mail and the account and feature flag commands."""
+"""Registers the account routes and the account and feature flag commands."""
 
 from apiflask import APIFlask
 
 from lemma.accounts.commands import account_commands
 from lemma.accounts.routes import blueprint
-from lemma.extensions import mail
 from lemma.flags.commands import flag_commands
 
 
 def register_accounts(app: APIFlask) -> None:
-    mail.init_app(app)
     app.register_blueprint(blueprint)
     app.cli.add_command(account_commands)
     app.cli.add_command(flag_commands)

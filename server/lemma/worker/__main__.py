@@ -6,7 +6,7 @@ from contextlib import closing
 from flask import Flask
 from prometheus_client import start_http_server
 
-from lemma.app import create_production_app
+from lemma.base_app import create_base_app, create_production_app
 from lemma.queues import Queue
 from lemma.settings import Settings
 from lemma.solver.pool import SolverPool
@@ -15,7 +15,7 @@ MAINTENANCE_CONCURRENCY = 4
 
 
 def run_worker(queue: Queue) -> None:
-    app = create_production_app()
+    app = create_production_app(create_base_app)
     settings: Settings = app.extensions["settings"]
     if settings.metrics_port is not None:
         start_http_server(settings.metrics_port, settings.metrics_host)
