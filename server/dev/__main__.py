@@ -14,5 +14,5 @@ variables = load_variables()
 check_services(variables)
 run_processes(
     {"VITE_API_URL": f"http://127.0.0.1:{variables['API_PORT']}"} | variables,
-    {"metro": "npm run -s start", "preview": "npm run -s preview"},
+    {"metro": 'npm run -s start -- --host "$API_HOST"', "preview": "npm run -s preview"},
 )
