@@ -21,6 +21,12 @@ from lemma.text import remove_control_characters
 
 # Bounds the reply of a server that ignores the output limit.
 MAX_REPLY_LENGTH = 200_000
+# Waking a thread costs more than parsing a token, so tokens are left to accumulate for this long.
+READ_PAUSE_SECONDS = 0.04
+# A faster read came from a buffer, which may hold more.
+MIN_BLOCKING_READ_SECONDS = 0.002
+# Covers the chunks that precede the first token, which must not be delayed.
+UNPAUSED_BLOCK_COUNT = 3
 
 _REASONING_START = "<think>"
 _REASONING_END = "</think>"
@@ -116,7 +122,7 @@ def _read_choices(response: httpx.Response, timeout_seconds: float) -> Iterator[
     """
     last_token_time = time.monotonic()
     partial_line = b""
-    for block in response.iter_bytes():
+    for block in _read_blocks(response):
         *lines, partial_line = (partial_line + block).split(b"\n")
         for choice in filter(None, map(_parse_line, lines)):
             delta = choice.delta
@@ -125,6 +131,17 @@ def _read_choices(response: httpx.Response, timeout_seconds: float) -> Iterator[
                 last_token_time = time.monotonic()
         if time.monotonic() - last_token_time > timeout_seconds:
             raise InferenceError(ErrorCode.MODEL_TIMEOUT, f"no token for {timeout_seconds} s")
+
+
+def _read_blocks(response: httpx.Response) -> Iterator[bytes]:
+    """Yield the body, and pause whenever a read had to wait for it."""
+    read_start_time = time.monotonic()
+    for block_index, block in enumerate(response.iter_bytes()):
+        has_waited = time.monotonic() - read_start_time > MIN_BLOCKING_READ_SECONDS
+        yield block
+        if has_waited and block_index >= UNPAUSED_BLOCK_COUNT:
+            time.sleep(READ_PAUSE_SECONDS)
+        read_start_time = time.monotonic()
 
 
 def _parse_line(line: bytes) -> _Choice | None:
