@@ -35,6 +35,7 @@ export function AuthErrorBanner({ error, onRetry, onSignIn }: AuthErrorBannerPro
   const isEmailInvalid = hasErrorCode(error, 'invalid_request') && !!error.fields?.email;
   return (
     <Banner
+      isAnnounced
       message={isEmailInvalid ? INVALID_EMAIL_MESSAGE : getErrorMessage(error)}
       icon={isConnectionError(error) ? WifiOff : undefined}
       action={getAction()}

@@ -38,7 +38,7 @@ export function AuthLayout({ emblem, title, subtitle, isRoot = false, children }
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  headerless: { paddingTop: spacing.xxl },
+  headerless: { justifyContent: 'center', paddingTop: spacing.xxl },
   column: { width: '100%', maxWidth: FORM_MAX_WIDTH, gap: spacing.md },
   title: { marginTop: spacing.sm },
   subtitle: { marginTop: -spacing.xs, marginBottom: spacing.sm },

@@ -20,5 +20,5 @@ export function PurchaseProblemBanner({ mutation }: PurchaseProblemBannerProps) 
     return null;
   }
   const openHelp = () => navigation.navigate('HelpArticle', { articleId: 'purchase-problems' });
-  return <Banner message={message} action={{ label: 'Get help', onPress: openHelp }} />;
+  return <Banner isAnnounced message={message} action={{ label: 'Get help', onPress: openHelp }} />;
 }

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
@@ -15,15 +16,31 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconComponent;
   action?: { label: string; onPress(): void };
+  /** Reads the message aloud, for the result of the user's own action. iOS has no live regions. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An inline notice with an optional action, such as Retry. */
-export function Banner({ message, tone = 'danger', icon, action, style }: BannerProps) {
+export function Banner({
+  message,
+  tone = 'danger',
+  icon,
+  action,
+  isAnnounced = false,
+  style,
+}: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const isLargeText = useIsLargeText();
   const isProblem = tone === 'danger' || tone === 'warning';
+
+  useEffect(() => {
+    if (isAnnounced) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isAnnounced, message]);
+
   return (
     <View
       style={[
@@ -36,7 +53,7 @@ export function Banner({ message, tone = 'danger', icon, action, style }: Banner
       <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} color={foreground} />
       <Text
         role={isProblem ? 'alert' : undefined}
-        aria-live="polite"
+        aria-live={isAnnounced ? undefined : 'polite'}
         variant="secondary"
         style={styles.message}
       >

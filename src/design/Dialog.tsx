@@ -98,7 +98,7 @@ export function ConfirmDialog({
         },
       ]}
     >
-      {!!error && <Banner message={getErrorMessage(error)} />}
+      {!!error && <Banner isAnnounced message={getErrorMessage(error)} />}
     </Dialog>
   );
 }

@@ -45,6 +45,16 @@ test("Android's back button closes a sheet", async () => {
   expect(screen.queryByRole('heading', { name: 'Actions' })).toBeNull();
 });
 
+test('dragging the heading down closes a sheet', async () => {
+  await renderWithProviders(<ChatActions />);
+  const heading = screen.getByRole('heading', { name: 'Actions' });
+
+  fireEvent(heading, 'responderGrant', { nativeEvent: { pageY: 500 } });
+  fireEvent(heading, 'responderRelease', { nativeEvent: { pageY: 600 } });
+
+  expect(screen.queryByRole('heading', { name: 'Actions' })).toBeNull();
+});
+
 test('onClosed is called once, after the sheet has gone', async () => {
   const onClosed = jest.fn(() => screen.queryByRole('heading', { name: 'Actions' }));
   await renderWithProviders(<ChatActions onClosed={onClosed} />);

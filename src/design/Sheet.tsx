@@ -1,15 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Animated, PanResponder, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
+import { SheetDragArea } from './SheetDragArea';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radii, sizes, spacing } from './tokens';
-
-const SWIPE_DISTANCE = 24;
 
 interface SheetProps extends OverlayProps {
   /** The heading and accessible name. */
@@ -35,10 +34,6 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { onDismiss } = overlayProps;
-  const swipeDown = PanResponder.create({
-    onMoveShouldSetPanResponder: (_event, gesture) => gesture.vy > 0,
-    onPanResponderRelease: (_event, gesture) => gesture.dy > SWIPE_DISTANCE && onDismiss(),
-  });
 
   function renderContent(progress: Animated.Value) {
     const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
@@ -51,7 +46,7 @@ export function Sheet({
           { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] },
         ]}
       >
-        <View {...swipeDown.panHandlers}>
+        <SheetDragArea progress={progress} onDismiss={onDismiss}>
           <View style={styles.handle} />
           {!isTitleHidden && (
             <View style={styles.header}>
@@ -61,7 +56,7 @@ export function Sheet({
               <IconButton icon={X} label="Close" onPress={() => onDismiss()} />
             </View>
           )}
-        </View>
+        </SheetDragArea>
         {isFullHeight ? (
           <View style={[styles.content, styles.fill]}>{children}</View>
         ) : (

@@ -40,7 +40,11 @@ export function RootNavigator() {
           <Stack.Screen
             name="ImageViewer"
             component={ImageViewerScreen}
-            options={{ animation: isReducedMotion ? 'none' : 'fade' }}
+            // From iOS 26 a swipe anywhere goes back, which would take over panning a zoomed image.
+            options={{
+              animation: isReducedMotion ? 'none' : 'fade',
+              fullScreenGestureEnabled: false,
+            }}
           />
           <Stack.Screen
             name="Paywall"

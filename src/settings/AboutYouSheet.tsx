@@ -64,7 +64,7 @@ export function AboutYouSheet({ isVisible, onDismiss }: AboutYouSheetProps) {
         hint={`${length}/${MAX_LENGTH}`}
         error={isTooLong ? `${length}/${MAX_LENGTH}. Shorten it to save.` : undefined}
       />
-      {error && <Banner message={getErrorMessage(error)} />}
+      {error && <Banner isAnnounced message={getErrorMessage(error)} />}
       <ConfirmDialog
         isVisible={isDiscardVisible}
         onDismiss={() => setIsDiscardVisible(false)}
