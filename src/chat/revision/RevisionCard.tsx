@@ -33,6 +33,7 @@ export function RevisionCard({ original, revised }: RevisionCardProps) {
               label={areChangesVisible ? 'Hide changes' : 'Show changes'}
               variant="text"
               isCompact
+              style={styles.toggle}
               onPress={() => setAreChangesVisible(!areChangesVisible)}
             />
           )}
@@ -119,8 +120,8 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
-    marginEnd: -spacing.sm,
   },
+  toggle: { marginHorizontal: -spacing.sm },
   summary: { paddingVertical: spacing.sm },
   text: { lineHeight: LINE_HEIGHT },
   removed: { lineHeight: LINE_HEIGHT, textDecorationLine: 'line-through' },
