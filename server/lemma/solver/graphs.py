@@ -13,13 +13,21 @@ from lemma.solver.verification.evaluation import FLOAT, Function, evaluate_funct
 
 SAMPLE_COUNT = 100
 MAX_COORDINATE = 1e9
+MAX_LABEL_LENGTH = 6
 JUMP_BISECTION_COUNT = 12
 Range = tuple[float, float]
 
 
+def format_label(value: Node, position: float) -> str:
+    text = format_text(value)
+    if len(text) <= MAX_LABEL_LENGTH or abs(position) >= 1000:
+        return text
+    return f"≈ {position:.3g}".replace("-", "−")
+
+
 def plot_equation(equation: Relation, variable: Symbol, roots: dict[Node, float]) -> Graph | None:
     marks = [
-        (x, FLOAT.evaluate_node(equation.right, {variable.name: x}), format_text(root), True)
+        (x, FLOAT.evaluate_node(equation.right, {variable.name: x}), format_label(root, x), True)
         for root, x in roots.items()
     ]
     return plot_sides(list(equation.operands), variable, marks, [])
@@ -33,7 +41,12 @@ def plot_inequality(
     parts = get_components(solutions)
     ends = sorted({end for part in parts for end in (part.inf, part.sup) if end.is_finite})
     marks: list[tuple[float, float | None, str, bool]] = [
-        (float(end), 0.0, format_text(converter.to_fraction_node(end)), end in solutions)
+        (
+            float(end),
+            0.0,
+            format_label(converter.to_fraction_node(end), float(end)),
+            end in solutions,
+        )
         for end in ends
     ]
     return plot_sides(sides, variable, marks, [(float(p.inf), float(p.sup)) for p in parts])
@@ -60,7 +73,9 @@ def plot_sides(
     heights = [trim_outliers([y for segment in s for _, y in segment]) for s in samples]
     if not all(heights):
         return None
-    y_range = pad_heights([0.0, *itertools.chain(*heights), *(point.y for point in points)])
+    limit = find_height_limit(samples, points, x_range)
+    shown = [min(max(y, -limit), limit) for y in itertools.chain(*heights)]
+    y_range = pad_heights([0.0, *shown, *(point.y for point in points)])
     name = "f(y)" if variable.name == "y" else "y"
     curves = [
         create_curve(f"{name} = {format_latex(side)}", segments, x_range, y_range)
@@ -130,6 +145,21 @@ def pad_heights(values: list[float]) -> Range:
     low, high = min(values), max(values)
     margin = (high - low) / 10 or 1.0
     return float(f"{low - margin:.4g}"), float(f"{high + margin:.4g}")
+
+
+def find_height_limit(
+    samples: list[list[list[Range]]], points: list[GraphPoint], x_range: Range
+) -> float:
+    """Bound the heights by those near `points`, so that a steep curve does not flatten them."""
+    if not points:
+        return math.inf
+    margin = (x_range[1] - x_range[0]) / 10
+    low, high = min(p.x for p in points) - margin, max(p.x for p in points) + margin
+    nearby = (
+        trim_outliers([y for segment in segments for x, y in segment if low <= x <= high])
+        for segments in samples
+    )
+    return 3 * max(map(abs, itertools.chain(*nearby)), default=0) or math.inf
 
 
 def trim_outliers(heights: list[float]) -> list[float]:

@@ -17,6 +17,7 @@ class Form(Enum):
     EXPANDED = auto()
     FACTORED = auto()
     PRIME_FACTORS = auto()
+    ROUNDED = auto()
     EXACT_NOTATION = auto()  # As the solver writes it: a decimal, a mixed number and so on.
 
 

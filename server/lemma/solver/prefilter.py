@@ -14,6 +14,10 @@ MATH_HINT = re.compile(
     | \b(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety|hundred|thousand|million)\b
     """
 )
+# Words of stories and general questions, which no instruction uses.
+PROSE_HINT = re.compile(
+    r"(?i)\b(?:why|who|whose|she|they|his|her|their|were|was|had|because|people|best)\b"
+)
 WORD = re.compile(r"(?<![\\\w])(?!sqrt|sin|cos|tan|log)[^\W\d]{3,}")
 
 
@@ -22,5 +26,6 @@ def may_be_problem(text: str) -> bool:
     return (
         len(text) <= MAX_PROBLEM_LENGTH
         and len(WORD.findall(text)) <= MAX_WORD_COUNT
+        and PROSE_HINT.search(text) is None
         and MATH_HINT.search(text) is not None
     )

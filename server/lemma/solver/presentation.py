@@ -129,7 +129,7 @@ def create_exact_answer(answer: Answer) -> ExactAnswer:
     match answer:
         case ValueAnswer(Verbatim()):
             return None
-        case ValueAnswer(value, Form.EXACT_NOTATION):
+        case ValueAnswer(value, Form.EXACT_NOTATION | Form.ROUNDED):
             scale = 100 if contains_call(value, "percent") else 1
             return str(Converter().to_sympy(value) * scale)
         case ValueAnswer(value) | AntiderivativeAnswer(value):

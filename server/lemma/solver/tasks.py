@@ -20,7 +20,7 @@ def solve_problem(text: str) -> Solution | None:
 def check_answer(problem_text: str, answer: str) -> AnswerVerdict:
     try:
         outcome = solve_request(read_request(problem_text))
-        return "correct" if is_answer_correct(outcome.answer, answer) else "incorrect"
+        return "correct" if is_answer_correct(outcome, answer) else "incorrect"
     except UnsupportedProblemError:
         return "unreadable"
 

@@ -22,6 +22,14 @@ def test_keeps_the_roots_inside_the_bounds():
     assert all(graph.y_min < point.y < graph.y_max for point in graph.points)
 
 
+def test_bounds_a_steep_curve_by_its_intersection():
+    assert get_graph("2^x = 1000").y_max < 20_000
+
+
+def test_labels_a_root_with_a_long_formula_by_its_decimal():
+    assert get_graph("2^x = 1000").points[0].label == "≈ 9.97"
+
+
 def test_breaks_a_curve_at_a_pole():
     left, right = get_graph("1/(3x - 1) = 2").curves[0].segments
 

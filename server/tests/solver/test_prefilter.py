@@ -15,5 +15,9 @@ def test_rejects_prose_without_math():
     assert not may_be_problem("Write an email to my landlord about the heating")
 
 
+def test_rejects_a_general_question_with_a_number():
+    assert not may_be_problem("Why did the Western Roman Empire fall in 476?")
+
+
 def test_rejects_long_prose_with_numbers():
-    assert not may_be_problem("She bought 3 apples and then went home. " * 8)
+    assert not may_be_problem("Tom bought 3 apples and then went home. " * 8)

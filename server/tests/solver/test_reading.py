@@ -43,6 +43,7 @@ def test_reads_one_equation_however_it_is_written(text):
         (r"2\frac{1}{2} + 1", r"2\frac{1}{2} + 1"),
         ("two and a half plus one", r"2\frac{1}{2} + 1"),
         ("three hundred and twenty-one plus one", "321 + 1"),
+        ("seven and twenty-one hundredths plus one", r"7\frac{21}{100} + 1"),
         ("one point two five plus one", "1.25 + 1"),
     ],
 )
@@ -58,12 +59,35 @@ def test_reads_numbers_as_people_write_them(text, expected):
         ("6 x 7", r"6 \cdot 7"),
         ("18 : 3", r"18 \div 3"),
         ("sin 30", r"\sin\left(30^\circ\right)"),
+        ("cos 2pi/3", r"\cos\left(\frac{2\pi}{3}\right)"),
+        ("ln 1/2", r"\ln\left(\frac{1}{2}\right)"),
+        ("3:4 = x:20", r"\frac{3}{4} = \frac{x}{20}"),
         ("2^3x = 64", "2^{3x} = 64"),
         ("||-3| - 5|", r"\left|\left|-3\right| - 5\right|"),
     ],
 )
 def test_shows_ambiguous_notation_as_it_was_read(text, expected):
     assert get_reading(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "sin (3pi)/2",
+        "ln 8/3",
+        "derivative of sin x/2",
+        "x^1/2 = 3",
+        "8^2/3",
+        "√9/16",
+        "√4x = 8",
+        "sin(30 + 60)",
+        "5!!",
+        "2 to the x plus 1 equals 16",
+        "x plus 1 over 2 equals 4",
+    ],
+)
+def test_abstains_on_notation_with_two_common_meanings(text):
+    assert solve_problem(text) is None
 
 
 def test_does_not_take_the_numbers_of_equations_for_factors():
@@ -81,7 +105,16 @@ def test_does_not_take_the_numbers_of_equations_for_factors():
         "Solve 3x = 12, then add 5",
         "What is 101 + 11 in binary?",
         "Don't solve 2x = 4, explain what it means",
-        "If f(x) = 2x + 3, find f(4)",
+        "If f(x) = 2x + 3, find g(4)",
+        "Solve 3x = 10 as a decimal",
+        "Factor x^2 - 2 over the reals",
+        "Solve e^x = -1 over the complex numbers",
+        "Solve x^2 = 4. Assume all variables are positive.",
+        "Write 8 * 8 * 8 using exponents",
+        "Find the cube root: 8/27",
+        "Add 2 + 5 and 4 + 4",
+        "£10 - $2",
+        "so 2x = 8?",
         "Write 1/3 as a decimal",
         "80 + 20%",
         "square root of x plus five equals three",
@@ -103,6 +136,7 @@ def test_abstains_unless_the_whole_request_is_understood(text):
         "100%",
         "x = 5",
         "24/7",
+        "what is 9/11?",
         "12/05/2024",
         "2024-05-12",
         "2020-2021",

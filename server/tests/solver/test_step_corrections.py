@@ -92,6 +92,12 @@ def test_allows_for_rounding(step):
         "From 9:30 - 8:00 = 90",
         r"$\sin(30) + 1 = 1.5$",
         "1 = 100 cents",
+        "3 + 4 = 1 week",
+        "9 + 5 = 2 pm",
+        "Day 1 - 5 + 3 = 8",
+        "10 - 15 = 5 dollars short",
+        "6 ÷ 2(1 + 2) = 1",
+        "Substituting gives $3 - 3 = 4$, so the system is inconsistent.",
         "3 * 1/2 = 1 1/2",
     ],
 )

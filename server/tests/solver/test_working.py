@@ -26,6 +26,10 @@ def test_answers_the_first_line():
         "check: 3x + 1 = 10; 3x = 9; x = 3",
         "3x + 1 = 10 => 3x = 9 => x = 3",
         "3x + 1 = 10\n3x = 9\nso x = 3",
+        "3x + 1 = 10 → 3x = 9 → x = 3",
+        "3x + 1 = 10, 3x = 9, x = 3 is that right?",
+        "2x = 6\nx = 3\n2(3) = 6",
+        "x^2 = 5x - 6\n(x - 2)(x - 3) = 0\nx = 2,3",
         "x^2 = 5x - 6\n(x - 2)(x - 3) = 0\nx = 2 or x = 3",
         "x^2 = 5x - 6\n(x - 2)(x - 3) = 0\nx = 2\nx = 3",
         "x^2 - 9 = 0\nx^2 = 9\nx = ±3",
@@ -51,6 +55,7 @@ def test_accepts_correct_working(text):
         "2 + 3 * 4 = 2 + 12 = 15",
         "(x + 3)^2\n= (x + 3)(x + 3)\n= x^2 + 9",
         "3x + 1 = 10\n3x = 9\nx = 9/3 = 4",
+        "sqrt(x + 2) = x\nx + 2 = x^2\nx = 2 or x = -1",
     ],
 )
 def test_marks_a_wrong_last_line(text):
@@ -61,6 +66,16 @@ def test_allows_squaring_and_then_dropping_the_extraneous_root():
     text = "sqrt(x + 2) = x\nx + 2 = x^2\nx = 2 or x = -1\nx = 2"
 
     assert get_verdicts(text) == [GIVEN, FOLLOWS, FOLLOWS, FOLLOWS]
+
+
+def test_allows_cases_on_separate_lines():
+    text = "(x - 2)(x - 3) = 0\nx - 2 = 0\nx = 2\nx - 3 = 0\nx = 3"
+
+    assert get_verdicts(text) == [GIVEN, FOLLOWS, FOLLOWS, FOLLOWS, FOLLOWS]
+
+
+def test_marks_an_inequality_whose_sign_was_not_reversed():
+    assert get_verdicts("-2x > 6\nx > -3") == [GIVEN, FAILS]
 
 
 def test_checks_working_on_a_system():

@@ -177,11 +177,14 @@ class Simplifier:
 
 
 def absorb_sign(node: Node) -> Node:
-    """Treat the minus of -2(x + 1) as part of the factor that is distributed."""
+    """Treat the minus of -2(x + 1) or of -2(-12) as part of the first factor."""
     if isinstance(node, Negation) and isinstance(product := node.operand, Product):
         first, *others = product.operands
         has_brackets = any(isinstance(factor, Sum) for factor in others)
-        if isinstance(first, Number | Symbol) and has_brackets and find_variables(node):
+        is_distributed = (
+            isinstance(first, Number | Symbol) and has_brackets and find_variables(node)
+        )
+        if is_distributed or arithmetic.get_operands(product):
             return Product((Negation(first), *others))
     return node
 

@@ -1,13 +1,12 @@
 """Reads a final answer as a model or a student writes it."""
 
 import re
+from fractions import Fraction
 
-from lemma.solver.algebra.conversion import Expression
-from lemma.solver.algebra.real_sets import REAL_LINE, create_set
 from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.grading.rounding import Side, is_rounding, parse_side
+from lemma.solver.grading.connectives import replace_connectives
 from lemma.solver.reading.normalization import normalize_numbers, normalize_text
-from lemma.solver.reading.segmentation import FUNCTION_RUN, read_formula
+from lemma.solver.reading.segmentation import read_formula
 from lemma.solver.syntax.nodes import (
     Conjunction,
     Constant,
@@ -18,11 +17,12 @@ from lemma.solver.syntax.nodes import (
     find_variables,
     replace_nodes,
 )
-from lemma.solver.verification.evaluation import FLOAT
+from lemma.solver.verification.evaluation import REAL
 
 NO_SOLUTION = re.compile(
     r"(?i)(?:[a-z] ?[∈=] ?)?(?:∅|ø|\{ ?\})|none|empty set"
-    r"|(?:there (?:is|are) )?no (?:real )?(?:solution|root)s?"
+    r"|(?:there (?:is|are) |the \w+ has )?no (?:real )?(?:solution|root)s?"
+    r"|contradiction"
     r"|keine lösung|sin solución|no (?:hay|tiene) solución|(?:pas de|aucune) solution|sem solução"
     r"|nessuna soluzione|нет решений|无解|解なし"
 )
@@ -30,10 +30,13 @@ ALL_NUMBERS = re.compile(
     r"(?i)(?:[a-z] ?∈ ?)?R|(?:all|any|every) (?:real )?(?:numbers?|values?(?: of [a-z])?)|all reals"
     r"|infinitely many(?: solutions)?|identity"
 )
-NEGATIONS = frozenset(["not", "no", "nicht", "pas", "non", "não", "не", "but", "except"])
-AND_WORDS = frozenset(["and", "und", "et", "en", "y", "e", "и", "且", "∧"])
-# A run of Latin letters, a run in another script, or a logical sign.
-WORD = re.compile("[A-Za-zÀ-ÖØ-öø-ɏḀ-ỿ]+|[\u0400-\u1dff\u3001-\ud7af]+|ή|και|[∨∧]")
+LEAD_IN = re.compile(
+    r"(?i)^(?:(?:so|thus|therefore),? )?"
+    r"(?:the (?:final )?(?:answer|result|solution set|solutions?|roots?) (?:is|are):? )?"
+)
+CONSTANT_NOTE = re.compile(
+    r"(?i),? \(?where [ck] is (?:an?|the) (?:arbitrary )?constant(?: of integration)?\)?$"
+)
 APPROXIMATION = re.compile(r"(.*?[^\s(])\s*\(?\s*~([^=~()]*)\)?")
 INTERVAL = re.compile(r"([(\[\]])(.+)[,;](.+)([)\]\[])|\{(.+)\}")
 
@@ -42,7 +45,11 @@ def normalize_answer(text: str) -> str:
     text = re.sub(r"^[\s*_]*(?:(?i:answer)[\s*]*:)?[\s*_]*|[\s*_.]*$", "", text)
     text = re.sub(r"(?<=\d)(?:\\,|\\ )(?=\d{3})", "", text)
     text = normalize_text(text.replace("&", " "))
-    text = re.sub(r"^[\s*]+|[\s*.]+$", "", text)
+    text = re.sub(r"^[\s*]+|[\s*.✅✓✔]+$", "", text)
+    text = CONSTANT_NOTE.sub("", LEAD_IN.sub("", re.sub(r" (?=,)", "", text)))
+    text = re.sub(
+        r"\((?:about|approx(?:imately|\.)?) ", "(~", re.sub(r"^([a-z]) is ", r"\1 = ", text)
+    )
     return re.sub(r"\b([a-z])_[({]?\d(?:, ?\d)?[)}]?", r"\1", text)
 
 
@@ -55,28 +62,6 @@ def split_top_level(text: str, separators: str) -> list[str]:
         else:
             parts[-1] += character
     return [part.strip() for part in parts if part.strip()]
-
-
-def replace_connectives(text: str, variables: list[str]) -> str:
-    """Replace each word between two formulas, in any language, by "&" for "and" or by ";"."""
-
-    def replace_word(match: re.Match[str]) -> str:
-        word, before, after = match[0], match.string[: match.start()], match.string[match.end() :]
-        is_spaced = re.search(r"[\w)\]}|],?\s+$", before) and re.match(r"\s+[-\w(±]", after)
-        # Spanish "o" and "y", Italian "e" and Polish "i" stand directly before a new relation.
-        is_letter = len(word) == 1 and is_spaced and re.match(r"\s+[a-z] ?[=<>]", after)
-        if is_formula_word(word, variables) and not is_letter:
-            return word
-        if not (before.strip() and after.strip()) or word.lower() in NEGATIONS:
-            raise UnsupportedProblemError(f"word {word!r} does not join two formulas")
-        return " & " if word.lower() in AND_WORDS else " ; "
-
-    return WORD.sub(replace_word, text)
-
-
-def is_formula_word(word: str, variables: list[str]) -> bool:
-    is_product = len(word) == 1 or set(word) <= {*variables, "e", "i"}
-    return word.isascii() and (is_product or FUNCTION_RUN.fullmatch(word) is not None)
 
 
 def parse_item(text: str, variables: list[str]) -> Node:
@@ -92,15 +77,14 @@ def parse_item(text: str, variables: list[str]) -> Node:
 
 
 def require_rounding(exact: Node, decimal_text: str) -> None:
-    value = None if find_variables(exact) else FLOAT.evaluate_node(exact)
-    decimal = parse_side(decimal_text)
-    if (
-        value is None
-        or value.imag
-        or not decimal
-        or not is_rounding(Side("", exact, value), decimal)
-    ):
-        raise UnsupportedProblemError(f"text {decimal_text!r} does not approximate {exact}")
+    """Require that `decimal_text` is `exact`, rounded or truncated."""
+    value = None if find_variables(exact) else REAL.evaluate_node(exact)
+    decimal = re.fullmatch(r"[-+]?\d+(?:\.(\d+))?", decimal_text.replace(" ", ""))
+    if value is not None and not value.imag and decimal:
+        scale = 10 ** len(decimal[1] or "")
+        if Fraction(decimal[0]) * scale in (round(value * scale), int(value * scale)):
+            return
+    raise UnsupportedProblemError(f"text {decimal_text!r} does not approximate {exact}")
 
 
 def read_items(text: str, variables: list[str], splits_commas: bool) -> list[Node]:
@@ -108,30 +92,31 @@ def read_items(text: str, variables: list[str], splits_commas: bool) -> list[Nod
     text = re.sub(r"^(?:[A-Za-z] ?[∈=] ?)?\{(.*)\}$", r"\1", text, flags=re.DOTALL)
     if not splits_commas:
         text = re.sub(r"(?<=\d),(?=\d)", "\0", text)
-    parts = split_top_level(replace_connectives(text, variables), ",;&\n")
+    text = replace_connectives(text, variables)
+    text = re.sub(r"(=[^=]*[\d)]) +(?=[a-z] ?=)", r"\1; ", text)  # "x = 1 \\quad x = 4"
+    parts = split_top_level(text, ",;&∨\n")
     signed = [part.replace("±", sign) for part in parts for sign in ("+-" if "±" in part else "+")]
     return [parse_item(part.replace("\0", ","), variables) for part in signed]
 
 
-def read_real_set(text: str, variable: Symbol) -> Expression:
+def read_statement(text: str, variable: Symbol) -> Node:
+    """Read inequalities or intervals as a statement about `variable`."""
     if ALL_NUMBERS.fullmatch(text):
-        return REAL_LINE
+        return Conjunction(())
     if NO_SOLUTION.fullmatch(text):
-        return create_set(Disjunction(()), variable)
+        return Disjunction(())
     text = re.sub(rf"^\{{ ?{variable.name} ?[|:](.*)\}}$", r"\1", text)
     names = [variable.name]
     if re.search("[<>]|!=", text):
-        alternatives = split_top_level(replace_connectives(text, names), ",;\n")
+        alternatives = split_top_level(replace_connectives(text, names), ",;∨\n")
         conjunctions = (
             Conjunction(tuple(parse_item(part, names) for part in alternative.split("&")))
             for alternative in alternatives
         )
-        return create_set(Disjunction(tuple(conjunctions)), variable)
-    text = re.sub(r"(?i)\b(?:inf(?:inity)?|oo)\b", "∞", re.sub(r"^[A-Za-z] ?∈ ?", "", text))
+        return Disjunction(tuple(conjunctions))
+    text = re.sub(r"(?i)\b(?:inf(?:inity)?|oo)\b", "∞", re.sub(rf"^{variable.name} ?∈ ?", "", text))
     parts = re.split(r"∪|(?<=[)\]}]) ?(?:U|u|or) ?(?=[(\[{])", text)
-    return create_set(
-        Disjunction(tuple(read_interval(p.strip(), variable) for p in parts)), variable
-    )
+    return Disjunction(tuple(read_interval(part.strip(), variable) for part in parts))
 
 
 def read_interval(text: str, variable: Symbol) -> Node:
@@ -141,6 +126,8 @@ def read_interval(text: str, variable: Symbol) -> Node:
         if not isinstance(item, Relation):
             raise UnsupportedProblemError(f"text {text!r} is not an interval")
         return item
+    if re.search(r"^\[ ?-?∞|∞ ?\]$", text):
+        raise UnsupportedProblemError(f"interval {text!r} includes infinity")
     if match[5]:
         return Relation((variable, parse_item(match[5], [])), ("=",))
     operators = ("<=" if match[1] == "[" else "<", "<=" if match[4] == "]" else "<")

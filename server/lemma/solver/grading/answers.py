@@ -1,21 +1,25 @@
 """Compares a written final answer with the solver's."""
 
+import contextlib
 import re
 
+from lemma.solver.algebra.real_sets import create_set
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.grading.answer_reading import (
     NO_SOLUTION,
     normalize_answer,
     parse_item,
     read_items,
-    read_real_set,
+    read_statement,
     split_top_level,
 )
-from lemma.solver.grading.forms import has_form
+from lemma.solver.grading.connectives import replace_connectives
+from lemma.solver.grading.forms import has_form, has_pending_arithmetic
 from lemma.solver.outcome import (
     Answer,
     AntiderivativeAnswer,
     Form,
+    Outcome,
     RealSetAnswer,
     RootsAnswer,
     SystemAnswer,
@@ -30,15 +34,24 @@ from lemma.solver.syntax.nodes import (
     Symbol,
     Verbatim,
     contains_node,
+    create_sum,
     find_variables,
     get_terms,
-    replace_nodes,
     split_sign,
+    walk_tree,
 )
 from lemma.solver.syntax.numbers import get_rational
 from lemma.solver.verification.calculus import have_equal_derivatives
 from lemma.solver.verification.comparison import are_equivalent
+from lemma.solver.verification.evaluation import REAL
 
+# One answer in two notations: "1/2 or 0.5", "x < 3, i.e. (-∞, 3)" or "no solution (contradiction)".
+RESTATEMENT = re.compile(
+    r"(.+?)[,;]? (?:(?:or|i\.e\.,?|that is,?) (.+)|\((?:(?:or|i\.e\.,?) )?(.+)\))"
+)
+RESTRICTION = re.compile(
+    r"(?P<value>.+?)[,;]? \(?(?:(?:for|where|if|provided) )?(?P<exclusions>[a-z] ?!=[^()]+)\)?"
+)
 NO_LIMIT = re.compile(r"(?i)(?:the limit )?does ?n[o']t exist|dne|no limit")
 QUANTITY = re.compile(r"(?s)((?:[-+\d\s.,/()*^{}]|pi(?![a-z]))*)(.*)")
 VALUE_LABEL = re.compile(
@@ -47,9 +60,37 @@ VALUE_LABEL = re.compile(
 )
 
 
-def is_answer_correct(answer: Answer, text: str) -> bool:
-    """Raise `UnsupportedProblemError` if `text` cannot be read as an answer of this type."""
+def is_answer_correct(outcome: Outcome, text: str) -> bool:
+    """Raise `UnsupportedProblemError` if `text` cannot be read as an answer to the problem."""
     text = normalize_answer(text)
+    if isinstance(outcome.answer, ValueAnswer) and (restricted := RESTRICTION.fullmatch(text)):
+        text = restricted["value"]
+        if not are_values_excluded(outcome.problem, restricted["exclusions"]):
+            return False
+    if restated := RESTATEMENT.fullmatch(text):
+        first, second = filter(None, restated.groups())
+        with contextlib.suppress(UnsupportedProblemError):
+            if first != second and all(matches_answer(outcome.answer, t) for t in (first, second)):
+                return True
+    return matches_answer(outcome.answer, text)
+
+
+def are_values_excluded(problem: Node, text: str) -> bool:
+    """Return whether `problem` is undefined at each value in a list such as "x != 0, 3"."""
+    names = find_variables(problem)
+    if len(names) != 1:
+        raise UnsupportedProblemError(f"exclusions {text!r} need a problem in one variable")
+    items = read_items(text.replace("!=", "="), names, splits_commas=True)
+    values = [value for item in items for value in get_written_values(item, Symbol(names[0]))]
+    points = [
+        {names[0]: REAL.evaluate_node(value)} for value in values if not find_variables(value)
+    ]
+    return len(points) == len(values) and all(
+        REAL.evaluate_node(problem, p) is None for p in points
+    )
+
+
+def matches_answer(answer: Answer, text: str) -> bool:
     if not text:
         raise UnsupportedProblemError("the answer is empty")
     match answer:
@@ -62,8 +103,18 @@ def is_answer_correct(answer: Answer, text: str) -> bool:
         case SystemAnswer():
             return is_system_correct(answer, text)
     assert isinstance(answer, RealSetAnswer)
-    difference = read_real_set(text, answer.variable).symmetric_difference(answer.solutions)
-    return bool(difference.is_empty)
+    return is_real_set_correct(answer, text)
+
+
+def is_real_set_correct(answer: RealSetAnswer, text: str) -> bool:
+    statement = read_statement(text, answer.variable)
+    if not create_set(statement, answer.variable).symmetric_difference(answer.solutions).is_empty:
+        return False
+    relations = (node for node in walk_tree(statement) if isinstance(node, Relation))
+    sides = {side for relation in relations for side in relation.operands} - {answer.variable}
+    bounds = [side for side in sides if not contains_node(side, Constant("oo"))]
+    is_minimal = len(bounds) <= len(answer.solutions.boundary)
+    return is_minimal and not any(map(has_pending_arithmetic, bounds))
 
 
 def get_written_values(item: Node, allowed_label: Node | None = None) -> tuple[Node, ...]:
@@ -79,7 +130,9 @@ def is_value_correct(answer: ValueAnswer, text: str) -> bool:
     expected = answer.value
     if isinstance(expected, Verbatim) or NO_LIMIT.fullmatch(text):
         return isinstance(expected, Verbatim) and NO_LIMIT.fullmatch(text) is not None
-    text = VALUE_LABEL.sub("", text)
+    text = VALUE_LABEL.sub("", text).replace(" percent", "%").replace("% of ", "% * ")
+    if answer.form is Form.ROUNDED:
+        text = text.rpartition("~")[2]
     if answer.unit:
         text, unit = split_unit(text)
         expected_unit = split_unit(normalize_answer(f"1{answer.unit.text}"))[1]
@@ -108,15 +161,17 @@ def is_antiderivative_correct(answer: AntiderivativeAnswer, text: str) -> bool:
     variables = find_variables(answer.value, answer.variable)
     written = parse_item(VALUE_LABEL.sub("", text), variables)
     constants = [Symbol(name) for name in "CcKk" if name not in variables]
-    has_constant = any(split_sign(term)[1] in constants for term in get_terms(written))
-    value = replace_nodes(written, dict.fromkeys(constants, ZERO))
+    terms = [term for term in get_terms(written) if split_sign(term)[1] not in constants]
+    has_constant = len(terms) == len(get_terms(written)) - 1
+    value = create_sum(terms)
     return has_constant and have_equal_derivatives(answer.value, value, answer.variable.name)
 
 
 def is_same_root(expected: Node, values: tuple[Node, ...]) -> bool:
     form = Form.ANY if get_rational(expected) is None else Form.SIMPLIFIED
     return all(are_equivalent(expected, value) for value in values) and any(
-        has_form(value, expected, form) for value in values
+        value == expected or (has_form(value, expected, form) and not has_pending_arithmetic(value))
+        for value in values
     )
 
 
@@ -138,7 +193,7 @@ def is_system_correct(answer: SystemAnswer, text: str) -> bool:
     if NO_SOLUTION.fullmatch(text):
         return False
     names = sorted(answer.values)
-    ordered_tuple = re.fullmatch(r"(?:\(([a-z, ]+)\) ?= ?)?\((.*[,;].*)\)", text)
+    ordered_tuple = re.fullmatch(r"(?:\(([a-z, ]+)\) ?= ?)?\{?\((.*[,;].*)\)\}?", text)
     if ordered_tuple:
         labels = re.findall("[a-z]", ordered_tuple[1] or "") or names
         parts = split_top_level(ordered_tuple[2], ";" if ";" in text else ",")
@@ -147,6 +202,8 @@ def is_system_correct(answer: SystemAnswer, text: str) -> bool:
         text = "; ".join(f"{label} = {part}" for label, part in zip(labels, parts, strict=True))
     elif "=" not in text and len(answer.requested) == 1:
         text = f"{answer.requested[0]} = {text}"
+    if "∨" in replace_connectives(text, names):
+        return False
     given = set()
     for item in read_items(text, names, splits_commas=False):
         label = item.children[0] if isinstance(item, Relation) else None

@@ -35,10 +35,13 @@ MATH_SPAN = re.compile(
 ARITHMETIC = re.compile(r"(?:(?<=\d) x (?=\d)|[-+*/÷^=~(){}\d .%]|sqrt)+")
 # In such an answer, a false equality may be deliberate, or true in another number system.
 EXCEPTIONAL_CONTEXT = re.compile(
-    r"(?i)\bmod|binary|hexadec|octal|\bbase[ -]\d|boolean|\bxor\b|clock|≡|\\equiv"
+    r"(?i)\bmod|binary|hexadec|octal|\bbase[ -](?:\d|two|eight|sixteen)"
+    r"|boolean|\bxor\b|clock|≡|\\equiv"
 )
 EXCEPTIONAL_STEP = re.compile(
     r"(?i)false|wrong|incorrect|mistake|error|contradict|impossible|absurd|reject|extraneous|remainder"
+    r"|fail|unequal|inconsistent|discard|untrue|invalid|should be|instead|wrote|claim"
+    r"|\b(?:loss|short|decrease|deficit|owes?)\b"  # Such a result may omit its minus sign.
     r"|\b(?:not|no|never|if|whether|suppose|assume|check\w*|test\w*|try|nicht|pas|falsch|falso|faux)\b"
     r"|n't|[?≠✗✘❌]|\\neq?\b"
 )
@@ -47,14 +50,18 @@ OPERATOR_BEFORE = re.compile(
     r"""(?ix)(?:
       [^\s:,;.] | \d[,.:]                                       # attached to it
     | \b(?:of|times|plus|minus|by|over|from|twice|half|log|ln|sin|cos|tan|pi|[b-hj-z])\ +
+    | \b(?:sum|average|mean|day|week|month|year|case|part|option)\ +
     | \d\W{0,2}\ ?(?:[a-z/]+\ ){1,3}(?<!and\ )(?<!so\ )(?<!then\ )   # a quantity with its unit
     )$"""
 )
+# "3 + 4 = 1 week" changes the unit.
+SINGLE_UNIT = re.compile(r"= ?1 (?!and|so|then)[A-Za-z]{2}")
 OPERATOR_AFTER = re.compile(
     r"""(?ix)
       [^\s,.;:] | [,:]\d                                        # attached to it
     | \ (?:hundred|thousand|million|billion|trillion|dozen|percent|cents?|and\ a|times|plus|minus
-          |over|squared|cubed|half|halves|thirds?|quarters?|\w+ths?|pi|[a-z])\b
+          |over|squared|cubed|half|halves|thirds?|quarters?|\w+ths?|pi|[a-z]
+          |lakhs?|crores?|[ap]m|o'clock|degrees)\b
     | \ [^\d=,.;]{1,20}\d                                       # "2 hours 15 minutes"
     """
 )
@@ -105,13 +112,16 @@ def find_equality_chains(text: str) -> Iterator[list[str]]:
             formula = match[0].strip(" .")
             start = match.start() + match[0].find(formula)
             before, after = prose[:start], prose[start + len(formula) :]
-            if not (OPERATOR_BEFORE.search(before) or OPERATOR_AFTER.match(after)):
+            is_partial = OPERATOR_BEFORE.search(before) or OPERATOR_AFTER.match(after)
+            if not is_partial and not SINGLE_UNIT.search(formula + after[:6]):
                 yield from (sentence.split("=") for sentence in formula.split(". "))
 
 
 def normalize_line(text: str) -> str:
     """Return nothing for a line whose numbers could be read in two ways."""
     if re.search(r"\d\.\d{3}\b.*\d,\d|\d,\d.*\d\.\d{3}\b|\.\.\.|…", text):
+        return ""
+    if re.search(r"[/÷] ?[\d.]+ ?\(|\d-\d+/\d", text):  # 6 ÷ 2(1 + 2), and 2-1/2 for 2½
         return ""
     try:
         return normalize_numbers(

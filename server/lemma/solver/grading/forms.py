@@ -8,6 +8,8 @@ from lemma.solver.algebra.conversion import Converter
 from lemma.solver.algebra.quotients import has_square_root
 from lemma.solver.outcome import Form
 from lemma.solver.syntax.nodes import (
+    Call,
+    Constant,
     Negation,
     Node,
     Number,
@@ -24,6 +26,7 @@ from lemma.solver.syntax.nodes import (
     walk_tree,
 )
 from lemma.solver.syntax.numbers import get_integer, get_rational
+from lemma.solver.verification.evaluation import ANGLE_FUNCTIONS
 
 CONVERTER = Converter()
 
@@ -33,11 +36,13 @@ def has_form(written: Node, expected: Node, form: Form) -> bool:
     if form is Form.ANY or written == expected:
         return True
     if form is Form.FACTORED:
-        return is_factored(written)
+        return is_factored(written) and has_fractional_term(written) <= has_fractional_term(
+            expected
+        )
     if form is Form.PRIME_FACTORS:
         bases = (f.base if isinstance(f, Power) else f for f in get_factors(written))
         return all(sympy.isprime(get_integer(base) or 1) for base in bases)
-    if form is Form.EXACT_NOTATION:
+    if form in (Form.EXACT_NOTATION, Form.ROUNDED):
         is_same_kind = type(split_sign(written)[1]) is type(split_sign(expected)[1])
         return is_same_kind and list_numbers(written) == list_numbers(expected)
     if get_rational(expected) is not None:
@@ -62,11 +67,28 @@ def is_reduced_number(node: Node) -> bool:
     return isinstance(node, Number)
 
 
+def has_pending_arithmetic(node: Node) -> bool:
+    """Return whether a part of `node`, such as 6/2 or 2³, works out to a plainer number."""
+    if is_reduced_number(node) or not node.children:
+        return False
+    is_arithmetic = not any(isinstance(part, Symbol | Constant | Call) for part in walk_tree(node))
+    if is_arithmetic and CONVERTER.to_sympy(node).is_Rational:
+        return True
+    return any(map(has_pending_arithmetic, node.children))
+
+
+def has_fractional_term(node: Node) -> bool:
+    sums = (CONVERTER.to_sympy(part) for part in walk_tree(node) if isinstance(part, Sum))
+    return any(value.as_content_primitive()[0].q > 1 for value in sums)
+
+
 def is_factored(node: Node) -> bool:
+    if isinstance(node, Quotient) and find_variables(node.denominator):
+        return False
     if isinstance(node, Negation | Product | Power | Quotient):
         return all(map(is_factored, node.children))
     if not isinstance(node, Sum):
-        return True
+        return not isinstance(node, Call)
     polynomial = sympy.expand(CONVERTER.to_sympy(node))
     if not find_variables(node):
         return False
@@ -87,11 +109,10 @@ def is_simplified(written: Node, expected: Node) -> bool:
     """Accept a form that is no larger than the solver's, or than a standard rewrite of it."""
     if has_root_denominator(written) and not has_root_denominator(expected):
         return False
-    for node in walk_tree(written):
-        if get_rational(node) is not None and not is_reduced_number(node):
-            return False
-        if has_like_operands(node):
-            return False
+    if has_pending_arithmetic(written) or any(map(has_like_operands, walk_tree(written))):
+        return False
+    if count_unapplied_operations(written) > count_unapplied_operations(expected):
+        return False
     value = CONVERTER.to_sympy(expected)
     rewrites = [sympy.expand(value), sympy.together(value)]
     references = [expected, *map(Converter(root_notation="radicals").to_node, rewrites)]
@@ -115,6 +136,19 @@ def is_simplified(written: Node, expected: Node) -> bool:
         size[0] - allowance <= limit[0] and size[1] <= limit[1]
         for limit in map(measure_size, references)
     )
+
+
+def count_unapplied_operations(node: Node) -> int:
+    """Count the operations that a simplified form has applied: (2x)³, x⁻², 50^½ and sin 60°."""
+
+    def is_unapplied(part: Node) -> bool:
+        if not isinstance(part, Power):
+            return is_call(part, *ANGLE_FUNCTIONS) and not find_variables(part)
+        is_compound = isinstance(part.base, Negation | Product | Quotient | Power)
+        is_numeric = isinstance(part.base, Number) and not find_variables(part)
+        return is_compound or is_numeric or isinstance(part.exponent, Negation)
+
+    return sum(map(is_unapplied, walk_tree(node)))
 
 
 def has_root_denominator(node: Node) -> bool:

@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from fractions import Fraction
 
 from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.reading.interpretation import TRIGONOMETRIC_FUNCTIONS
 from lemma.solver.reading.segmentation import read_formula
 from lemma.solver.syntax.nodes import (
+    TRIGONOMETRIC_FUNCTIONS,
     Node,
     Number,
     Quotient,

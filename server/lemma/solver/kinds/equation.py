@@ -10,11 +10,13 @@ from lemma.solver.equations.rational import find_denominators
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.graphs import plot_equation
 from lemma.solver.outcome import Outcome, RealSetAnswer, RootsAnswer
+from lemma.solver.reading.request import Option
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
     ALL_NUMBERS,
     Conjunction,
     Node,
+    Number,
     Relation,
     contains_call,
     create_disjunction,
@@ -22,6 +24,7 @@ from lemma.solver.syntax.nodes import (
     find_variables,
     get_alternatives,
     replace_nodes,
+    split_sign,
 )
 from lemma.solver.verification.comparison import (
     are_equivalent,
@@ -39,6 +42,8 @@ def is_polynomial(relation: Node, context: Context) -> bool:
 
 def solve_equation(equation: Relation, conditions: tuple[Node, ...], context: Context) -> Outcome:
     """Solve `equation`, keeping only the solutions that meet the inequalities in `conditions`."""
+    if Option.COMPLEX in context.options and find_kernels(equation, context):
+        raise UnsupportedProblemError("only polynomial and rational equations have complex roots")
     derivation = Derivation(equation)
     derivation.add_steps(derive_solutions(equation, context))
     if ALL_NUMBERS in get_alternatives(derivation.current):
@@ -54,6 +59,9 @@ def solve_equation(equation: Relation, conditions: tuple[Node, ...], context: Co
         roots = {r: v for r, v in roots.items() if not v.imag and holds({context.variable.name: v})}
         reason = f"Keep the solutions with {format_inline(condition)}."
         derivation.add_step(reason, create_solution_statement(roots, context))
+    is_decimal = all(isinstance(split_sign(root)[1], Number) for root in roots)
+    if Option.DECIMAL in context.options and not is_decimal:
+        raise UnsupportedProblemError("a root has no terminating decimal")
     real_roots = {root: float(value.real) for root, value in roots.items() if not value.imag}
     return Outcome(
         Conjunction((equation, *conditions)) if conditions else equation,

@@ -14,9 +14,9 @@ from lemma.solver.algebra.simplifier import Simplifier
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.kinds.number_formats import apply_format
 from lemma.solver.outcome import Form, Outcome, ValueAnswer
-from lemma.solver.reading.interpretation import TRIGONOMETRIC_FUNCTIONS
 from lemma.solver.reading.request import FORMAT_OPTIONS, Option, Request, Task
 from lemma.solver.syntax.nodes import (
+    TRIGONOMETRIC_FUNCTIONS,
     Call,
     Constant,
     Node,
@@ -58,7 +58,7 @@ def simplify_expression(request: Request) -> Outcome:
     if not has_variables and COMPLEX.evaluate_node(problem) is None:
         raise UnsupportedProblemError("the expression is undefined or too large")
     if has_variables and (contains_call(problem, "ln", "log") or options & FORMAT_OPTIONS):
-        raise UnsupportedProblemError("the wanted form of the expression is not supported")
+        raise UnsupportedProblemError("the expected form of the expression is not supported")
     derivation = Derivation(problem)
     derivation.add_steps(derive_simplification(problem, request.task, options))
     is_positive = Option.POSITIVE in options or has_variable_exponent(problem)
@@ -136,7 +136,7 @@ def derive_simplification(problem: Node, task: Task, options: frozenset[Option])
     if isinstance(problem, Sum) and (combined := combine_logarithms(problem)):
         derivation.add_step(LOGARITHM_RULES, combined)
     derivation.apply_deriver(Simplifier(converter, splits).derive_steps)
-    if find_variables(problem) and contains_call(problem, *TRIGONOMETRIC_FUNCTIONS):
+    if contains_call(derivation.current, *TRIGONOMETRIC_FUNCTIONS):
         value = converter.to_sympy(derivation.current)
         if task is Task.EXPAND:
             raise UnsupportedProblemError("expanding trigonometric functions is not supported")

@@ -9,6 +9,7 @@ from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.kinds.expression import simplify_expression
 from lemma.solver.outcome import Form, Outcome, ValueAnswer
 from lemma.solver.presentation import create_list_node
+from lemma.solver.reading.interpretation import mark_degrees
 from lemma.solver.reading.request import Request, Task
 from lemma.solver.syntax.latex import format_inline, format_latex
 from lemma.solver.syntax.nodes import (
@@ -19,11 +20,13 @@ from lemma.solver.syntax.nodes import (
     Relation,
     Symbol,
     Verbatim,
+    apply_sign,
     create_call,
     create_relation,
     find_variables,
     split_sign,
     substitute_values,
+    transform_tree,
 )
 from lemma.solver.syntax.numbers import create_number, get_integer, get_rational, round_half_up
 from lemma.solver.verification.comparison import are_equivalent, require_verified
@@ -96,14 +99,12 @@ def round_number(request: Request) -> Outcome:
     require_verified(error < 0.5 + 1e-15, "the rounded value is too far away")
     digit = int(abs(precise) / unit * 10) % 10
     direction = "$5$ or more, so round up" if digit >= 5 else "less than $5$, so round down"
-    result = create_number(rounded, prefers_decimal=True)
+    result = apply_sign(-1 if rounded < 0 else 1, Number(abs(rounded), max(place_count, 0)))
     derivation.add_step(f"The first digit to drop is ${digit}$. It is {direction}.", result)
     unit_formula = format_latex(create_number(unit, prefers_decimal=True))
     problem = Verbatim(rf"{format_latex(body)} \text{{ to the nearest }} {unit_formula}", "")
     verification = "The value was computed a second way, and no other rounded number is nearer."
-    return Outcome(
-        problem, derivation.rewrites, ValueAnswer(result, Form.EXACT_NOTATION), verification
-    )
+    return Outcome(problem, derivation.rewrites, ValueAnswer(result, Form.ROUNDED), verification)
 
 
 def evaluate_at_values(request: Request) -> Outcome:
@@ -112,7 +113,7 @@ def evaluate_at_values(request: Request) -> Outcome:
     are_assignments = len(values) == len(assignments) and not find_variables(*values.values())
     if not are_assignments or set(values) != set(map(Symbol, find_variables(body))):
         raise UnsupportedProblemError("the conditions do not give one number for each variable")
-    substituted = substitute_values(body, values)
+    substituted = transform_tree(substitute_values(body, values), mark_degrees)
     outcome = simplify_expression(Request(Task.SIMPLIFY, (substituted,), options=request.options))
     listed = " and ".join(map(format_inline, assignments))
     conditions = format_latex(create_list_node(assignments))

@@ -38,6 +38,8 @@ def solve_relations(request: Request) -> Outcome:
     equations = [f for f in formulas if isinstance(f, Relation) and f.is_equation]
     inequalities = tuple(formula for formula in formulas if formula not in equations)
     context = create_context((*request.variables, *names)[0], formulas, request.options)
+    if Option.COMPLEX in request.options and inequalities:
+        raise UnsupportedProblemError("complex numbers have no order")
     if len(equations) > 1 and not inequalities:
         return require_steps(solve_system(equations, request.variables, context))
     if len(equations) == 1 and len(request.variables or names) == 1:

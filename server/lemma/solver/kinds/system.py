@@ -133,8 +133,8 @@ class SystemDerivation:
         options = self.context.options
         pivot, symbol = self.choose_pivot(equations)
         variable = Symbol(symbol.name)
-        is_isolated = variable in pivot.operands or len(find_variables(pivot)) == 1
-        if Option.SUBSTITUTION in options or (is_isolated and Option.ELIMINATION not in options):
+        is_isolated = variable in pivot.operands and Option.ELIMINATION not in options
+        if Option.SUBSTITUTION in options or is_isolated or len(find_variables(pivot)) == 1:
             others = [equation for equation in equations if equation is not pivot]
             label = f"Solve {format_inline(pivot)} for {format_inline(variable)}."
             solved = self.isolate_variable(pivot, variable, label)

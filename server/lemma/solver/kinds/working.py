@@ -36,7 +36,7 @@ from lemma.solver.syntax.nodes import (
     split_sign,
     walk_tree,
 )
-from lemma.solver.syntax.numbers import count_decimal_places
+from lemma.solver.syntax.numbers import count_decimal_places, get_rational
 from lemma.solver.verification.comparison import are_equivalent, compile_statement
 
 MAX_LINE_COUNT = 20
@@ -55,7 +55,8 @@ def check_working(request: Request) -> Outcome:
         if isinstance(outcome.answer, RootsAnswer) and len(outcome.answer.roots) > 1:
             lines = merge_solution_lines(lines)
         verdicts = check_statements(lines, create_context(names[0], tuple(lines), frozenset()))
-    if Option.UNREQUESTED in request.options and not any(verdicts) and not is_solved(lines[-1]):
+    is_doubtful = Option.UNREQUESTED in request.options and not any(verdicts)
+    if is_doubtful and not is_attempted_answer(lines[-1], outcome):
         raise UnsupportedProblemError("the lines are unrelated, so they are separate problems")
     given_count = len(lines) - len(verdicts)
     line_verdicts = [
@@ -122,21 +123,49 @@ def find_equation_set(equation: Relation, context: Context) -> Expression:
 
 
 def check_statements(lines: list[Node], context: Context) -> list[bool]:
-    """A line follows if it has the solutions of the line before, with three exceptions."""
     sets = [find_solution_set(line, context) for line in lines]
     verdicts: list[bool] = []
-    for index, (previous, current) in enumerate(itertools.pairwise(sets)):
-        line = lines[index + 1]
-        if previous == current:
-            verdicts.append(True)
+    for index, (previous, current) in enumerate(itertools.pairwise(sets), start=1):
+        line = lines[index]
+        if previous == current or is_case(sets, index):
+            follows = True
+        elif not find_variables(line):  # It may substitute the solution to test it.
+            follows = is_solved(lines[index - 1]) and not current.is_empty
         elif current.is_subset(previous):  # It may drop the extraneous roots.
-            verdicts.append(current == sets[0] and all(verdicts))
+            follows = current == sets[0] and all(verdicts)
         elif previous.is_subset(current):  # Squaring or clearing a denominator may add roots.
-            verdicts.append(is_clearing(lines[index], line, context))
+            follows = is_clearing(lines[index - 1], line, context)
         else:  # It may round the only root.
             has_one_root = is_solved(line) and previous.is_FiniteSet and len(previous) == 1
-            verdicts.append(has_one_root and is_rounding_of(line.children[1], previous.args[0]))
+            follows = has_one_root and is_rounding_of(line.children[1], previous.args[0])
+        verdicts.append(follows)
+    is_finished = all(map(is_solved, get_alternatives(lines[-1])))
+    keeps_extraneous_root = sets[0].is_subset(sets[-1]) and sets[0] != sets[-1]
+    if all(verdicts) and is_finished and keeps_extraneous_root:
+        verdicts[-1] = False
     return verdicts
+
+
+def is_case(sets: list[Expression], index: int) -> bool:
+    """Return whether line `index` is one of several cases that together cover an earlier line."""
+    if sets[index].is_empty:
+        return False
+    for start, whole in enumerate(sets[:index], start=1):
+        cases = [part for part in sets[start:] if part != whole and part.is_subset(whole)]
+        if sets[index].is_subset(whole) and sympy.Union(*cases) == whole:
+            return True
+    return False
+
+
+def is_attempted_answer(line: Node, outcome: Outcome) -> bool:
+    """Return whether `line` gives a value, or the right bound with perhaps the wrong sign."""
+    if not isinstance(outcome.answer, RealSetAnswer) or is_solved(line):
+        return is_solved(line)
+    bounds = (
+        Converter().to_sympy(side) for side in line.children if get_rational(side) is not None
+    )
+    is_isolated = outcome.answer.variable in line.children
+    return is_isolated and set(bounds) == set(outcome.answer.solutions.boundary)
 
 
 def is_clearing(previous: Node, line: Node, context: Context) -> bool:

@@ -37,7 +37,7 @@ METHOD_MODIFIER = match_any(
 METHOD_CLAUSE = re.compile(
     rf"\b(?:by |using |use |via |through |with )(?:{METHOD_MODIFIER}|{METHOD_NOUN})*"
     rf"(?:{METHOD_NOUN}|choice )(?:to (?=solve|calc|find|eval|simp|exp|fact|mul|div)"
-    r"|(?:where|if|as) (?:necessary|needed) )?"
+    r"|(?:where|if|as) (?:necessary|needed) |on (?=R))?"
 )
 USE_TO_CLAUSE = re.compile(
     rf"\buse (?:{METHOD_MODIFIER}|{METHOD_NOUN})+?to (?=solve|calc|find|eval|simp|exp|fact|mul|div)"
@@ -50,6 +50,7 @@ METHOD_OPTIONS = {
     r"substitution": Option.SUBSTITUTION,
     r"elimination|addition": Option.ELIMINATION,
     r"definition": Option.DEFINITION,
+    r"distributive": Option.SIMPLEST_FORM,
     r"(?:long|synthetic) division": Option.DIVISION,
 }
 
@@ -76,9 +77,10 @@ CLAUSES: list[tuple[str, Option | None]] = [
     (rf"{FORMAT_PREFIX}(?:simplified )?complex number ", Option.COMPLEX),
     (
         rf"{FORMAT_PREFIX}(?:(?:its )?(?:simplest|simplified|exact|lowest) (?:radical )?"
-        r"(?:form|terms) |set notation |inequality signs |positive exponents (?:only )?)",
-        None,
+        r"(?:form|terms) |positive exponents (?:only )?)",
+        Option.SIMPLEST_FORM,
     ),
+    (rf"{FORMAT_PREFIX}(?:set notation|inequality signs) ", None),
     (rf"(?:and )?{WRITE}{ANSWER}in standard form ", Option.COMPLEX),
     (r"(?:and )?(?:give|write) exact (?:value|answer)s? ", None),
     (r"(?:over|in) (?:set of )?complex (?:numbers|plane|number system) ", Option.COMPLEX),
@@ -95,6 +97,7 @@ CLAUSES: list[tuple[str, Option | None]] = [
     (r"(?:if there is no solution write no solution|indicate if no solution exists) ", None),
     (r"(?:and )?state (?:all |any )?(?:V\d+ values that are )?excluded (?:values )?", None),
     (r"from solution set ", None),
+    (r"for (?:math )?homework $", None),
     (
         r"(?:and )?(?:then )?(?:be sure to )?(?<!^)check (?:all |for )?(?:extraneous )?"
         r"(?:solutions?|answers?|results?|by multiplying|by adding) "

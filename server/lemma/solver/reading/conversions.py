@@ -7,7 +7,8 @@ from lemma.solver.reading.request import Request, Task
 from lemma.solver.reading.unit_names import find_unit
 from lemma.solver.syntax.parser import parse_formula
 
-AMOUNT = r"(?P<amount>-?(?:\d+ \d+/\d+|\(\d+/\d+\)|\d*\.?\d+(?:/\d+|e-?\d+)?)|an?(?= ))"
+NUMBER = r"\d* ?pi ?(?:/\d+)?|\d+ \d+/\d+|\(\d+/\d+\)|\d*\.?\d+(?:/\d+|e-?\d+)?"
+AMOUNT = rf"(?P<amount>-?(?:{NUMBER})|an?(?= ))"
 SOURCE = rf"{AMOUNT} ?(?:of )?(?:an? )?(?P<source>[^\d\s].{{0,40}}?)"
 TARGET = r"(?P<target>[^\d\s].{0,40}?)"
 PATTERNS = [
@@ -27,6 +28,6 @@ def read_conversion(text: str) -> Request | None:
         if match := pattern.fullmatch(text):
             source, target = find_unit(match["source"]), find_unit(match["target"])
             if source and target:
-                amount = "1" if match["amount"].isalpha() else match["amount"]
+                amount = "1" if match["amount"].lower() in ("a", "an") else match["amount"]
                 return Request(Task.CONVERT_UNITS, (parse_formula(amount),), units=(source, target))
     return None

@@ -35,18 +35,25 @@ DENOMINATOR = rf"(?:(?:{'|'.join(SMALL_NUMBERS)})-)?(?:{'|'.join(DENOMINATORS)})
 NUMBER_WORDS = re.compile(
     rf"\b(?<!one to )(?!one (?:to one|variable)|(?:two|three) (?:var|rad|equations|parts))"
     rf"(?:{SMALL}|(?:a|\d+(?:\.\d+)?) {SCALE})"
-    rf"(?:[ -](?!\w+-{DENOMINATOR})(?:{SMALL}|{SCALE})|(?<=[dn]) and {SMALL}(?<!ten)(?<!een)"
-    rf"(?<=[^ ])(?![ -]{DENOMINATOR})|(?<=red) and {SMALL})*",
+    rf"(?:[ -](?!\w+-{DENOMINATOR})(?:{SMALL}|{SCALE})"
+    # The "and" of "two hundred and five", but not that of "two hundred and three fifths".
+    rf"|(?<=dred|sand|lion) and (?!(?:{SMALL}[ -])+{DENOMINATOR}){SMALL})*",
     re.IGNORECASE,
 )
 OPERAND = (
     r"(?= ?(?:[-\d(|.∞θ]|[a-z]{1,2}\b(?<!of|to|in|is|by)|sqrt|cbrt|root\(|sin|cos|tan|log|abs))"
 )
 ATOM = r"(-?[\d.]+|[a-z]\b|\([^()]*\))"
-# "The square root of x plus 5" may be √x + 5 or √(x + 5).
-OPEN_ENDED_ARGUMENT = re.compile(
-    r"(?i)\b(?:root|log|logarithm|ln|sine?|cos|cosine|tan|tangent) of [\w.^ ]{1,12}?"
-    r"(?:[-+]|plus|minus)(?![^=]*\bof\b)(?<!of -)(?<!of minus)(?<!\^-)"
+AMBIGUOUS_GROUPING = re.compile(
+    r"""(?ix)
+      # "The square root of x plus 5" may be √x + 5 or √(x + 5).
+      \b(?:root|log|logarithm|ln|sine?|cos|cosine|tan|tangent|factorial)\ of\ -?[\w.^ ]{1,12}?
+      (?:[-+]|plus|minus)(?![^=]*\bof\b)(?<!of\ -)(?<!of\ minus)(?<!\^-)
+      # "2 to the x plus 1" and "1 over x plus 1"
+    | \b(?:to\ the|power(?:\ of)?|raised\ to|over|divided\ by)\ \d*\ ?[a-z]\ (?:plus|minus)\ \d
+      # "x plus 1 over 2"
+    | (?<![a-z])[a-z]\ (?:plus|minus)\ [\d.]+\ (?:over|divided\ by)\b
+    """
 )
 PHRASES = [
     (r"(?:open|left) (?:paren\w*|brackets?)", "("),
@@ -58,6 +65,7 @@ PHRASES = [
     (r"(?<=[\w)] )cubed", "^3"),
     (r"(?<=[\d)] )factorial", "!"),
     (rf"factorial of {ATOM}", r"\1!"),
+    (r"to the (?:negative|minus) (?=\d|[a-z]\b)", "^-"),
     (r"(?:the )?(?:negative|minus) (?=[\d(∞]|[a-z]\b)(?<!is negative )", "-"),
     (
         r"(?:the )?(?:square ?root|sqrt|(?<!cube )(?<!th )root(?= \d+\b(?! ?[a-z=])))"
@@ -101,8 +109,8 @@ def replace_dictation(text: str) -> str:
     text = re.sub(r"(?i)\b(?:is|are) (?:greater than or equal to zero)", "are nonnegative", text)
     text = replace_ordinal_operators(text)
     text = replace_fraction_words(NUMBER_WORDS.sub(replace_number_words, text))
-    if OPEN_ENDED_ARGUMENT.search(text):
-        raise UnsupportedProblemError("speech does not say where the function's argument ends")
+    if AMBIGUOUS_GROUPING.search(text):
+        raise UnsupportedProblemError("the words do not say where the brackets are")
     for pattern, replacement in PHRASE_PATTERNS:
         text = pattern.sub(replacement, text)
     return text

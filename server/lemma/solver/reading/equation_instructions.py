@@ -1,10 +1,13 @@
 """Instructions to solve equations, inequalities and systems."""
 
+import re
+
 from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.reading.calculus_instructions import split_definition
 from lemma.solver.reading.clauses import match_any
 from lemma.solver.reading.instructions import ASK, Grammar, Slots
 from lemma.solver.reading.request import Option, Request, Task
-from lemma.solver.syntax.nodes import ZERO, Disjunction, Relation, create_relation
+from lemma.solver.syntax.nodes import ZERO, Disjunction, Relation, create_relation, is_call
 
 GRAMMAR = Grammar()
 ADJECTIVE = match_any(
@@ -53,6 +56,8 @@ SOLUTIONS = r"(?:all )?(?:exact |real |complex )?(?:solutions?|solution set|root
 )
 def read_relations(slots: Slots) -> Request:
     relations = slots.get_formulas("relations") + slots.get_formulas("conditions")
+    if re.search("roots|zeroe?s", slots.match[0]) and is_call(relations[0].children[0], "function"):
+        relations = (create_relation(split_definition(relations[0])[2], ZERO), *relations[1:])
     if slots.get_words("sign"):
         operator = ">" if slots.get_words("sign") == "positive" else "<"
         relations += (create_relation(slots.get_formula("signed"), ZERO, operator),)

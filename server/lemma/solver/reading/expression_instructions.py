@@ -1,6 +1,9 @@
 """Instructions about one expression: evaluate, simplify, expand, factor and round."""
 
+import re
+
 from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.reading.calculus_instructions import split_definition
 from lemma.solver.reading.clauses import match_any
 from lemma.solver.reading.instructions import ASK, Grammar, Slots
 from lemma.solver.reading.request import Option, Request, Task
@@ -12,9 +15,12 @@ from lemma.solver.syntax.nodes import (
     Product,
     Quotient,
     Sum,
+    Symbol,
+    contains_call,
     create_call,
     create_relation,
     find_variables,
+    is_call,
 )
 from lemma.solver.syntax.numbers import create_number, get_integer, get_rational
 
@@ -26,7 +32,7 @@ ADJECTIVE = match_any(
 NOUN = match_any(
     "expressions? polynomials? monomials? binomials? trinomials? fractions? integers numbers"
     " decimals radicals? logarithms? conjugates operations? products quotients roots? factorial"
-    " problem"
+    " problem brackets"
 )
 OBJECT = rf"(?:(?:of )?(?:pair of |base V\d+ )?{ADJECTIVE}*{NOUN}(?:with exponents )?|of )?"
 VERB = (
@@ -39,6 +45,15 @@ VERB = (
 COMMANDS = rf"{VERB}{OBJECT}(?:(?:and |or )?(?:then )?{VERB}{OBJECT})*"
 VALUE = r"(?:(?:exact )?(?:value|result|answer) (?:of |to |for )?)"
 EQUALS = r"(?:(?:is|equals?|equal to|is equal to|makes?) (?:what |how much )?)"
+# "Write 8 · 8" names no operation, unlike "write and simplify".
+REWRITING_ONLY = re.compile(rf"(?:write|rewrite|express|convert|change|turn) {OBJECT}")
+# "Find the cube root: 8/27" names a function that the formula lacks.
+NAMED_FUNCTIONS = {
+    "root": ("root",),
+    "logarithm": ("ln", "log"),
+    "factorial": ("factorial",),
+    "absolute": ("abs",),
+}
 PLACES = {"whole number": 0, "integer": 0, "unit": 0, "tenth": 1, "hundredth": 2, "thousandth": 3}
 PLACES |= {"ten": -1, "hundred": -2, "thousand": -3}
 
@@ -53,6 +68,12 @@ PLACES |= {"ten": -1, "hundred": -2, "thousand": -3}
 def read_simplification(slots: Slots) -> Request:
     verbs, body = slots.get_words("verbs"), slots.get_formula("body")
     options = set()
+    if any(
+        word in verbs and not contains_call(body, *names) for word, names in NAMED_FUNCTIONS.items()
+    ):
+        raise UnsupportedProblemError(f"instruction {verbs!r} names a function that is not written")
+    if REWRITING_ONLY.fullmatch(f"{verbs} "):
+        options.add(Option.REQUIRES_FORMAT)
     if verbs.startswith(("divide", "find quotient")):
         options.add(Option.DIVISION)
     if "complex number" in verbs:
@@ -80,16 +101,38 @@ def read_factorization(slots: Slots) -> Request:
 @GRAMMAR.register_patterns(
     rf"(?:{ASK}|simplify )?{VALUE}?{OBJECT}<body:expression>"
     r"(?:when|if|for|at|where|with|given that) <values:relations>",
-    rf"(?:if|let|suppose|given that|when) <values:relations>(?:then )?"
+    rf"(?:(?:if|let|suppose|given that|given|when|for) )?<values:relations>(?:then )?"
     rf"{ASK}{VALUE}?(?P<body>E\d+ )",
 )
 def read_substitution(slots: Slots) -> Request:
     body, values = slots.get_formula("body"), slots.get_formulas("values")
+    if is_call(body, "function") and len(values) == 1:
+        return create_function_value(body, values[0])
     if slots.get_words("body").startswith("V"):
         return Request(
             Task.SOLVE, values, slots.get_variables("body"), frozenset([Option.ONE_VALUE])
         )
     return Request(Task.SUBSTITUTE, (body, *values))
+
+
+def create_function_value(call: Node, definition: Node) -> Request:
+    """Read "f(x) = 2x + 3, find f(4)"."""
+    name, variable, body = split_definition(definition)
+    if not (
+        isinstance(variable, Symbol) and is_call(call, "function") and call.children[0] == name
+    ):
+        raise UnsupportedProblemError(f"formula {call} does not call the function {name}")
+    return Request(Task.SUBSTITUTE, (body, create_relation(variable, call.children[1])))
+
+
+def require_operands(formulas: tuple[Node, ...]) -> tuple[Node, ...]:
+    """Reject "add 2 + 5 and 4 + 4", which is two exercises."""
+    are_calculations = all(
+        isinstance(f, Product) or (isinstance(f, Sum) and not f.is_bracketed) for f in formulas
+    )
+    if are_calculations and not find_variables(*formulas):
+        raise UnsupportedProblemError("the formulas may be separate problems")
+    return formulas
 
 
 def create_simplification(body: Node, *options: Option) -> Request:
@@ -102,7 +145,7 @@ def create_simplification(body: Node, *options: Option) -> Request:
     r"add (?P<terms>[EV]\d+ to [EV]\d+ )",
 )
 def read_sum(slots: Slots) -> Request:
-    return create_simplification(Sum(slots.get_formulas("terms")))
+    return create_simplification(Sum(require_operands(slots.get_formulas("terms"))))
 
 
 @GRAMMAR.register_patterns(
@@ -141,7 +184,7 @@ def read_distance(slots: Slots) -> Request:
     r"multiply (?P<factors>[EV]\d+ (?:by|with) [EV]\d+ )",
 )
 def read_product(slots: Slots) -> Request:
-    return create_simplification(Product(slots.get_formulas("factors")))
+    return create_simplification(Product(require_operands(slots.get_formulas("factors"))))
 
 
 @GRAMMAR.register_patterns(

@@ -6,8 +6,11 @@ from dataclasses import replace
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.request import FORMAT_OPTIONS, Option, Request, Task
 from lemma.solver.syntax.nodes import (
+    TRIGONOMETRIC_FUNCTIONS,
+    Call,
     Constant,
     Node,
+    Number,
     Quotient,
     Sum,
     Symbol,
@@ -23,19 +26,29 @@ from lemma.solver.syntax.nodes import (
 )
 from lemma.solver.syntax.numbers import get_integer
 
-TRIGONOMETRIC_FUNCTIONS = ("sin", "cos", "tan", "sec", "csc", "cot")
-SUPPORTED_FORMATS = {
-    Task.SIMPLIFY: FORMAT_OPTIONS,
-    Task.SUBSTITUTE: FORMAT_OPTIONS,
-    Task.SOLVE: frozenset([Option.DECIMAL, Option.FRACTION]),
-    Task.PERCENT_RATE: frozenset([Option.PERCENT]),
+MAX_RADIANS = 6
+# The options that can change an answer, with the tasks that honour each.
+EVALUATION_TASKS = {Task.SIMPLIFY, Task.SUBSTITUTE}
+SUPPORTED_TASKS = {
+    Option.DECIMAL: {*EVALUATION_TASKS, Task.SOLVE},
+    Option.FRACTION: {*EVALUATION_TASKS, Task.SOLVE},
+    Option.PERCENT: {*EVALUATION_TASKS, Task.PERCENT_RATE},
+    Option.MIXED_NUMBER: EVALUATION_TASKS,
+    Option.SCIENTIFIC: EVALUATION_TASKS,
+    Option.REAL: {Task.SOLVE},
+    Option.COMPLEX: {*EVALUATION_TASKS, Task.EXPAND, Task.SOLVE},
+    Option.POSITIVE: {Task.SIMPLIFY, Task.EXPAND, Task.FACTOR},
 }
 
 
 def interpret_request(request: Request, message: str) -> Request:
-    formats = request.options & FORMAT_OPTIONS
-    if len(formats) > 1 or not formats <= SUPPORTED_FORMATS.get(request.task, frozenset()):
-        raise UnsupportedProblemError(f"formats {formats} do not apply to task {request.task}")
+    unsupported = {
+        o
+        for o in request.options & SUPPORTED_TASKS.keys()
+        if request.task not in SUPPORTED_TASKS[o]
+    }
+    if unsupported or len(request.options & FORMAT_OPTIONS) > 1:
+        raise UnsupportedProblemError(f"task {request.task} cannot honour {request.options}")
     for node in (node for formula in request.formulas for node in walk_tree(formula)):
         reject_ambiguous_node(node)
         if node == Constant("oo") and request.task not in (Task.LIMIT, Task.INTEGRAL):
@@ -87,9 +100,13 @@ def find_constants(request: Request, message: str) -> set[str]:
 
 def mark_degrees(node: Node) -> Node:
     """Read sin 30 as sin 30°: nobody asks for a whole multiple of 15 radians."""
-    if is_call(node, *TRIGONOMETRIC_FUNCTIONS) and (angle := get_integer(node.children[0])):
-        if angle % 15 == 0:
-            return node.with_children([create_call("degrees", node.children[0])])
-        if abs(angle) > 6:
-            raise UnsupportedProblemError(f"angle {angle} may be in degrees or in radians")
+    if not is_call(node, *TRIGONOMETRIC_FUNCTIONS):
+        return node
+    angle = node.children[0]
+    if (integer := get_integer(angle)) and integer % 15 == 0:
+        return node.with_children([create_call("degrees", angle)])
+    parts = list(walk_tree(angle))
+    is_plain = not any(isinstance(part, Symbol | Constant | Call) for part in parts)
+    if is_plain and any(isinstance(part, Number) and part.value > MAX_RADIANS for part in parts):
+        raise UnsupportedProblemError(f"angle {angle} may be in degrees or in radians")
     return node

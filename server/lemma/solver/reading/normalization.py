@@ -42,6 +42,7 @@ def normalize_text(text: str) -> str:
     text = replace_latex(replace_unicode(text))
     text = re.sub(r"(?<=[\w)\]]) ?\*\* ?(?=[\w(-])", "^", text)
     text = text.replace("->", "→").replace("=<", "<=").replace("==", "=").replace("+/-", "±")
+    text = re.sub(r"(^|= ?)\+-", r"\1±", text)
     text = re.sub(r"([<>]) =", r"\1=", text)
     return re.sub(r" +", " ", text).strip()
 
@@ -61,7 +62,7 @@ def replace_vulgar_fraction(match: re.Match[str]) -> str:
 
 def replace_latex(text: str) -> str:
     text = re.sub(r"\\(?:begin|end)\{[a-z]+\*?\}(?:\{[lcr]+\})?|\\(?:left|right)\.", " ", text)
-    text = re.sub(r"\\\\(?![a-z])", "\n", text) if "\\" in text else text
+    text = re.sub(r"\\\\(?![a-z]{2})", "\n", text)
     text = re.sub(r"\^\{?\\circ\}?", "°", text).replace("{,}", ",")
     text = re.sub(r"\\[()\[\],;:! ]|&(?! ?[a-z\d])|(?<![^\n ])&(?= ?\S*=)", " ", text)
     text = re.sub(r"\\([%{}|])", r"\1", text)

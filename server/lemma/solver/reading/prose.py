@@ -10,7 +10,7 @@ LINE_LABEL = re.compile(
 )
 EXERCISE_LABEL = re.compile(
     r"""(?ix)^(?:
-      (?:q|question|problem|exercise|task|\#)\.?\ ?\#?\d+[a-z]?[.:)]?  # Q3:
+      (?:q|question|problem|exercise|task|\#)\.?\ ?\#?\d+(?:\.\d+)?[a-z]?[.:)]?  # Q3:
     | (?:\d{1,3}[a-z]?|[a-h])(?:\.?\)|\.)                                   # 12.  b)
     | \((?:\d{1,3}[a-z]?|[a-h])\)(?!\ +\()                                  # (4), but not (4) (5)
     | [-*](?=\ [a-z]{4})                                                    # a bullet
@@ -19,7 +19,13 @@ EXERCISE_LABEL = re.compile(
 PROSE_REPLACEMENTS = [
     (re.compile(pattern, re.IGNORECASE), replacement)
     for pattern, replacement in (
-        (r"[\U0001f300-\U0001faff☺]| :\)$|^\*\*|\*\*$", " "),
+        (r"[\U0001f300-\U0001faff☺]| :\)$|^\*\*|\*\*$|(?<=[a-z]{4}:)\*\*", " "),
+        (r"[\[(]\d{1,2} (?:marks?|points?|pts)[\])]", " "),
+        (r"\b(?:sovle|slove|solv)\b", "solve"),
+        (r"\b(?:simplfy|simpify|simplfiy|simplifiy|simplefy)\b", "simplify"),
+        (r"\bderiv[aei]t[aei]ve", "derivative"),
+        (r"\bintergra", "integra"),
+        (r"\b(to (?:\d+ ?|[a-z]+ ))d\.?ps?\b", r"\1 decimal places"),
         (r"\bw\.r\.t\.?", "wrt"),
         (r" & ", " and "),
         (r"\bl'h[oô]pital", "lhopital"),
@@ -35,6 +41,9 @@ BLANK = r"(?:\?+|_{2,}|□)"
 BLANK_RESULT = re.compile(rf"= ?(?:{BLANK}|what\??)? ?\.?$")
 BLANK_OPERAND = re.compile(rf"(?:^|(?<=[-+*/÷] )|(?<=[-+*/÷])){BLANK}(?= ?[-+*/÷=])")
 VARIABLE_QUERY = re.compile(r"(?:[,;.\n] ?| (?=. ?=))([a-z]) ?(?:= ?)?\?+$")
+FUNCTION_QUERY = re.compile(r"[,;.\n] ?([fgh]'*\([-\w.]+\)) ?= ?\?$")
+RATIO = r"([\d.]+[a-z]?|[a-z]) ?: ?([\d.]+[a-z]?|[a-z])"
+PROPORTION = re.compile(rf"(?<![^ ])(?<![-+*/] ){RATIO} ?= ?{RATIO}(?=[.?]?$)")
 # A colon divides where it cannot be a time or a ratio: between spaces, or inside a calculation.
 DIVIDING_COLON = re.compile(
     r"(?<=[\d)]) : (?=[-\d(])|(?<=\d):(?![0-5]\d\b)(?=\d.*(?:[-+*=]| equals))"
@@ -63,7 +72,9 @@ def normalize_worksheet_notation(text: str) -> str:
     if "=" in text and "x" not in text and len(BLANK_OPERAND.findall(text)) == 1:
         text = BLANK_OPERAND.sub("x", text)
     text = VARIABLE_QUERY.sub(r"; find \1", text) if "=" in text[:-4] else text
-    text = re.sub(r"^= ?|(?<=')= ?\?$|(?<=') = ?\?$", "", text)
+    text = FUNCTION_QUERY.sub(r"; find \1", text)
+    text = re.sub(r"^= ?|(?<=') ?= ?\?$", "", text)
+    text = PROPORTION.sub(r"(\1)/(\2) = (\3)/(\4)", text)
     if text.count("=") == 1 or re.search(r"= ?\?", text):
         text = BLANK_RESULT.sub(" equals", text)
     if "=" in text and re.search(r"(?<![a-z])[a-z](?![a-z])", text):

@@ -43,7 +43,8 @@ class Option(Enum):
     SCIENTIFIC = auto()
     INTERVAL = auto()
     DIVISION = auto()
-    REQUIRES_FORMAT = auto()  # "3 out of 4" is a problem only "as a percent" or the like.
+    SIMPLEST_FORM = auto()
+    REQUIRES_FORMAT = auto()  # "Write 8 · 8" is a problem only "in simplest form" or the like.
     ONE_VALUE = auto()  # "If ..., what is y?" asks for a value, not for a whole solution.
     UNREQUESTED = auto()  # Lines that look like working, with no request to check them.
     FACTORING = auto()

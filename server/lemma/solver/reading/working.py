@@ -30,9 +30,18 @@ LINE = re.compile(
 )
 
 
+def separate_roots(text: str) -> str:
+    """Read a last line "x = 2,3" under a quadratic as two roots, unless commas are decimal."""
+    if text.count(",") > 1 or not re.search(r"\^|\) ?\(", text):
+        return text
+    return re.sub(r"(\n[a-z] ?= ?-?\d+,)(?=\d{1,2}$)", r"\1 ", text)
+
+
 def read_working(text: str) -> Request | None:
     """Return a request to check `text`, or None if it is one problem, such as a system."""
-    text, request_count = CHECK_REQUEST.subn("\n", text.replace("=>", "\n"))
+    text = re.sub(r"(?i)^is (.*=.*) (?:right|correct|true)\??$", r"check \1", text)
+    text = text.replace("=>", "\n").replace("→", "\n" if text.count("=") > 1 else "→")
+    text, request_count = CHECK_REQUEST.subn("\n", text)
     is_requested = request_count > 0
     lines = read_lines(text, is_requested)
     if not lines:
@@ -55,7 +64,7 @@ def read_lines(text: str, is_requested: bool) -> list[Node]:
         return []
     text = LINE_LABEL.sub("", text)
     if is_requested:
-        text = re.sub(r"[;→]|,(?= ?so| ?then)| (?=so |then )", "\n", text)
+        text = re.sub(r"[;→]|,(?= ?so| ?then| [^,\n]*=)| (?=so |then )", "\n", text)
     try:
         return [line for part in text.split("\n") for line in read_line(part)]
     except UnsupportedProblemError:

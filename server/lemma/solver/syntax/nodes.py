@@ -19,9 +19,10 @@ class Node:
 
 @dataclass(frozen=True)
 class Number(Node):
-    """A non-negative integer or terminating decimal."""
+    """A non-negative integer or terminating decimal. A rounded one keeps `place_count` places."""
 
     value: Fraction
+    place_count: int | None = field(default=None, compare=False)
 
 
 @dataclass(frozen=True)
@@ -152,6 +153,7 @@ class Conjunction(VariadicNode):
 
 
 ZERO, ONE, TWO, TEN = (Number(Fraction(value)) for value in (0, 1, 2, 10))
+TRIGONOMETRIC_FUNCTIONS = ("sin", "cos", "tan", "sec", "csc", "cot")
 NO_SOLUTION = Disjunction(())
 ALL_NUMBERS = Conjunction(())
 

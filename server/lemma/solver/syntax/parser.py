@@ -1,105 +1,42 @@
 """Parses one formula in keyboard notation. Nothing in the text is ever executed."""
 
 import re
-from dataclasses import dataclass, replace
 from fractions import Fraction
 
 from lark import Lark, LarkError, Token, Transformer, v_args
 
 from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.syntax.grouping import (
+    FunctionName,
+    Group,
+    apply_function,
+    divide_operands,
+    divide_sequences,
+    get_base,
+    join_factors,
+    remove_groups,
+    take_argument,
+)
 from lemma.solver.syntax.nodes import (
     ONE,
-    TEN,
     Constant,
     Negation,
     Node,
     Number,
     Power,
-    Product,
     Quotient,
     Relation,
     Sum,
     Symbol,
-    VariadicNode,
     create_call,
     find_variables,
     get_factors,
     is_call,
-    transform_tree,
 )
 from lemma.solver.syntax.numbers import create_number, get_integer
 
 MAX_BRACKET_DEPTH = 30
-ROOT_INDEXES = {"sqrt": 2, "cbrt": 3, "qdrt": 4}
 POSTFIX_NAMES = {"!": "factorial", "%": "percent", "°": "degrees"}
-
-
-@dataclass(frozen=True)
-class Group(VariadicNode):
-    """Brackets as typed. They bound a function's argument and are removed after parsing."""
-
-
-@dataclass(frozen=True)
-class FunctionName(Node):
-    name: str
-    base: Node | None
-    exponent: Node | None
-
-
-def apply_function(function: FunctionName, argument: Node) -> Node:
-    name, exponent = function.name.replace("arc", "a"), function.exponent
-    if function.base is not None and name != "log":
-        raise UnsupportedProblemError(f"function {name} takes no subscript")
-    if exponent is not None and get_integer(remove_groups(exponent)) == -1:
-        if name not in ("sin", "cos", "tan"):
-            raise UnsupportedProblemError(f"the inverse of function {name} is not supported")
-        name, exponent = f"a{name}", None
-    result: Node = create_call(name, argument)
-    if name in ROOT_INDEXES:
-        result = create_call("root", argument, create_number(ROOT_INDEXES[name]))
-    elif name == "log":
-        result = create_call("log", argument, function.base or TEN)
-    elif name == "exp":
-        result = Power(Constant("e"), argument)
-    return result if exponent is None else Power(result, exponent)
-
-
-def take_argument(function: FunctionName, items: list[Node]) -> Node:
-    """Remove the argument of `function` from the front of `items` and return the call."""
-    if not items:
-        raise UnsupportedProblemError(f"function {function.name} has no argument")
-    first = items.pop(0)
-    if isinstance(first, FunctionName):
-        return apply_function(function, take_argument(first, items))
-    if isinstance(first, Power) and isinstance(first.base, Group):
-        if function.name in ("ln", "log") and first.base.operands[0].children:
-            raise UnsupportedProblemError("a power after a logarithm's brackets is ambiguous")
-        return Power(apply_function(function, first.base), first.exponent)
-    factors = [first]
-    if not isinstance(first, Group) and function.name not in ROOT_INDEXES:
-        while items and isinstance(get_base(items[0]), Symbol | Constant):
-            if get_base(items[0]) == Symbol("e"):
-                break
-            factors.append(items.pop(0))
-    return apply_function(function, join_factors(factors))
-
-
-def get_base(node: Node) -> Node:
-    return node.base if isinstance(node, Power) else node
-
-
-def join_factors(factors: list[Node]) -> Node:
-    return factors[0] if len(factors) == 1 else Product(tuple(factors))
-
-
-def divide_sequences(numerator: Node, denominator: Node) -> Node:
-    """Read 1/2x as (1/2)x, where the fraction is numeric, but 6x²/3x as 6x²/(3x)."""
-    if isinstance(numerator, Negation):
-        return Negation(divide_sequences(numerator.operand, denominator))
-    first, *others = get_factors(denominator)
-    if others and not find_variables(numerator, first):
-        return Product((Quotient(numerator, first), *others))
-    return Quotient(numerator, denominator)
 
 
 @v_args(inline=True)
@@ -120,9 +57,9 @@ class TreeBuilder(Transformer[Token, Node]):
             if operator == "*":
                 factors += [head, *tail]
             elif find_variables(*factors, operand):
-                factors = [Quotient(join_factors(factors), operand, is_inline=True)]
+                factors = [divide_operands(join_factors(factors), operand, is_inline=True)]
             else:
-                factors = [Quotient(join_factors(factors), head, is_inline=True), *tail]
+                factors = [divide_operands(join_factors(factors), head, is_inline=True), *tail]
         return join_factors(factors)
 
     def fraction(self, result: Node, *denominators: Node) -> Node:
@@ -193,16 +130,6 @@ class TreeBuilder(Transformer[Token, Node]):
 
 
 PARSER = Lark.open("grammar.lark", rel_to=__file__, parser="lalr", transformer=TreeBuilder())
-
-
-def remove_groups(tree: Node) -> Node:
-    def unwrap_group(node: Node) -> Node:
-        if not isinstance(node, Group):
-            return node
-        content = node.operands[0]
-        return replace(content, is_bracketed=True) if isinstance(content, Sum) else content
-
-    return transform_tree(tree, unwrap_group)
 
 
 def replace_bars(text: str) -> str:

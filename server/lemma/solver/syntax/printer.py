@@ -33,7 +33,7 @@ class Printer(ABC):
     def format_node(self, node: Node) -> str:
         match node:
             case Number(value):
-                return format_decimal(value)
+                return format_decimal(value, node.place_count)
             case Symbol(name) | Constant(name):
                 return self.names.get(name, name)
             case Negation(operand):

@@ -56,10 +56,9 @@ def is_antiderivative(candidate: Node, integrand: Node, name: str) -> bool:
 
 
 def have_equal_derivatives(expected: Node, written: Node, name: str) -> bool:
-    """Compare where `written` is defined, so that ln(x) passes for ln|x|."""
+    """Compare wherever `expected` is defined, so that ln(x) does not pass for ln|x|."""
     names = sorted({name, *find_variables(expected, written)})
-    derivatives = (compile_derivative(node, name) for node in (written, expected))
-    reference, candidate = derivatives
+    reference, candidate = (compile_derivative(node, name) for node in (expected, written))
     return are_functions_equal(reference, candidate, names, len(names) > 1, DERIVATIVE_TOLERANCE)
 
 

@@ -12,6 +12,7 @@ import mpmath
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.nodes import (
+    TRIGONOMETRIC_FUNCTIONS,
     Call,
     Constant,
     Negation,
@@ -31,20 +32,7 @@ Function = Callable[[Point], Scalar]
 MAX_EXPONENT_BITS = 20_000
 MAX_FACTORIAL = 400
 RECIPROCALS = {"sec": "cos", "csc": "sin"}
-ANGLE_FUNCTIONS = (
-    "sin",
-    "cos",
-    "tan",
-    "sec",
-    "csc",
-    "cot",
-    "asin",
-    "acos",
-    "atan",
-    "sinh",
-    "cosh",
-    "tanh",
-)
+ANGLE_FUNCTIONS = (*TRIGONOMETRIC_FUNCTIONS, "asin", "acos", "atan", "sinh", "cosh", "tanh")
 
 
 @dataclass(frozen=True)
