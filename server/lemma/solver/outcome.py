@@ -44,6 +44,7 @@ class RootsAnswer:
     roots: tuple[Node, ...]
     # Whether a condition, such as "where x is negative", selects one value among the roots.
     is_selection: bool = False
+    is_rounded: bool = False
 
 
 @dataclass(frozen=True)
@@ -63,7 +64,27 @@ class RealSetAnswer:
     prefers_decimal: bool = False
 
 
-Answer = ValueAnswer | AntiderivativeAnswer | RootsAnswer | SystemAnswer | RealSetAnswer
+@dataclass(frozen=True)
+class PhraseAnswer:
+    """An answer in words. `pattern` matches the ways to say it."""
+
+    text: str
+    pattern: str
+
+    @property
+    def node(self) -> Verbatim:
+        return Verbatim(rf"\text{{{self.text}}}", self.text)
+
+
+NO_LIMIT = PhraseAnswer(
+    "The limit does not exist", r"(?:the limit )?does ?n[o']t exist|dne|no limit"
+)
+INFINITELY_MANY = PhraseAnswer(
+    "Infinitely many solutions", r"(?:there are |the system has )?infinitely many(?: solutions)?"
+)
+Answer = (
+    PhraseAnswer | ValueAnswer | AntiderivativeAnswer | RootsAnswer | SystemAnswer | RealSetAnswer
+)
 
 
 @dataclass(frozen=True)

@@ -12,6 +12,7 @@ from lemma.solver.outcome import (
     AntiderivativeAnswer,
     Form,
     Outcome,
+    PhraseAnswer,
     RealSetAnswer,
     RootsAnswer,
     SystemAnswer,
@@ -84,12 +85,10 @@ def create_answer_node(answer: Answer) -> Node:
             return append_decimal([value], answer.shows_decimal)
         case AntiderivativeAnswer(value):
             return Sum((value, Symbol("C")))
-        case RootsAnswer(None, roots):
-            return create_list_node(list(roots))
-        case RootsAnswer(Symbol() as variable, (root,)):
-            return append_decimal([variable, root])
-        case RootsAnswer(Symbol() as variable, roots):
-            return create_disjunction(create_relation(variable, root) for root in roots)
+        case RootsAnswer():
+            return create_roots_node(answer)
+        case PhraseAnswer():
+            return answer.node
         case SystemAnswer(values, requested):
             return create_list_node([create_relation(Symbol(n), values[n]) for n in requested])
     assert isinstance(answer, RealSetAnswer)
@@ -97,6 +96,16 @@ def create_answer_node(answer: Answer) -> Node:
     if answer.uses_intervals and not answer.solutions.is_empty:
         return create_interval_node(answer.solutions, converter)
     return create_set_statement(answer.variable, answer.solutions, converter)
+
+
+def create_roots_node(answer: RootsAnswer) -> Node:
+    variable, roots = answer.variable, answer.roots
+    if variable is None:
+        return create_list_node(list(roots))
+    if len(roots) == 1 and not answer.is_rounded:
+        return append_decimal([variable, roots[0]])
+    operator = "~" if answer.is_rounded else "="
+    return create_disjunction(create_relation(variable, root, operator) for root in roots)
 
 
 def append_decimal(sides: list[Node], includes_rationals: bool = False) -> Node:
@@ -114,7 +123,7 @@ def find_decimal(value: Node, includes_rationals: bool) -> tuple[str, Node] | No
         return None
     if rational is not None and count_decimal_places(rational) is not None:
         return "=", create_number(rational, prefers_decimal=True)
-    if find_variables(value) or isinstance(value, Verbatim):
+    if find_variables(value):
         return None
     number = REAL.evaluate_node(value)
     if number is None or number.imag or not 0.01 < abs(number) < 1e9:
@@ -127,7 +136,7 @@ def find_decimal(value: Node, includes_rationals: bool) -> tuple[str, Node] | No
 
 def create_exact_answer(answer: Answer) -> ExactAnswer:
     match answer:
-        case ValueAnswer(Verbatim()):
+        case PhraseAnswer() | RootsAnswer(is_rounded=True):
             return None
         case ValueAnswer(value, Form.EXACT_NOTATION | Form.ROUNDED):
             scale = 100 if contains_call(value, "percent") else 1

@@ -128,6 +128,8 @@ def test_accepts_an_equivalent_answer(problem, answer):
         "|x - 5| <= 0",
         "solve x^2 > 4 in interval notation",
         "x + y = 1, x + y = 2",
+        "x + y = 1, 2x + 2y = 2",
+        "solve x^2 = 3 to the nearest tenth",
         "solve v = u + at for t",
         "10/3",
         "7/2",

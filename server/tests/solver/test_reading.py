@@ -98,7 +98,7 @@ def test_does_not_take_the_numbers_of_equations_for_factors():
     "text",
     [
         "If 2x + 3 = 9, what is 4x?",
-        "Solve 2x = 7 and round to the nearest integer",
+        "Solve 2x = 7 to 1 significant figure",
         "Solve x^2 = 2 over the integers",
         "Find the larger root of x^2 - 5x + 6 = 0",
         "What is the sum of the solutions of x^2 = 4?",

@@ -1,5 +1,7 @@
 """Steps that multiply out brackets."""
 
+import math
+
 import sympy
 
 from lemma.solver.algebra.conversion import Converter
@@ -7,6 +9,7 @@ from lemma.solver.algebra.derivation import Rewrite
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
+    ONE,
     TWO,
     Constant,
     Negation,
@@ -20,7 +23,7 @@ from lemma.solver.syntax.nodes import (
     get_terms,
     split_sign,
 )
-from lemma.solver.syntax.numbers import get_integer
+from lemma.solver.syntax.numbers import create_number, get_integer
 
 MAX_EXPANDED_EXPONENT = 12
 
@@ -66,7 +69,22 @@ def expand_power(node: Power, converter: Converter) -> list[Rewrite]:
     expanded = converter.to_node(sympy.expand(converter.to_sympy(node)))
     coefficients = ", ".join(str(sympy.binomial(exponent, k)) for k in range(exponent + 1))
     reason = f"Use the binomial theorem. Row ${exponent}$ of Pascal's triangle is {coefficients}."
-    return [Rewrite(reason, expanded)]
+    return [
+        Rewrite(reason, create_binomial_terms(terms[0], terms[1], exponent)),
+        Rewrite("Simplify each term.", expanded),
+    ]
+
+
+def create_binomial_terms(first: Node, second: Node, exponent: int) -> Node:
+    def create_power(base: Node, count: int) -> Node:
+        return ONE if count == 0 else base if count == 1 else Power(base, create_number(count))
+
+    terms = []
+    for index in range(exponent + 1):
+        coefficient = create_number(math.comb(exponent, index))
+        factors = (coefficient, create_power(first, exponent - index), create_power(second, index))
+        terms.append(create_product(factors))
+    return create_sum(terms)
 
 
 def square_binomial(first: Node, second: Node, converter: Converter) -> list[Rewrite]:

@@ -84,7 +84,8 @@ class Integrator:
 
     def apply_linearity(self, integrand: Expression, x: Expression) -> list[Rewrite]:
         if integrand.is_Add:
-            terms = (self.create_integral(term, x) for term in integrand.as_ordered_terms())
+            parts = map(extract_content, integrand.as_ordered_terms())
+            terms = (self.create_integral(part, x) for part in parts)
             return [Rewrite("Integrate term by term.", Sum(tuple(terms)))]
         if integrand.as_independent(x, as_Add=False)[0] != 1:
             return [
@@ -159,6 +160,12 @@ class Integrator:
             f"$v = {format_latex(self.converter.to_node(v))}$."
         )
         return [Rewrite(reason, result)]
+
+
+def extract_content(term: Expression) -> Expression:
+    """Write 1/(4x + 4) as (1/4) · 1/(x + 1), whose logarithm is the plainer one."""
+    is_fraction = term.is_rational_function() and not term.is_polynomial()
+    return sympy.factor_terms(term) if is_fraction else term
 
 
 def find_inner_functions(integrand: Expression, x: Expression) -> list[Expression]:

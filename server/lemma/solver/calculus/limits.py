@@ -10,13 +10,13 @@ from lemma.solver.algebra.quotients import has_square_root
 from lemma.solver.algebra.rational_expressions import derive_rational_form
 from lemma.solver.algebra.simplifier import Simplifier
 from lemma.solver.errors import UnsupportedProblemError
+from lemma.solver.outcome import NO_LIMIT
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
     Call,
     Node,
     Product,
     Quotient,
-    Verbatim,
     apply_sign,
     contains_call,
     create_relation,
@@ -30,7 +30,6 @@ from lemma.solver.syntax.nodes import (
 from lemma.solver.verification.comparison import generate_points
 from lemma.solver.verification.evaluation import REAL, evaluate_function
 
-NO_LIMIT = Verbatim(r"\text{The limit does not exist}", "The limit does not exist")
 SIDES = {"limit": (-1, 1), "left_limit": (-1,), "right_limit": (1,)}
 MAX_RULE_COUNT = 5
 
@@ -190,7 +189,7 @@ class LimitSolver:
         if len(set(results)) > 1:
             left, right = map(format_inline, nodes)
             reason = f"From the left this tends to {left}, and from the right to {right}."
-            self.derivation.add_step(reason, NO_LIMIT)
+            self.derivation.add_step(reason, NO_LIMIT.node)
         elif results[0].is_infinite:
             direction = "positive" if results[0] > 0 else "negative"
             self.derivation.add_step(

@@ -87,6 +87,15 @@ def require_rounding(exact: Node, decimal_text: str) -> None:
     raise UnsupportedProblemError(f"text {decimal_text!r} does not approximate {exact}")
 
 
+def get_written_values(item: Node, allowed_label: Node | None = None) -> tuple[Node, ...]:
+    """Return the sides of `a = b = c`, without a label such as `x`."""
+    if not isinstance(item, Relation):
+        return (item,)
+    if set(item.operators) != {"="}:
+        raise UnsupportedProblemError(f"item {item} is not an exact value")
+    return tuple(side for side in item.operands if side != allowed_label) or item.operands
+
+
 def read_items(text: str, variables: list[str], splits_commas: bool) -> list[Node]:
     """Read a list such as "x = 1 or x = 4", "{1, 4}" or "x = 2 ± √3"."""
     text = re.sub(r"^(?:[A-Za-z] ?[∈=] ?)?\{(.*)\}$", r"\1", text, flags=re.DOTALL)

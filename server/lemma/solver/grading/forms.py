@@ -33,8 +33,10 @@ CONVERTER = Converter()
 
 def has_form(written: Node, expected: Node, form: Form) -> bool:
     """`written` and `expected` have the same value, and `expected` is in `form`."""
-    if form is Form.ANY or written == expected:
+    if written == expected:
         return True
+    if form is Form.ANY:
+        return get_rational(expected) is None or is_reduced_number(written)
     if form is Form.FACTORED:
         return is_factored(written) and has_fractional_term(written) <= has_fractional_term(
             expected

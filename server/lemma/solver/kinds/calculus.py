@@ -7,10 +7,10 @@ from lemma.solver.algebra.derivation import Derivation
 from lemma.solver.algebra.simplifier import Simplifier
 from lemma.solver.calculus.derivatives import Differentiator
 from lemma.solver.calculus.integrals import Integrator
-from lemma.solver.calculus.limits import NO_LIMIT, SIDES, LimitSolver
+from lemma.solver.calculus.limits import SIDES, LimitSolver
 from lemma.solver.calculus.notation import choose_converter, start_derivation
 from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.outcome import AntiderivativeAnswer, Form, Outcome, ValueAnswer
+from lemma.solver.outcome import NO_LIMIT, AntiderivativeAnswer, Form, Outcome, ValueAnswer
 from lemma.solver.reading.request import Option, Request
 from lemma.solver.syntax.latex import format_inline, format_latex
 from lemma.solver.syntax.nodes import (
@@ -160,14 +160,14 @@ def solve_limit(request: Request) -> Outcome:
     body, _, target = problem.children
     sides = [side for side in SIDES[limit.name] if checks.sample_approach(body, name, target, side)]
     require_verified(bool(sides), "the function is undefined near the point")
+    has_limit = derivation.current != NO_LIMIT.node
     for side in sides:
         value = derivation.current
-        if value == NO_LIMIT:
+        if not has_limit:
             value = solver.converter.to_node(solver.compute_limit(solver.value, side))
         require_verified(checks.is_limit(value, body, name, target, side), "nearby values differ")
     verification = (
         "The function was evaluated closer and closer to the point, and the values agree."
     )
-    return Outcome(
-        problem, derivation.rewrites, ValueAnswer(derivation.current, Form.ANY), verification
-    )
+    answer = ValueAnswer(derivation.current, Form.ANY) if has_limit else NO_LIMIT
+    return Outcome(problem, derivation.rewrites, answer, verification)

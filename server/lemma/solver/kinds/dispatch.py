@@ -9,6 +9,7 @@ from lemma.solver.kinds import (
     integers,
     numeric,
     relations,
+    rounding,
     units,
     working,
 )
@@ -20,7 +21,7 @@ SOLVERS: dict[Task, Callable[[Request], Outcome]] = {
     Task.EXPAND: expression.simplify_expression,
     Task.FACTOR: factorization.factor_expression,
     Task.SUBSTITUTE: numeric.evaluate_at_values,
-    Task.ROUND: numeric.round_number,
+    Task.ROUND: rounding.round_number,
     Task.PERCENT_BASE: numeric.find_percent_base,
     Task.PERCENT_RATE: numeric.find_percent_rate,
     Task.SOLVE: relations.solve_relations,
@@ -39,4 +40,7 @@ SOLVERS: dict[Task, Callable[[Request], Outcome]] = {
 
 
 def solve_request(request: Request) -> Outcome:
-    return SOLVERS[request.task](request)
+    outcome = SOLVERS[request.task](request)
+    if request.task is Task.SOLVE and request.place_count is not None:
+        return rounding.round_roots(outcome, request.place_count)
+    return outcome

@@ -1,4 +1,4 @@
-"""Instructions about one expression: evaluate, simplify, expand, factor and round."""
+"""Instructions about one expression: evaluate, simplify, expand and factor."""
 
 import re
 
@@ -8,21 +8,13 @@ from lemma.solver.reading.clauses import match_any
 from lemma.solver.reading.instructions import ASK, Grammar, Slots
 from lemma.solver.reading.request import Option, Request, Task
 from lemma.solver.syntax.nodes import (
-    TWO,
-    Negation,
     Node,
-    Power,
-    Product,
-    Quotient,
-    Sum,
     Symbol,
     contains_call,
-    create_call,
     create_relation,
     find_variables,
     is_call,
 )
-from lemma.solver.syntax.numbers import create_number, get_integer, get_rational
 
 GRAMMAR = Grammar()
 ADJECTIVE = match_any(
@@ -54,8 +46,6 @@ NAMED_FUNCTIONS = {
     "factorial": ("factorial",),
     "absolute": ("abs",),
 }
-PLACES = {"whole number": 0, "integer": 0, "unit": 0, "tenth": 1, "hundredth": 2, "thousandth": 3}
-PLACES |= {"ten": -1, "hundred": -2, "thousand": -3}
 
 
 @GRAMMAR.register_patterns(
@@ -123,103 +113,3 @@ def create_function_value(call: Node, definition: Node) -> Request:
     ):
         raise UnsupportedProblemError(f"formula {call} does not call the function {name}")
     return Request(Task.SUBSTITUTE, (body, create_relation(variable, call.children[1])))
-
-
-def require_operands(formulas: tuple[Node, ...]) -> tuple[Node, ...]:
-    """Reject "add 2 + 5 and 4 + 4", which is two exercises."""
-    are_calculations = all(
-        isinstance(f, Product) or (isinstance(f, Sum) and not f.is_bracketed) for f in formulas
-    )
-    if are_calculations and not find_variables(*formulas):
-        raise UnsupportedProblemError("the formulas may be separate problems")
-    return formulas
-
-
-def create_simplification(body: Node, *options: Option) -> Request:
-    return Request(Task.SIMPLIFY, (body,), options=frozenset(options))
-
-
-@GRAMMAR.register_patterns(
-    rf"(?:add |add up |add together |put together |sum |{ASK}?(?:sum|total) of )"
-    r"<terms:expressions>",
-    r"add (?P<terms>[EV]\d+ to [EV]\d+ )",
-)
-def read_sum(slots: Slots) -> Request:
-    return create_simplification(Sum(require_operands(slots.get_formulas("terms"))))
-
-
-@GRAMMAR.register_patterns(
-    r"(?:subtract|take|take away) <second:expression>(?:away )?from <first:expression>",
-    rf"{ASK}?difference of <first:expression>and <second:expression>",
-)
-def read_difference(slots: Slots) -> Request:
-    return create_simplification(
-        Sum((slots.get_formula("first"), Negation(slots.get_formula("second"))))
-    )
-
-
-@GRAMMAR.register_patterns(rf"(?:solve |{ASK})?<first:expression>less than <second:expression>")
-def read_less_than(slots: Slots) -> Request:
-    """Read "3 less than 10" as a subtraction and "2x + 1 less than 9" as an inequality."""
-    first, second = slots.get_formula("first"), slots.get_formula("second")
-    if find_variables(second):
-        raise UnsupportedProblemError("'less than' before a variable is ambiguous")
-    if find_variables(first):
-        return Request(Task.SOLVE, (create_relation(first, second, "<"),))
-    return create_simplification(Sum((second, Negation(first))))
-
-
-@GRAMMAR.register_patterns(
-    rf"{ASK}?(?:difference|distance) between <first:expression>and <second:expression>"
-)
-def read_distance(slots: Slots) -> Request:
-    difference = Sum((slots.get_formula("first"), Negation(slots.get_formula("second"))))
-    if find_variables(difference):
-        raise UnsupportedProblemError("the difference between variable terms has no known sign")
-    return create_simplification(create_call("abs", difference))
-
-
-@GRAMMAR.register_patterns(
-    rf"(?:multiply |{ASK}?product of )<factors:expressions>",
-    r"multiply (?P<factors>[EV]\d+ (?:by|with) [EV]\d+ )",
-)
-def read_product(slots: Slots) -> Request:
-    return create_simplification(Product(require_operands(slots.get_formulas("factors"))))
-
-
-@GRAMMAR.register_patterns(
-    r"divide <first:expression>by <second:expression>",
-    rf"{ASK}?quotient of <first:expression>and <second:expression>",
-)
-def read_quotient(slots: Slots) -> Request:
-    quotient = Quotient(slots.get_formula("first"), slots.get_formula("second"), is_inline=True)
-    return create_simplification(quotient, Option.DIVISION)
-
-
-@GRAMMAR.register_patterns(
-    rf"(?:square (?:binomial )?|{ASK}?square of )<body:expression>",
-)
-def read_square(slots: Slots) -> Request:
-    body = slots.get_formula("body")
-    if isinstance(body, Sum) and not body.is_bracketed:
-        raise UnsupportedProblemError("the square may apply to the sum or to its first term")
-    # In "Square each binomial. (x+3)^2" the square is already written.
-    is_written = isinstance(body, Power) and "binomial" in slots.match[0]
-    return create_simplification(body if is_written else Power(body, TWO))
-
-
-@GRAMMAR.register_patterns(
-    rf"(?:round |{ASK})?<body:expression>(?:rounded |round |correct )?to "
-    rf"(?:nearest (?P<place>{'|'.join(PLACES)}) |nearest <unit:expression>"
-    r"|<count:expression>(?:decimal places?|decimals|places) )",
-)
-def read_rounding(slots: Slots) -> Request:
-    place_count = PLACES.get(slots.get_words("place"))
-    if slots.get_words("count"):
-        place_count = get_integer(slots.get_formula("count"))
-    elif slots.get_words("unit"):
-        unit = get_rational(slots.get_formula("unit"))
-        place_count = next((-power for power in range(10) if unit == 10**power), None)
-    if place_count is None or abs(place_count) > 20:
-        raise UnsupportedProblemError(f"place_count {place_count} is not supported")
-    return Request(Task.ROUND, (slots.get_formula("body"), create_number(place_count)))

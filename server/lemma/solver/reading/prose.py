@@ -23,6 +23,8 @@ PROSE_REPLACEMENTS = [
         (r"[\[(]\d{1,2} (?:marks?|points?|pts)[\])]", " "),
         (r"\b(?:sovle|slove|solv)\b", "solve"),
         (r"\b(?:simplfy|simpify|simplfiy|simplifiy|simplefy)\b", "simplify"),
+        (r"\b(?:wat|wht|wut)('?s)?\b", r"what\1"),
+        (r"\b(?:next|another|this) one(?=[:,])", " "),
         (r"\bderiv[aei]t[aei]ve", "derivative"),
         (r"\bintergra", "integra"),
         (r"\b(to (?:\d+ ?|[a-z]+ ))d\.?ps?\b", r"\1 decimal places"),
@@ -82,4 +84,4 @@ def normalize_worksheet_notation(text: str) -> str:
     if (ratio := re.fullmatch(r"(\d+):([1-9])", text)) and int(ratio[1]) % int(ratio[2]) == 0:
         text = text.replace(":", "÷")
     text = re.sub(r"(?i)(?<=\d) ?(?:degrees?|deg)\b", "°", DIVIDING_COLON.sub("÷", text))
-    return re.sub(r"^\{([^{}]*=[^{}]*)\}?$", r"\1", text)
+    return re.sub(r"(?m)^\{([^{}]*=[^{}]*)\}?$", r"\1", text)

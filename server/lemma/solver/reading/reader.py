@@ -9,6 +9,8 @@ from lemma.solver.reading import (
     equation_instructions,
     expression_instructions,
     number_instructions,
+    operation_instructions,
+    rounding_instructions,
 )
 from lemma.solver.reading.calculus_notation import replace_calculus_notation
 from lemma.solver.reading.clauses import remove_clauses
@@ -26,6 +28,8 @@ GRAMMARS = [
     module.GRAMMAR
     for module in (
         expression_instructions,
+        operation_instructions,
+        rounding_instructions,
         equation_instructions,
         number_instructions,
         calculus_instructions,
@@ -34,7 +38,7 @@ GRAMMARS = [
 NOT_ARITHMETIC = re.compile(
     r"""(?:what(?:\ is|'?s)\ )?(?:
       24/7(?:/365)? | [79]/11 | 50[/-]50 | 20/20 | 7-11 | 9-5    # idioms
-    | 5/5 | 10/10                                                # ratings
+    | 5/5 | 10/10 | \d-0 | \d{3}(?:\(\w\))+                      # ratings, scores and statutes
     | \d{1,2}([/.-])\d{1,2}\1(?:\d\d){1,2}(?<!/10)               # dates
     | \d{4}([/.-])\d{1,2}\2\d{1,2} | \d{1,2}/(?:19|20)\d\d
     | (?:19|20)\d\d-(?:(?:19|20)\d\d|\d\d)                       # year ranges

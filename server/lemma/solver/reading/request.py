@@ -13,7 +13,7 @@ class Task(Enum):
     EXPAND = auto()  # expression
     FACTOR = auto()  # expression
     SUBSTITUTE = auto()  # expression, then one `variable = value` for each variable
-    ROUND = auto()  # expression, decimal place count
+    ROUND = auto()  # expression
     REMAINDER = auto()  # dividend, divisor
     SOLVE = auto()  # relations that all hold, or one Disjunction
     CHECK_WORK = auto()  # one statement or expression for each line
@@ -68,3 +68,4 @@ class Request:
     variables: tuple[str, ...] = ()
     options: frozenset[Option] = frozenset()
     units: tuple[str, ...] = ()
+    place_count: int | None = None  # The decimal places to round to; -1 means tens.

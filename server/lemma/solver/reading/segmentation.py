@@ -123,10 +123,11 @@ def read_formula(text: str) -> Node:
     text = re.sub(rf"(?i){FUNCTION}|[XY]", lambda match: match[0].lower(), text)
     text = replace_times_letter(text)
     text = re.sub(r"\blog(2|10) ?(?=\(| \d)", r"log_\1 ", text)
+    text = re.sub(r"log_(\d+)(?= +\d+/)", r"log_(\1)", text)  # log_2 1/8 has no mixed number.
     text = re.sub(r"(sqrt|cbrt|sin|cos|tan) *(- ?[\d.]+°?)", r"\1(\2)", text)
     # Nobody means e²·x by e^2x, or 2³·x by 2^3x.
     text = re.sub(r"((?<![a-z])e|\d|(?<=x)e) ?\^ ?(-?\d+[a-z])(?![a-z(^])", r"\1^(\2)", text)
-    if re.search(r"\b0x\d|[\^_]\d+ +\d+/\d", text):
+    if re.search(r"\b0x\d|\^\d+ +\d+/\d", text):
         raise UnsupportedProblemError(f"formula {text!r} is ambiguous")
     return parse_formula(text)
 

@@ -1,0 +1,73 @@
+"""Compares a written number, expression or antiderivative with the solver's."""
+
+import re
+
+from lemma.solver.grading.answer_reading import (
+    get_written_values,
+    normalize_answer,
+    parse_item,
+)
+from lemma.solver.grading.forms import has_form
+from lemma.solver.outcome import (
+    AntiderivativeAnswer,
+    Form,
+    ValueAnswer,
+)
+from lemma.solver.reading.unit_names import find_unit
+from lemma.solver.syntax.nodes import (
+    Constant,
+    Relation,
+    Symbol,
+    contains_node,
+    create_sum,
+    find_variables,
+    get_terms,
+    split_sign,
+)
+from lemma.solver.verification.calculus import have_equal_derivatives
+from lemma.solver.verification.comparison import are_equivalent
+
+QUANTITY = re.compile(r"(?s)((?:[-+\d\s.,/()*^{}]|pi(?![a-z]))*)(.*)")
+VALUE_LABEL = re.compile(
+    r"(?i)^(?:[a-z]'+(?:\([-\w.]+\))?|[a-z]\([a-z]\)|d(?:\^\S+)? ?[a-z]? ?/ ?d[^=]*"
+    r"|(?:lim|∫|gc[df]|hcf|lc[md])[^=]*) ?="
+)
+
+
+def is_value_correct(answer: ValueAnswer, text: str) -> bool:
+    expected = answer.value
+    text = VALUE_LABEL.sub("", text).replace(" percent", "%").replace("% of ", "% * ")
+    if answer.form is Form.ROUNDED:
+        text = text.rpartition("~")[2]
+    if answer.unit:
+        text, unit = split_unit(text)
+        expected_unit = split_unit(normalize_answer(f"1{answer.unit.text}"))[1]
+        if unit and (find_unit(unit) or unit) != (find_unit(expected_unit) or expected_unit):
+            return False
+    variables = find_variables(expected)
+    item = parse_item(re.sub(r"(?i)\binf(?:inity)?\b", "∞", text), variables)
+    label = item.children[0] if isinstance(item, Relation) else None
+    is_label = isinstance(label, Symbol) and label.name not in variables
+    values = get_written_values(item, label if is_label else None)
+    if contains_node(expected, Constant("oo")):
+        return values == (expected,)
+    is_equal = all(are_equivalent(expected, value, answer.is_positive) for value in values)
+    return is_equal and any(has_form(value, expected, answer.form) for value in values)
+
+
+def split_unit(text: str) -> tuple[str, str]:
+    """Split "100 min = 5/3 h ≈ 1.67 h" into "5/3 ≈ 1.67" and "h"."""
+    quantities = [QUANTITY.fullmatch(part) for part in text.rpartition("=")[2].split("~")]
+    amounts = [quantity[1] for quantity in quantities if quantity]
+    units = {quantity[2].strip() for quantity in quantities if quantity} - {""}
+    return "~".join(amounts), " ".join(sorted(units))
+
+
+def is_antiderivative_correct(answer: AntiderivativeAnswer, text: str) -> bool:
+    variables = find_variables(answer.value, answer.variable)
+    written = parse_item(VALUE_LABEL.sub("", text), variables)
+    constants = [Symbol(name) for name in "CcKk" if name not in variables]
+    terms = [term for term in get_terms(written) if split_sign(term)[1] not in constants]
+    has_constant = len(terms) == len(get_terms(written)) - 1
+    value = create_sum(terms)
+    return has_constant and have_equal_derivatives(answer.value, value, answer.variable.name)
