@@ -1,9 +1,9 @@
 """Obtains a user's Apple refresh token at sign-in, and revokes it when the account is deleted."""
 
 from datetime import timedelta
+from typing import TYPE_CHECKING
 from uuid import UUID
 
-from authlib.integrations.requests_client import OAuth2Session
 from celery import shared_task
 from joserfc import jwt
 from joserfc.jwk import ECKey
@@ -14,6 +14,9 @@ from lemma.accounts.identity import APPLE_ISSUER, PROVIDER_TIMEOUT_SECONDS
 from lemma.accounts.models import User
 from lemma.database import db, get_current_time
 from lemma.extensions import get_settings
+
+if TYPE_CHECKING:
+    from authlib.integrations.requests_client import OAuth2Session
 
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 
@@ -46,7 +49,10 @@ def revoke_apple_token(refresh_token: str) -> None:
         client.revoke_token(url, refresh_token, token_type_hint="refresh_token").raise_for_status()
 
 
-def _create_client() -> OAuth2Session:
+def _create_client() -> "OAuth2Session":
+    # Imported on first use, so that only the maintenance worker holds it in memory.
+    from authlib.integrations.requests_client import OAuth2Session
+
     return OAuth2Session(
         get_settings().apple_client_id,
         _create_client_secret(),
