@@ -9,5 +9,6 @@ export {
   isConnectionError,
   type ApiErrorCode,
 } from './errors';
+export { dropOldestPages } from './pages';
 export { queryKeys } from './queryKeys';
 export type * from './types';

@@ -1,12 +1,12 @@
 import {
   partialMatchKey,
-  type InfiniteData,
   type Query,
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
 
 import type { KeyValueStore } from '../services';
+import { MAX_PAGE_COUNT, takeFirstPages } from './pages';
 import { PERSISTED_KEY_PREFIXES } from './queryKeys';
 import { createScopedStore } from './scopedStore';
 
@@ -15,9 +15,6 @@ const FORMAT_VERSION = 1;
 
 /** Lengths in UTF-16 code units. An entry stays below Android's 2 MB row limit at 3 bytes each. */
 const DEFAULT_LIMITS = { maxEntryLength: 500_000, maxTotalLength: 2_000_000 };
-
-/** Every restored page costs a request at each refetch of its query. */
-const MAX_PAGE_COUNT = 5;
 
 interface StoredQuery {
   version: number;
@@ -130,12 +127,4 @@ function serializeQuery({ queryKey, state }: Query, maxLength: number): string |
     }
   }
   return null;
-}
-
-/** Returns data that is not paginated unchanged. */
-function takeFirstPages(data: unknown, pageCount: number): unknown {
-  const { pages, pageParams = [] } = data as Partial<InfiniteData<unknown>>;
-  return pages
-    ? { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) }
-    : data;
 }

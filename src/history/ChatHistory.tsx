@@ -1,8 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
-import { useIsOnline, type Chat } from '../api';
+import { dropOldestPages, queryKeys, useIsOnline, type Chat } from '../api';
 import { Banner, Button, EmptyState, ErrorState, spacing, Spinner } from '../design';
 import { groupChatsByDate } from './chatDates';
 import { ChatListSkeleton } from './ChatListSkeleton';
@@ -19,6 +20,7 @@ interface ChatHistoryProps {
 /** All chats by date with the New chat button, or the loading, empty or error state. */
 export function ChatHistory({ list, onAction, onNewChat }: ChatHistoryProps) {
   const { query, chats, loadNextPage } = list;
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const newChatProps = { label: 'New chat', icon: Plus, isPill: true, onPress: onNewChat };
 
@@ -66,6 +68,7 @@ export function ChatHistory({ list, onAction, onNewChat }: ChatHistoryProps) {
           footer={renderFooter()}
           onAction={onAction}
           onRefresh={query.refetch}
+          onStartReached={() => dropOldestPages(queryClient, queryKeys.chatList)}
           onEndReached={loadNextPage}
         />
       )}

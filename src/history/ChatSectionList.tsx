@@ -20,6 +20,7 @@ interface ChatSectionListProps {
   footer: ReactElement | null;
   onAction(action: ChatAction, chat: Chat): void;
   onRefresh(): Promise<unknown>;
+  onStartReached?(): void;
   onEndReached(): void;
 }
 
@@ -29,6 +30,7 @@ export function ChatSectionList({
   footer,
   onAction,
   onRefresh,
+  onStartReached,
   onEndReached,
 }: ChatSectionListProps) {
   const styles = useStyles();
@@ -65,6 +67,7 @@ export function ChatSectionList({
       contentContainerStyle={styles.content}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
+      onStartReached={onStartReached}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       refreshControl={

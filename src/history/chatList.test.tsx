@@ -13,6 +13,8 @@ function createApiWithChats(chatCount: number) {
   return api;
 }
 
+const scrollToStart = () =>
+  act(() => screen.UNSAFE_getByType(ChatSectionList).props.onStartReached());
 const scrollToEnd = () => act(() => screen.UNSAFE_getByType(ChatSectionList).props.onEndReached());
 const pullToRefresh = () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
@@ -65,6 +67,20 @@ test('pulling the list shows a chat made elsewhere', async () => {
   await pullToRefresh();
 
   expect(await screen.findByText('From the tablet')).toBeVisible();
+});
+
+test('a refresh after returning to the top requests at most five pages', async () => {
+  const { api } = await renderApp({ api: createApiWithChats(200) });
+  await screen.findByText('Chat 0');
+  for (let pageIndex = 1; pageIndex < 7; pageIndex++) {
+    await scrollToEnd();
+  }
+  await scrollToStart();
+  const earlierRequestCount = api.getRequests('get', '/chats').length;
+
+  await pullToRefresh();
+
+  expect(api.getRequests('get', '/chats')).toHaveLength(earlierRequestCount + 5);
 });
 
 test('a failed refresh keeps the chats and says so', async () => {

@@ -4,8 +4,6 @@ import { queryKeys, type Message, type MessagePage } from '../../api';
 
 export type MessagePages = InfiniteData<MessagePage, string | undefined>;
 
-const MAX_RETAINED_PAGE_COUNT = 10;
-
 const EMPTY_PAGES: MessagePages = {
   pages: [{ items: [], nextCursor: null }],
   pageParams: [undefined],
@@ -29,19 +27,6 @@ export function storeMessage(queryClient: QueryClient, message: Message): void {
       );
     }
   );
-}
-
-/** Bounds the cache of a chat that is being closed: a refetch requests every cached page. */
-export function dropOldestPages(queryClient: QueryClient, chatId: string): void {
-  const queryKey = queryKeys.messages(chatId);
-  const data = queryClient.getQueryData<MessagePages>(queryKey);
-  if (data && data.pages.length > MAX_RETAINED_PAGE_COUNT) {
-    queryClient.setQueryData<MessagePages>(queryKey, {
-      pages: data.pages.slice(0, MAX_RETAINED_PAGE_COUNT),
-      pageParams: data.pageParams.slice(0, MAX_RETAINED_PAGE_COUNT),
-    });
-    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-  }
 }
 
 /**

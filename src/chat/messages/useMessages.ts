@@ -1,13 +1,8 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { queryKeys, useApi, type ApiClient, type MessagePage } from '../../api';
-import {
-  dropOldestPages,
-  flattenMessagePages,
-  shareUnchangedMessages,
-  type MessagePages,
-} from './messageCache';
+import { dropOldestPages, queryKeys, useApi, type ApiClient, type MessagePage } from '../../api';
+import { flattenMessagePages, shareUnchangedMessages, type MessagePages } from './messageCache';
 
 export type MessageHistory = ReturnType<typeof useMessages>;
 
@@ -37,7 +32,10 @@ export function useMessages(chatId: string, isCreated: boolean) {
   const data = query.data as MessagePages | undefined;
   const messages = useMemo(() => flattenMessagePages(data), [data]);
 
-  useEffect(() => () => dropOldestPages(queryClient, chatId), [queryClient, chatId]);
+  useEffect(
+    () => () => dropOldestPages(queryClient, queryKeys.messages(chatId)),
+    [queryClient, chatId]
+  );
 
   async function loadEarlierPage() {
     // A query runs one fetch at a time, and cancelling a refetch would lose the newest messages.
