@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Icon, type IconComponent } from './Icon';
@@ -88,21 +88,29 @@ interface SwitchRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
+/** The whole row is the touch target. Screen readers and keyboards reach the switch itself. */
 export function SwitchRow({ value, onValueChange, isDisabled, ...content }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
-    <ListRow
-      {...content}
-      trailing={
-        <Switch
-          aria-label={content.title}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={isDisabled}
-          trackColor={{ true: colors.accentTrack, false: colors.border }}
-        />
-      }
-    />
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      disabled={isDisabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <ListRow
+        {...content}
+        trailing={
+          <Switch
+            aria-label={content.title}
+            value={value}
+            onValueChange={onValueChange}
+            disabled={isDisabled}
+            trackColor={{ true: colors.accentTrack, false: colors.border }}
+          />
+        }
+      />
+    </Pressable>
   );
 }
 

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useActiveSession } from '../auth';
 import { useToast } from '../design';
@@ -68,10 +67,7 @@ export function usePhotoInput(options: PhotoInputOptions): PhotoInput {
   }
 
   return {
-    openSourceSheet() {
-      Keyboard.dismiss();
-      setIsSourceSheetVisible(true);
-    },
+    openSourceSheet: () => setIsSourceSheetVisible(true),
     removePhoto: () => replacePhoto(null),
     isSourceSheetVisible,
     cameraProblem,

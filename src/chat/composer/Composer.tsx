@@ -95,6 +95,7 @@ export function Composer({ drafts, conversation, photoInput, inputRef }: Compose
       <ShrinkableStack>
         {error !== null && (
           <Banner
+            isAnnounced
             message={`Not sent. ${getErrorMessage(error)}`}
             action={
               isOnline && status === 'idle' ? { label: 'Retry', onPress: sendDraft } : undefined

@@ -76,7 +76,7 @@ export function FeedbackSheet({ answer, onDismiss }: FeedbackSheetProps) {
       <Text variant="secondary" color="textMuted">
         A reason is optional. Our team reviews this answer and its question.
       </Text>
-      {error && <Banner message={getErrorMessage(error)} />}
+      {error && <Banner isAnnounced message={getErrorMessage(error)} />}
       <ListPanel>
         {REASONS.map(({ reason, title, icon }) => (
           <ListRow

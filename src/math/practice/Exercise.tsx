@@ -54,6 +54,7 @@ export function Exercise({ problem, onNext }: ExerciseProps) {
       </View>
       {isCorrect && (
         <Banner
+          isAnnounced
           tone="success"
           icon={CircleCheck}
           message={`Correct! You answered ${answer.trim()}.`}
@@ -70,7 +71,7 @@ export function Exercise({ problem, onNext }: ExerciseProps) {
             onChange={changeAnswer}
             onSubmit={() => canCheck && check.mutate()}
           />
-          {check.error && <Banner message={getErrorMessage(check.error)} />}
+          {check.error && <Banner isAnnounced message={getErrorMessage(check.error)} />}
           <Button
             label="Check answer"
             isLoading={check.isPending}
