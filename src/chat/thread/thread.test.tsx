@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createInMemoryApi, createUser } from '../../../dev/testing';
+import { createInMemoryApi, createUser, renderApp } from '../../../dev/testing';
 import {
   addTurn,
   getComposerField,
@@ -108,9 +108,12 @@ test.each<[User['plan'], number, number]>([
 });
 
 test('loads the chat on Retry after it failed to load', async () => {
-  const chat = createLongChat(1);
-  chat.api.failNext('get', MESSAGES_ROUTE);
-  await renderChat(chat);
+  const { api, navigate } = await renderApp();
+  await screen.findByText('No chats yet — ask your first question');
+  // Added after the list has loaded, so that the list does not prefetch its messages.
+  const { chatId } = addTurn(api, 'Question 1', {});
+  api.failNext('get', MESSAGES_ROUTE);
+  await navigate({ name: 'Chat', params: { chatId } });
 
   await pressButton('Retry');
 
