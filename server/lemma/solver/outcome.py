@@ -62,6 +62,7 @@ class RealSetAnswer:
     solutions: Expression
     uses_intervals: bool = False
     prefers_decimal: bool = False
+    is_identity: bool = False  # Whether the problem is an equation that every number solves.
 
 
 @dataclass(frozen=True)

@@ -54,6 +54,8 @@ def test_evaluates_numbers_exactly(text, expected):
         ("Write 17/5 as a mixed number", "3 2/5"),
         ("52000 in scientific notation", "5.2 · 10⁴"),
         ("Evaluate x^2 - y when x = -3 and y = 4", "5"),
+        ("pi/4 radians in degrees", "45 deg"),
+        ("2 pints in cups", "4 cups"),
         ("90 km/h in m/s", "25 m/s"),
         ("Convert 212°F to Celsius", "100 °C"),
         ("How many years are there in three fifths of a decade?", "6 years"),

@@ -28,7 +28,6 @@ NO_SOLUTION = re.compile(
 )
 ALL_NUMBERS = re.compile(
     r"(?i)(?:[a-z] ?∈ ?)?R|(?:all|any|every) (?:real )?(?:numbers?|values?(?: of [a-z])?)|all reals"
-    r"|infinitely many(?: solutions)?|identity"
 )
 LEAD_IN = re.compile(
     r"(?i)^(?:(?:so|thus|therefore),? )?"

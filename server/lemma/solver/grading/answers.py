@@ -9,6 +9,7 @@ from lemma.solver.grading.answer_reading import (
     normalize_answer,
     read_items,
 )
+from lemma.solver.grading.labels import has_foreign_label
 from lemma.solver.grading.solution_sets import (
     are_roots_correct,
     is_real_set_correct,
@@ -44,6 +45,8 @@ RESTRICTION = re.compile(
 def is_answer_correct(outcome: Outcome, text: str) -> bool:
     """Raise `UnsupportedProblemError` if `text` cannot be read as an answer to the problem."""
     text = normalize_answer(text)
+    if has_foreign_label(outcome, text):
+        return False
     if isinstance(outcome.answer, ValueAnswer) and (restricted := RESTRICTION.fullmatch(text)):
         text = restricted["value"]
         if not are_values_excluded(outcome.problem, restricted["exclusions"]):

@@ -31,8 +31,12 @@ from lemma.solver.syntax.nodes import (
 )
 from lemma.solver.verification.comparison import are_equivalent
 
+IDENTITY = re.compile(r"(?i)infinitely many(?: solutions)?|identity")
+
 
 def is_real_set_correct(answer: RealSetAnswer, text: str) -> bool:
+    if answer.is_identity and IDENTITY.fullmatch(text):
+        return True
     statement = read_statement(text, answer.variable)
     if not create_set(statement, answer.variable).symmetric_difference(answer.solutions).is_empty:
         return False

@@ -8,6 +8,7 @@ from lemma.solver.grading.answer_reading import (
     parse_item,
 )
 from lemma.solver.grading.forms import has_form
+from lemma.solver.grading.labels import VALUE_LABEL
 from lemma.solver.outcome import (
     AntiderivativeAnswer,
     Form,
@@ -28,10 +29,6 @@ from lemma.solver.verification.calculus import have_equal_derivatives
 from lemma.solver.verification.comparison import are_equivalent
 
 QUANTITY = re.compile(r"(?s)((?:[-+\d\s.,/()*^{}]|pi(?![a-z]))*)(.*)")
-VALUE_LABEL = re.compile(
-    r"(?i)^(?:[a-z]'+(?:\([-\w.]+\))?|[a-z]\([a-z]\)|d(?:\^\S+)? ?[a-z]? ?/ ?d[^=]*"
-    r"|(?:lim|∫|gc[df]|hcf|lc[md])[^=]*) ?="
-)
 
 
 def is_value_correct(answer: ValueAnswer, text: str) -> bool:

@@ -152,7 +152,10 @@ def conclude_identity(
     require_verified(are_equivalent(equation.left, equation.right), "sides of the identity differ")
     verification = "Both sides were evaluated at several values and came out equal every time."
     return Outcome(
-        equation, derivation.rewrites, RealSetAnswer(context.variable, REAL_LINE), verification
+        equation,
+        derivation.rewrites,
+        RealSetAnswer(context.variable, REAL_LINE, is_identity=True),
+        verification,
     )
 
 

@@ -7,7 +7,7 @@ from lemma.solver.reading.request import Request, Task
 from lemma.solver.reading.unit_names import find_unit
 from lemma.solver.syntax.parser import parse_formula
 
-NUMBER = r"\d* ?pi ?(?:/\d+)?|\d+ \d+/\d+|\(\d+/\d+\)|\d*\.?\d+(?:/\d+|e-?\d+)?"
+NUMBER = r"\d* ?pi\b ?(?:/\d+)?|\d+ \d+/\d+|\(\d+/\d+\)|\d*\.?\d+(?:/\d+|e-?\d+)?"
 AMOUNT = rf"(?P<amount>-?(?:{NUMBER})|an?(?= ))"
 SOURCE = rf"{AMOUNT} ?(?:of )?(?:an? )?(?P<source>[^\d\s].{{0,40}}?)"
 TARGET = r"(?P<target>[^\d\s].{0,40}?)"
