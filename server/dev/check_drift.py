@@ -17,7 +17,7 @@ def check_openapi_document() -> None:
 
 def check_migrations() -> None:
     settings = create_development_settings()
-    settings.database_url = add_database_suffix(settings.database_url, "test")
+    settings.database_url = add_database_suffix(settings.database_url, "drift")
     recreate_database(settings.database_url)
     with create_app(settings).app_context():
         flask_migrate.upgrade()
