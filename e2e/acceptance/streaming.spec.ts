@@ -119,9 +119,10 @@ test('requests no image that an answer links to', async ({ chat, request, questi
   expect(requestedUrls).toEqual([]);
 });
 
-test('leaves the reader at the start of a long answer', async ({ chat, request, question }) => {
+test('leaves the reader at the start of a long math answer', async ({ chat, request, question }) => {
   await chat.ask('An earlier question');
   await scriptModel(request, { match: question, chunks: LINES });
+  await chat.selectMode('Math');
 
   await chat.ask(question);
 
@@ -138,7 +139,6 @@ test('follows a stream only while the reader is at the bottom', async ({
   const chunks = [...LINES.slice(0, 30), PAUSE, ...LINES.slice(30)];
   const script = await scriptModel(request, { match: question, chunks, delayMs: 10 });
   await chat.send(question);
-  await chat.getButton('Jump to latest').click();
   await expect(chat.lastAnswer.getByText('Line 30.')).toBeInViewport();
   const thirdLine = chat.lastAnswer.getByText('Line 3.');
   await thirdLine.scrollIntoViewIfNeeded();

@@ -27,14 +27,16 @@ export function Thread({ rows, conversation, onAction }: ThreadProps) {
   const { isEndVisible, followTarget, listProps } = useThreadScroll();
   const [initialIndex] = useState(rows.length - 1);
 
-  // The reader starts a new answer at its beginning, and a continued one where it broke off.
-  const answerKey = rows.filter(({ type }) => type === 'answer').at(-1)?.key;
-  const isContinuation = Boolean(pendingQuestion?.isContinuation);
+  // Math steps are read from the first one. The list follows any other answer to its end.
+  const lastAnswerRow = rows.filter(row => row.type === 'answer').at(-1);
+  const answerKey = lastAnswerRow?.key;
+  const isReadFromStart =
+    lastAnswerRow?.question?.mode === 'math' && !pendingQuestion?.isContinuation;
   useEffect(() => {
     if (status === 'sending' && answerKey) {
-      followTarget(isContinuation ? 'end' : { answerKey });
+      followTarget(isReadFromStart ? { answerKey } : 'end');
     }
-  }, [status, answerKey, isContinuation, followTarget]);
+  }, [status, answerKey, isReadFromStart, followTarget]);
 
   // The keys keep a recycled cell from showing another message's state, such as a hidden diff.
   const renderRow = useCallback(
