@@ -119,7 +119,11 @@ test('requests no image that an answer links to', async ({ chat, request, questi
   expect(requestedUrls).toEqual([]);
 });
 
-test('leaves the reader at the start of a long math answer', async ({ chat, request, question }) => {
+test('leaves the reader at the start of a long math answer', async ({
+  chat,
+  request,
+  question,
+}) => {
   await chat.ask('An earlier question');
   await scriptModel(request, { match: question, chunks: LINES });
   await chat.selectMode('Math');
