@@ -63,6 +63,7 @@ def test_reads_numbers_as_people_write_them(text, expected):
         ("ln 1/2", r"\ln\left(\frac{1}{2}\right)"),
         ("3:4 = x:20", r"\frac{3}{4} = \frac{x}{20}"),
         ("2^3x = 64", "2^{3x} = 64"),
+        ("log3(9)", r"\log_{3}(9)"),
         ("||-3| - 5|", r"\left|\left|-3\right| - 5\right|"),
     ],
 )
@@ -84,6 +85,12 @@ def test_shows_ambiguous_notation_as_it_was_read(text, expected):
         "5!!",
         "2 to the x plus 1 equals 16",
         "x plus 1 over 2 equals 4",
+        "x plus 1 squared equals 4",
+        "negative 3 squared",
+        "derivative of sin2(x)",
+        "derivative of cos 2(x + 1)",
+        "log2x = 3",
+        "derivative of 3x2",
     ],
 )
 def test_abstains_on_notation_with_two_common_meanings(text):
@@ -107,6 +114,12 @@ def test_does_not_take_the_numbers_of_equations_for_factors():
         "Don't solve 2x = 4, explain what it means",
         "If f(x) = 2x + 3, find g(4)",
         "Solve 3x = 10 as a decimal",
+        "Solve 3x > 1 as a decimal",
+        "Solve x + y = 1, x - 2y = 0 as a decimal",
+        "Solve x + 1/x = 0 over the complex numbers",
+        "Solve x^2 = 4 for x where y > 0",
+        "2x + 30 = 180 degrees",
+        "180° - 45°",
         "Factor x^2 - 2 over the reals",
         "Solve e^x = -1 over the complex numbers",
         "Solve x^2 = 4. Assume all variables are positive.",
@@ -139,9 +152,15 @@ def test_abstains_unless_the_whole_request_is_understood(text):
         "what is 9/11?",
         "12/05/2024",
         "2024-05-12",
+        "12/25/2024 + 30",
+        "2024-11-14 - 2024-10-12",
+        "4-0",
+        "10-0",
         "2020-2021",
         "10:30",
         "555-123-4567",
+        "555 123-4567",
+        "1 (555) 123-4567",
         "+1 415 555 0100",
         "192.168.1.1",
         "covid-19",
@@ -151,3 +170,11 @@ def test_abstains_unless_the_whole_request_is_understood(text):
 )
 def test_does_not_take_other_text_for_a_problem(text):
     assert solve_problem(text) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("3-2", "1"), ("4 - 0", "4"), ("2024 - 1990", "34"), ("555123-4567", "550556")],
+)
+def test_solves_arithmetic_that_resembles_other_text(text, expected):
+    assert solve_problem(text).answer_text == expected

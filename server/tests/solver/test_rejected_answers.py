@@ -29,6 +29,9 @@ SYSTEM = "x + y = 10, x - y = 4"
         ("integrate 2x", "x^2 + Cx + C"),
         ("simplify (x^2 - 9)/(x + 3)", "x - 3, x ≠ 3"),
         ("simplify sqrt(x^2)", "x"),
+        ("simplify sqrt(x^2 + 24x + 144)", "x + 12"),
+        ("derivative of |x - 20|", "-1"),
+        ("integrate 2x", "x^2 + y + C"),
     ],
 )
 def test_rejects_a_different_answer(problem, answer):
@@ -44,6 +47,7 @@ def test_rejects_a_different_answer(problem, answer):
         (SYSTEM, "x = 7"),
         ("integrate 2x", "x^2"),
         ("integrate 1/x", "ln(x) + C"),
+        ("integrate 1/(x + 20)", "ln(x + 20) + C"),
         (SYSTEM, "x = 7 or y = 3"),
         ("2x < 8", "x < 4 or x < 3"),
     ],

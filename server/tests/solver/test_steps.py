@@ -60,3 +60,7 @@ def test_names_the_rule_of_each_derivative():
 
 def test_states_the_assumption_that_a_rearranged_formula_needs():
     assert "not zero" in get_reasons("solve v = u + at for t")
+
+
+def test_states_the_assumption_that_variables_are_positive():
+    assert "variables are positive" in get_reasons("simplify sqrt(x^2) * 2^x")

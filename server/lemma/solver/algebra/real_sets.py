@@ -60,6 +60,12 @@ def get_components(solutions: Expression) -> list[Expression]:
     return sorted([*points, *intervals], key=lambda part: float(part.inf))
 
 
+def get_endpoints(solutions: Expression) -> list[Expression]:
+    """Return the finite ends of the components of `solutions` in ascending order."""
+    ends = {end for part in get_components(solutions) for end in (part.inf, part.sup)}
+    return sorted(end for end in ends if end.is_finite)
+
+
 def create_set_statement(variable: Symbol, solutions: Expression, converter: Converter) -> Node:
     def describe_component(part: Expression) -> Node:
         low, high = converter.to_fraction_node(part.inf), converter.to_fraction_node(part.sup)

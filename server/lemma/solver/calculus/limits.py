@@ -27,8 +27,7 @@ from lemma.solver.syntax.nodes import (
     substitute_values,
     transform_tree,
 )
-from lemma.solver.verification.comparison import generate_points
-from lemma.solver.verification.evaluation import REAL, evaluate_function
+from lemma.solver.verification.comparison import is_defined
 
 SIDES = {"limit": (-1, 1), "left_limit": (-1,), "right_limit": (1,)}
 MAX_RULE_COUNT = 5
@@ -67,18 +66,20 @@ class LimitSolver:
         return True
 
     def compute_limit(self, value: Expression, side: int) -> Expression:
-        return sympy.limit(value, self.symbol, self.point, "+" if side > 0 else "-")
+        try:
+            return sympy.limit(value, self.symbol, self.point, "+" if side > 0 else "-")
+        except NotImplementedError as error:
+            raise UnsupportedProblemError(f"SymPy finds no limit of {value}") from error
 
     def substitute_point(self) -> bool:
         if self.point.is_infinite:
             return False
         substituted = substitute_values(self.body, {self.variable: self.target})
-        function, points = (
-            REAL.compile_node(substituted),
-            generate_points(find_variables(substituted)),
-        )
-        if all(evaluate_function(function, point) is None for point in points):
+        if not is_defined(substituted):
             return False
+        powers = self.converter.to_sympy(substituted).atoms(sympy.Pow)
+        if any(power.base == 0 for power in powers):
+            raise UnsupportedProblemError("a power of zero depends on the sign of its exponent")
         assignment = format_inline(create_relation(self.variable, self.target))
         self.derivation.add_step(
             f"This is continuous there, so substitute {assignment}.", substituted

@@ -2,15 +2,17 @@
 
 from __future__ import annotations
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 
 from lemma.solver.algebra.conversion import Converter, Expression
 from lemma.solver.algebra.derivation import Derivation, Rewrite, get_result
+from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.request import Option
 from lemma.solver.syntax.nodes import (
     Call,
     Node,
+    Number,
     Power,
     Relation,
     Symbol,
@@ -18,6 +20,7 @@ from lemma.solver.syntax.nodes import (
     create_disjunction,
     create_relation,
     get_alternatives,
+    split_sign,
     walk_tree,
 )
 
@@ -42,6 +45,11 @@ class Context:
 
     def create_equation(self, left: Expression, right: Expression) -> Relation:
         return create_relation(self.converter.to_node(left), self.converter.to_node(right))
+
+    def require_requested_format(self, values: Iterable[Node]) -> None:
+        are_decimals = all(isinstance(split_sign(value)[1], Number) for value in values)
+        if Option.DECIMAL in self.options and not are_decimals:
+            raise UnsupportedProblemError("a solution has no terminating decimal")
 
 
 class RelationDerivation(Derivation):

@@ -67,4 +67,6 @@ def is_antiderivative_correct(answer: AntiderivativeAnswer, text: str) -> bool:
     terms = [term for term in get_terms(written) if split_sign(term)[1] not in constants]
     has_constant = len(terms) == len(get_terms(written)) - 1
     value = create_sum(terms)
-    return has_constant and have_equal_derivatives(answer.value, value, answer.variable.name)
+    if not has_constant or not set(find_variables(value)) <= set(variables):
+        return False
+    return have_equal_derivatives(answer.value, value, answer.variable.name)

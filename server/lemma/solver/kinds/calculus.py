@@ -35,7 +35,7 @@ from lemma.solver.syntax.nodes import (
 )
 from lemma.solver.syntax.numbers import get_integer
 from lemma.solver.verification import calculus as checks
-from lemma.solver.verification.comparison import are_equivalent, require_verified
+from lemma.solver.verification.comparison import are_equivalent, is_defined, require_verified
 
 
 def solve_derivative(request: Request) -> Outcome:
@@ -58,7 +58,9 @@ def solve_derivative(request: Request) -> Outcome:
         value = substitute_values(body, {variable: point})
         assignment = create_relation(variable, point)
         derivation.add_step(f"Substitute {format_inline(assignment)}.", value)
-        require_verified(are_equivalent(value, value), "the derivative is undefined at the point")
+        function_value = substitute_values(problem.children[0], {variable: point})
+        require_verified(is_defined(function_value), "the function is undefined at the point")
+        require_verified(is_defined(value), "the derivative is undefined at the point")
         derivation.apply_deriver(Simplifier(converter).derive_steps)
         require_verified(are_equivalent(value, derivation.current), "values differ")
         problem = Verbatim(

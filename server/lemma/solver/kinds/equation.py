@@ -16,7 +16,6 @@ from lemma.solver.syntax.nodes import (
     ALL_NUMBERS,
     Conjunction,
     Node,
-    Number,
     Relation,
     contains_call,
     create_disjunction,
@@ -24,7 +23,6 @@ from lemma.solver.syntax.nodes import (
     find_variables,
     get_alternatives,
     replace_nodes,
-    split_sign,
 )
 from lemma.solver.verification.comparison import (
     are_equivalent,
@@ -42,8 +40,10 @@ def is_polynomial(relation: Node, context: Context) -> bool:
 
 def solve_equation(equation: Relation, conditions: tuple[Node, ...], context: Context) -> Outcome:
     """Solve `equation`, keeping only the solutions that meet the inequalities in `conditions`."""
-    if Option.COMPLEX in context.options and find_kernels(equation, context):
-        raise UnsupportedProblemError("only polynomial and rational equations have complex roots")
+    if Option.COMPLEX in context.options and not is_polynomial(equation, context):
+        raise UnsupportedProblemError("complex roots are found only for polynomial equations")
+    if not set(find_variables(*conditions)) <= {context.variable.name}:
+        raise UnsupportedProblemError(f"a condition has a variable other than {context.variable}")
     derivation = Derivation(equation)
     derivation.add_steps(derive_solutions(equation, context))
     if ALL_NUMBERS in get_alternatives(derivation.current):
@@ -59,9 +59,7 @@ def solve_equation(equation: Relation, conditions: tuple[Node, ...], context: Co
         roots = {r: v for r, v in roots.items() if not v.imag and holds({context.variable.name: v})}
         reason = f"Keep the solutions with {format_inline(condition)}."
         derivation.add_step(reason, create_solution_statement(roots, context))
-    is_decimal = all(isinstance(split_sign(root)[1], Number) for root in roots)
-    if Option.DECIMAL in context.options and not is_decimal:
-        raise UnsupportedProblemError("a root has no terminating decimal")
+    context.require_requested_format(roots)
     real_roots = {root: float(value.real) for root, value in roots.items() if not value.imag}
     return Outcome(
         Conjunction((equation, *conditions)) if conditions else equation,

@@ -61,7 +61,7 @@ def simplify_expression(request: Request) -> Outcome:
         raise UnsupportedProblemError("the expected form of the expression is not supported")
     derivation = Derivation(problem)
     derivation.add_steps(derive_simplification(problem, request.task, options))
-    is_positive = Option.POSITIVE in options or has_variable_exponent(problem)
+    is_positive = Option.POSITIVE in options
     if not is_positive and choose_converter(problem, options).is_positive:
         corrected = restore_absolute_values(problem, derivation)
         if are_equivalent(problem, corrected.current):
@@ -83,23 +83,19 @@ def simplify_expression(request: Request) -> Outcome:
         answer = replace(answer, shows_decimal=is_division_only or contains_decimal(problem))
     is_lone_percentage = is_call(problem, "percent") and not options & FORMAT_OPTIONS
     if is_lone_percentage or not any(rewrite.reason for rewrite in derivation.rewrites):
-        reject_non_problem(request)
+        reject_trivial_expression(request)
     verification = POSITIVE_VERIFICATION if is_positive else EXPRESSION_VERIFICATION
     return Outcome(
         problem, derivation.rewrites, answer, verification if has_variables else NUMBER_VERIFICATION
     )
 
 
-def reject_non_problem(request: Request) -> None:
+def reject_trivial_expression(request: Request) -> None:
     """Reject an expression without steps, unless it was to be expanded or has a decimal to show."""
     problem = request.formulas[0]
     is_literal = not split_sign(problem)[1].children or is_call(problem, "degrees", "percent")
     if is_literal or (find_variables(problem) and request.task is not Task.EXPAND):
         raise UnsupportedProblemError("the expression has nothing to simplify")
-
-
-def has_variable_exponent(node: Node) -> bool:
-    return any(isinstance(n, Power) and find_variables(n.exponent) for n in walk_tree(node))
 
 
 def choose_converter(problem: Node, options: frozenset[Option]) -> Converter:

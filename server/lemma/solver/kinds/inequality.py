@@ -12,7 +12,7 @@ from lemma.solver.algebra.real_sets import (
     create_interval_node,
     create_set,
     create_set_statement,
-    get_components,
+    get_endpoints,
     split_chain,
 )
 from lemma.solver.equations.context import Context, RelationDerivation, interleave_cases
@@ -58,6 +58,7 @@ def solve_inequality(statement: Node, context: Context) -> Outcome:
     elif len(derivation.current.children) != len(result.children):
         derivation.add_change("Keep the values that meet either condition.", result)
     verify_set(statement, solutions, context)
+    context.require_requested_format(map(context.converter.to_node, get_endpoints(solutions)))
     uses_intervals = Option.INTERVAL in context.options
     if uses_intervals and not solutions.is_empty:
         derivation.add_step(
@@ -182,8 +183,9 @@ def choose_test_point(low: Expression, high: Expression) -> Expression:
 
 def verify_set(statement: Node, solutions: Expression, context: Context) -> None:
     claimed = create_set_statement(context.variable, solutions, context.converter)
-    ends = {end for part in get_components(solutions) for end in (part.inf, part.sup)}
-    boundaries = [REAL.evaluate_node(context.converter.to_node(e)) for e in ends if e.is_finite]
+    boundaries = [
+        REAL.evaluate_node(context.converter.to_node(e)) for e in get_endpoints(solutions)
+    ]
     positions = [PRECISE_CONTEXT.mpf(position) for position in SCAN_POSITIONS[::4]]
     positions += [b + offset for b in boundaries if b is not None for offset in (-1e-9, 0, 1e-9)]
     is_solution, is_claimed = compile_statement(statement), compile_statement(claimed)

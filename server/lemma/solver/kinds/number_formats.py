@@ -1,6 +1,6 @@
 """Writes a rational result as a decimal, fraction, mixed number, percentage or power of ten."""
 
-import math
+from decimal import Decimal
 from fractions import Fraction
 
 from lemma.solver.algebra.arithmetic import create_fraction
@@ -13,6 +13,7 @@ from lemma.solver.syntax.numbers import (
     contains_decimal,
     count_decimal_places,
     create_number,
+    format_decimal,
     get_rational,
 )
 from lemma.solver.verification.comparison import are_equivalent, require_verified
@@ -47,9 +48,7 @@ def describe_format(value: Fraction, options: frozenset[Option]) -> tuple[str, N
             -1 if value < 0 else 1, percentage
         )
     if Option.SCIENTIFIC in options and value:
-        exponent = math.floor(
-            math.log10(abs(value.numerator)) - math.log10(value.denominator) + 1e-12
-        )
+        exponent = Decimal(format_decimal(value)).adjusted()
         mantissa = create_number(value / Fraction(10) ** exponent, prefers_decimal=True)
         reason = (
             "Move the decimal point to just after the first nonzero digit, counting the places."

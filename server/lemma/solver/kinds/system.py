@@ -46,6 +46,7 @@ def solve_system(
         )
         answer = RootsAnswer(Symbol(names[0]), ())
         return Outcome(problem, system.derivation.rewrites, answer, verification, graph)
+    context.require_requested_format(values.values())
     point = {name: REAL.evaluate_node(value) for name, value in values.items()}
     require_verified(compile_statement(problem)(point), "the values do not solve the system")
     return Outcome(

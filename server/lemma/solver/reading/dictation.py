@@ -51,8 +51,10 @@ AMBIGUOUS_GROUPING = re.compile(
       (?:[-+]|plus|minus)(?![^=]*\bof\b)(?<!of\ -)(?<!of\ minus)(?<!\^-)
       # "2 to the x plus 1" and "1 over x plus 1"
     | \b(?:to\ the|power(?:\ of)?|raised\ to|over|divided\ by)\ \d*\ ?[a-z]\ (?:plus|minus)\ \d
-      # "x plus 1 over 2"
-    | (?<![a-z])[a-z]\ (?:plus|minus)\ [\d.]+\ (?:over|divided\ by)\b
+      # "x plus 1 over 2" and "x plus 1 squared"
+    | (?<![a-z])[a-z]\ (?:plus|minus)\ [\d.]+\ (?:over|divided\ by|squared|cubed)\b
+      # "Negative 3 squared" may be (-3)² or -3².
+    | \bnegative\ [\d.]+\ (?:squared|to\ the|raised|\^)
     """
 )
 PHRASES = [

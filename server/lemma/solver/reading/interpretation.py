@@ -42,22 +42,35 @@ SUPPORTED_TASKS = {
 
 
 def interpret_request(request: Request, message: str) -> Request:
-    unsupported = {
-        o
-        for o in request.options & SUPPORTED_TASKS.keys()
-        if request.task not in SUPPORTED_TASKS[o]
-    }
-    if unsupported or len(request.options & FORMAT_OPTIONS) > 1:
-        raise UnsupportedProblemError(f"task {request.task} cannot honour {request.options}")
-    for node in (node for formula in request.formulas for node in walk_tree(formula)):
-        reject_ambiguous_node(node)
-        if node == Constant("oo") and request.task not in (Task.LIMIT, Task.INTEGRAL):
-            raise UnsupportedProblemError("infinity is not a number to calculate with")
+    reject_unsupported_options(request)
+    reject_ambiguous_formulas(request, message)
     constants: dict[Node, Node] = {
         Symbol(name): Constant(name) for name in find_constants(request, message)
     }
     formulas = (replace_nodes(formula, constants) for formula in request.formulas)
     return replace(request, formulas=tuple(transform_tree(f, mark_degrees) for f in formulas))
+
+
+def reject_unsupported_options(request: Request) -> None:
+    restricted = request.options & SUPPORTED_TASKS.keys()
+    are_supported = all(request.task in SUPPORTED_TASKS[option] for option in restricted)
+    if not are_supported or len(request.options & FORMAT_OPTIONS) > 1:
+        raise UnsupportedProblemError(f"task {request.task} cannot honour {request.options}")
+
+
+def reject_ambiguous_formulas(request: Request, message: str) -> None:
+    nodes = [node for formula in request.formulas for node in walk_tree(formula)]
+    for node in nodes:
+        reject_ambiguous_node(node)
+    if Constant("oo") in nodes and request.task not in (Task.LIMIT, Task.INTEGRAL):
+        raise UnsupportedProblemError("infinity is not a number to calculate with")
+    # The answer to x + 40° = 90° is in degrees, but the solver calculates in radians.
+    has_degrees = any(is_call(node, "degrees") for node in nodes)
+    if has_degrees and not any(is_call(node, *TRIGONOMETRIC_FUNCTIONS) for node in nodes):
+        raise UnsupportedProblemError("degrees are supported only in trigonometric functions")
+    is_calculus = request.task in (Task.DERIVATIVE, Task.INTEGRAL, Task.LIMIT)
+    if is_calculus and re.search(r"(?i)\dx\d", message):
+        raise UnsupportedProblemError("3x2 may be 3x² without its superscript")
 
 
 def reject_ambiguous_node(node: Node) -> None:

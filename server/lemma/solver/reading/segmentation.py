@@ -34,6 +34,13 @@ UNIT_SYMBOLS = frozenset(
 MATH_SIGNS = frozenset("+-*/÷^=<>~()[]{}|%°!_∞θ")
 BINARY_OPERATORS = frozenset("+-*/÷^=<>")
 PUNCTUATION = frozenset(".,:;?!\n'")
+AMBIGUOUS_FORMULA = re.compile(
+    r"""(?x)
+      \b0x\d               # a hexadecimal number
+    | \^\d+\ +\d+/\d       # x^2 1/2
+    | \blog(?:2|10)[a-z]   # log2x may be log₂(x) or log(2x)
+    """
+)
 
 
 @dataclass(frozen=True)
@@ -122,12 +129,12 @@ def read_formula(text: str) -> Node:
     """Parse `text` after resolving the habits of typed math."""
     text = re.sub(rf"(?i){FUNCTION}|[XY]", lambda match: match[0].lower(), text)
     text = replace_times_letter(text)
-    text = re.sub(r"\blog(2|10) ?(?=\(| \d)", r"log_\1 ", text)
+    text = re.sub(r"\blog(\d+) ?(?=\(| \d)", r"log_\1 ", text)
     text = re.sub(r"log_(\d+)(?= +\d+/)", r"log_(\1)", text)  # log_2 1/8 has no mixed number.
     text = re.sub(r"(sqrt|cbrt|sin|cos|tan) *(- ?[\d.]+°?)", r"\1(\2)", text)
     # Nobody means e²·x by e^2x, or 2³·x by 2^3x.
     text = re.sub(r"((?<![a-z])e|\d|(?<=x)e) ?\^ ?(-?\d+[a-z])(?![a-z(^])", r"\1^(\2)", text)
-    if re.search(r"\b0x\d|\^\d+ +\d+/\d", text):
+    if AMBIGUOUS_FORMULA.search(text):
         raise UnsupportedProblemError(f"formula {text!r} is ambiguous")
     return parse_formula(text)
 

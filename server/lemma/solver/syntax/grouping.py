@@ -85,6 +85,9 @@ def take_argument(function: FunctionName, items: list[Node]) -> Node:
             if get_base(items[0]) == Symbol("e"):
                 break
             factors.append(items.pop(0))
+        if items and isinstance(get_base(items[0]), Group) and not find_variables(*factors):
+            # sin2(x) may be sin²(x), sin(2x) or sin(2) · x.
+            raise UnsupportedProblemError(f"the argument of {function.name} is ambiguous")
     return apply_function(function, join_factors(factors))
 
 

@@ -2,7 +2,7 @@
 
 import math
 
-from lemma.solver.syntax.nodes import Node, find_variables
+from lemma.solver.syntax.nodes import Node, Symbol, find_variables
 from lemma.solver.verification.comparison import are_functions_equal, is_close
 from lemma.solver.verification.evaluation import (
     PRECISE_CONTEXT,
@@ -38,28 +38,29 @@ def compile_derivative(node: Node, name: str, order: int = 1) -> Function:
 
 
 def is_derivative(candidate: Node, node: Node, name: str, order: int = 1) -> bool:
-    names = sorted({name, *find_variables(node, candidate)})
+    nodes = [node, candidate, Symbol(name)]
     reference, function = compile_derivative(node, name, order), REAL.compile_node(candidate)
-    return are_functions_equal(reference, function, names, tolerance=DERIVATIVE_TOLERANCE)
+    return are_functions_equal(reference, function, nodes, tolerance=DERIVATIVE_TOLERANCE)
 
 
 def is_antiderivative(candidate: Node, integrand: Node, name: str) -> bool:
     """Other letters are taken as positive, as integral tables do."""
-    names = sorted({name, *find_variables(integrand, candidate)})
+    nodes = [integrand, candidate, Symbol(name)]
 
     def make_parameters_positive(function: Function) -> Function:
         return lambda point: function({n: v if n == name else abs(v) for n, v in point.items()})
 
     reference = make_parameters_positive(REAL.compile_node(integrand))
     derivative = make_parameters_positive(compile_derivative(candidate, name))
-    return are_functions_equal(reference, derivative, names, tolerance=DERIVATIVE_TOLERANCE)
+    return are_functions_equal(reference, derivative, nodes, tolerance=DERIVATIVE_TOLERANCE)
 
 
 def have_equal_derivatives(expected: Node, written: Node, name: str) -> bool:
     """Compare wherever `expected` is defined, so that ln(x) does not pass for ln|x|."""
-    names = sorted({name, *find_variables(expected, written)})
+    nodes = [expected, written, Symbol(name)]
+    has_parameters = len(find_variables(*nodes)) > 1
     reference, candidate = (compile_derivative(node, name) for node in (expected, written))
-    return are_functions_equal(reference, candidate, names, len(names) > 1, DERIVATIVE_TOLERANCE)
+    return are_functions_equal(reference, candidate, nodes, has_parameters, DERIVATIVE_TOLERANCE)
 
 
 def is_definite_integral(value: Node, integrand: Node, name: str, bounds: list[Node]) -> bool:

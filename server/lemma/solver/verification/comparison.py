@@ -7,12 +7,22 @@ from collections.abc import Callable, Iterator
 from fractions import Fraction
 
 from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.syntax.nodes import Conjunction, Disjunction, Node, Relation, find_variables
+from lemma.solver.syntax.nodes import (
+    Conjunction,
+    Disjunction,
+    Node,
+    Number,
+    Relation,
+    find_variables,
+    is_call,
+    walk_tree,
+)
 from lemma.solver.verification.evaluation import (
     COMPLEX,
     PRECISE_CONTEXT,
     REAL,
     Evaluator,
+    Function,
     Point,
     Scalar,
     evaluate_function,
@@ -22,6 +32,7 @@ POINT_COUNT = 48
 SUFFICIENT_MATCH_COUNT = 8
 MIN_MATCH_COUNT = 3
 MAGNITUDES = (1, 4, 0.3, 15, 2, 60)
+DISTANT_POINT_FACTOR = 10.37
 COMPARISONS = {
     "=": operator.eq,
     "!=": operator.ne,
@@ -53,35 +64,62 @@ def generate_points(names: list[str], is_positive: bool = False) -> Iterator[Poi
         }
 
 
+def generate_distant_points(nodes: list[Node], is_positive: bool) -> Iterator[Point]:
+    """Yield points beyond the numbers in roots and absolute values: |x + 20| is not x + 20."""
+    calls = (part for node in nodes for part in walk_tree(node) if is_call(part, "abs", "root"))
+    numbers = [part.value for call in calls for part in walk_tree(call) if isinstance(part, Number)]
+    if not numbers:
+        return
+    names = find_variables(*nodes)
+    distance = REAL.convert_fraction(max(numbers)) * DISTANT_POINT_FACTOR
+    origin = next(generate_points(names, is_positive=True))
+    for name, sign in itertools.product(names, (1,) if is_positive else (1, -1)):
+        yield {**origin, name: sign * distance}
+
+
 def are_functions_equal(
-    reference: Callable[[Point], Scalar],
-    candidate: Callable[[Point], Scalar],
-    names: list[str],
+    reference: Function,
+    candidate: Function,
+    nodes: list[Node],
     is_positive: bool = False,
     tolerance: float = 1e-60,
 ) -> bool:
-    """Return whether `candidate` has the value of `reference` wherever that is defined."""
-    match_count = 0
-    for point in generate_points(names, is_positive):
-        expected = evaluate_function(reference, point)
-        if expected is None:
-            continue
-        actual = evaluate_function(candidate, point)
-        if actual is None or not is_close(expected, actual, tolerance):
-            return False
-        match_count += 1
-        if match_count >= max(SUFFICIENT_MATCH_COUNT, 2 ** len(names)):
-            break
-    return match_count >= (MIN_MATCH_COUNT if names else 1)
+    """Return whether `candidate` has the value of `reference` wherever that is defined.
+
+    The sample points are chosen from the variables and numbers in `nodes`.
+    """
+
+    def compare_points(points: Iterator[Point]) -> Iterator[bool]:
+        for point in points:
+            if (expected := evaluate_function(reference, point)) is not None:
+                actual = evaluate_function(candidate, point)
+                yield actual is not None and is_close(expected, actual, tolerance)
+
+    names = find_variables(*nodes)
+    sample_count = max(SUFFICIENT_MATCH_COUNT, 2 ** len(names))
+    matches = list(
+        itertools.islice(compare_points(generate_points(names, is_positive)), sample_count)
+    )
+    return (
+        len(matches) >= (MIN_MATCH_COUNT if names else 1)
+        and all(matches)
+        and all(compare_points(generate_distant_points(nodes, is_positive)))
+    )
 
 
 def are_equivalent(reference: Node, candidate: Node, is_positive: bool = False) -> bool:
     """Compare over the reals, except that the square root of a negative constant is imaginary."""
-    names = find_variables(reference, candidate)
-    evaluator = REAL if names else COMPLEX
+    nodes = [reference, candidate]
+    evaluator = REAL if find_variables(*nodes) else COMPLEX
     return are_functions_equal(
-        evaluator.compile_node(reference), evaluator.compile_node(candidate), names, is_positive
+        evaluator.compile_node(reference), evaluator.compile_node(candidate), nodes, is_positive
     )
+
+
+def is_defined(node: Node) -> bool:
+    """Return whether `node` has a real value, for at least some values of its variables."""
+    function, points = REAL.compile_node(node), generate_points(find_variables(node))
+    return any(evaluate_function(function, point) is not None for point in points)
 
 
 def is_nearly_rational(node: Node) -> bool:
