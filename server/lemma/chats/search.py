@@ -73,7 +73,10 @@ def _create_match(chat: Chat, message_id: UUID, text: str, folded_query: str) ->
 def _locate_match(text: str, folded_query: str) -> tuple[int, int]:
     """Return the match's range in `text`. Folding changes lengths, as in ß to ss."""
     folded_start = max(fold_text(text).find(folded_query), 0)
+    folded_end = folded_start + len(folded_query)
     folded_lengths = {character: len(fold_text(character)) for character in set(text)}
     folded_ends = list(accumulate(folded_lengths[character] for character in text))
     start = bisect_right(folded_ends, folded_start)
-    return start, bisect_left(folded_ends, folded_start + len(folded_query)) + 1
+    # Includes a character that is matched in part, and following accents, which fold to nothing.
+    end = max(bisect_left(folded_ends, folded_end) + 1, bisect_right(folded_ends, folded_end))
+    return start, end

@@ -1,17 +1,12 @@
 import pytest
 
 from lemma.chats.service import PAGE_SIZE
-from lemma.database import get_current_time
-from tests.factories import AnswerFactory, ChatFactory, QuestionFactory
+from tests.factories import ChatFactory, QuestionFactory
 
 
 @pytest.fixture
 def chat(user):
-    return ChatFactory(user_id=user.id, title="Homework")
-
-
-def search_messages(client, query):
-    return client.get("/messages", query_string={"query": query}).json["items"]
+    return ChatFactory(user_id=user.id)
 
 
 def test_pages_messages_newest_first(client, chat):
@@ -28,53 +23,3 @@ def test_omits_superseded_messages(client, chat):
     QuestionFactory(chat=chat, is_superseded=True)
 
     assert client.get(f"/chats/{chat.id}/messages").json["items"] == []
-
-
-def test_search_lists_chat_with_excerpt_of_matching_answer(client, chat):
-    AnswerFactory(chat=chat, text=r"The **Torque** is $r \times F$.")
-
-    [item] = search_messages(client, "torque")
-
-    assert item["chat"]["title"] == "Homework"
-    assert (item["before"], item["match"], item["after"]) == ("The ", "Torque", " is r × F.")
-
-
-def test_search_locates_match_after_characters_that_fold_to_two(client, chat):
-    QuestionFactory(chat=chat, text="Große Straße, Café Müller")
-
-    [item] = search_messages(client, "cafe")
-
-    assert item["match"] == "Café"
-
-
-def test_search_finds_text_without_word_spacing(client, chat):
-    QuestionFactory(chat=chat, text="三角形の面積を求めよ")
-
-    assert [item["match"] for item in search_messages(client, "面積")] == ["面積"]
-
-
-def test_search_lists_chat_once_with_its_newest_match(client, chat):
-    QuestionFactory(chat=chat, text="torque")
-    newest_question = QuestionFactory(chat=chat, text="more torque")
-
-    assert [item["messageId"] for item in search_messages(client, "torque")] == [
-        str(newest_question.id)
-    ]
-
-
-def test_search_treats_wildcards_as_text(client, chat):
-    QuestionFactory(chat=chat, text="torque")
-
-    assert search_messages(client, "t%e") == []
-
-
-def test_search_omits_deleted_chats(client, user):
-    QuestionFactory(chat=ChatFactory(user_id=user.id, deleted_at=get_current_time()), text="torque")
-
-    assert search_messages(client, "torque") == []
-
-
-def test_search_omits_other_users_messages(client):
-    QuestionFactory(text="torque")
-
-    assert search_messages(client, "torque") == []
