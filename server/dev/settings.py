@@ -24,6 +24,9 @@ def load_variables() -> dict[str, str]:
     if "TEXT_MODEL_URL" in variables:
         # A real text model classifies image prompts instead of the stand-in.
         del defaults["MODERATION_MODEL_URL"]
+    if "MAIL_SERVER" in variables:
+        # The stand-in's values would send a real server's password unencrypted, to a wrong port.
+        del defaults["MAIL_PORT"], defaults["MAIL_SECURITY"]
     return defaults | variables
 
 
