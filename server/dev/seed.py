@@ -1,4 +1,4 @@
-"""Migrates the development database and adds the test logins that it lacks."""
+"""Migrates the development database, and creates or restores the test logins."""
 
 import flask_migrate
 

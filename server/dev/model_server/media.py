@@ -8,7 +8,7 @@ from typing import Any
 
 from flask import Blueprint, request
 
-from dev.model_server.media_pictures import draw_sample_picture
+from dev.model_server.sample_images import draw_sample_image
 
 SAMPLE_TRANSCRIPT = (
     "Sample transcript of {seconds} seconds of speech: why does a longer pendulum swing slower?"
@@ -31,7 +31,7 @@ def create_image() -> dict[str, Any]:
     body = request.get_json()
     width, height = map(int, body["size"].split("x"))
     output = BytesIO()
-    draw_sample_picture(body["prompt"], width, height).save(output, "PNG", compress_level=1)
+    draw_sample_image(body["prompt"], width, height).save(output, "PNG", compress_level=1)
     return {"data": [{"b64_json": b64encode(output.getvalue()).decode()}]}
 
 

@@ -3,7 +3,7 @@
 import re
 
 from dev.model_server import sample_edits
-from dev.model_server.media_ocr import read_photo_text
+from dev.model_server.ocr import read_photo_text
 from lemma.answers import prompts
 from lemma.chats.models import Mode
 from lemma.inference.text import PromptMessage

@@ -1,7 +1,7 @@
 from PIL import Image, ImageDraw, ImageFont
 
-from dev.model_server.media_ocr import read_photo_text
-from dev.model_server.media_pictures import FONT_PATH, draw_sample_picture
+from dev.model_server.ocr import read_photo_text
+from dev.model_server.sample_images import FONT_PATH, draw_sample_image
 from tests.media.helpers import encode_image
 
 
@@ -17,7 +17,7 @@ def test_reads_nothing_from_blank_photo():
     assert read_photo_text(encode_image(Image.new("RGB", (300, 200), "gray"))) == ""
 
 
-def test_draws_different_picture_for_each_prompt():
-    sky_colors = {draw_sample_picture(text, 64, 64).getpixel((0, 0)) for text in ("fox", "owl")}
+def test_draws_different_image_for_each_prompt():
+    sky_colors = {draw_sample_image(text, 64, 64).getpixel((0, 0)) for text in ("fox", "owl")}
 
     assert len(sky_colors) == 2
