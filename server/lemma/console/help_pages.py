@@ -41,7 +41,7 @@ def edit_article(article_id: str) -> str:
 @blueprint.post("/<article_id>")
 def update_article(article_id: str) -> ResponseReturnValue:
     form = ArticleForm()
-    article = _find_article(article_id, is_locked=True)
+    article = _find_article(article_id, for_update=True)
     if article is None:
         return _render_form(form, None, conflict="deleted"), 409
     if not form.validate():
@@ -63,7 +63,7 @@ def confirm_deletion(article_id: str) -> str:
 
 @blueprint.post("/<article_id>/delete")
 def delete_article(article_id: str) -> ResponseReturnValue:
-    article = _find_article(article_id, is_locked=True) or abort(404)
+    article = _find_article(article_id, for_update=True) or abort(404)
     try:
         service.delete_article(article, request.form.get("version", default=0, type=int))
     except service.EditConflictError:
@@ -84,8 +84,9 @@ def preview_body() -> str:
     return render_markdown(clean_text(request.form["body"])[:MAX_BODY_LENGTH])
 
 
-def _find_article(article_id: str, *, is_locked: bool = False) -> HelpArticle | None:
-    return service.find_article(clean_text(article_id), is_locked=is_locked)
+def _find_article(article_id: str, *, for_update: bool = False) -> HelpArticle | None:
+    """A URL can hold a NUL, which PostgreSQL rejects."""
+    return service.find_article(clean_text(article_id), for_update=for_update)
 
 
 def _render_form(form: ArticleForm, article: HelpArticle | None, conflict: str = "") -> str:

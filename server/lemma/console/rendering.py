@@ -18,7 +18,7 @@ from lemma.chats.plain_text import CODE_OR_MATH
 from lemma.concurrency import run_in_thread
 
 LINK_PREFIXES = ("http://", "https://", "mailto:")
-# Leaves out `href`, `style` and `class`, which LaTeX commands can set.
+# Omits `href`, `style` and `class`, which LaTeX commands can set.
 MATHML_ATTRIBUTES = {
     "accent",
     "columnalign",

@@ -62,7 +62,8 @@ def count_by_option(feedback_filter: FeedbackFilter) -> dict[str, Counter[str | 
     for group in db.session.execute(query).mappings():
         mismatched_names = {name for name, value in selected_values.items() if group[name] != value}
         for name in field_names:
-            if mismatched_names <= {name}:
+            matches_other_fields = mismatched_names <= {name}
+            if matches_other_fields:
                 counts[name][group[name]] += group["record_count"]
     return counts
 

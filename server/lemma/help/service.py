@@ -27,8 +27,8 @@ def list_articles() -> Sequence[HelpArticle]:
     return db.session.scalars(select(HelpArticle).order_by(HelpArticle.order, HelpArticle.id)).all()
 
 
-def find_article(article_id: str, *, is_locked: bool = False) -> HelpArticle | None:
-    return db.session.get(HelpArticle, article_id, with_for_update=is_locked or None)
+def find_article(article_id: str, *, for_update: bool = False) -> HelpArticle | None:
+    return db.session.get(HelpArticle, article_id, with_for_update=for_update or None)
 
 
 def create_article(content: ArticleContent) -> None:

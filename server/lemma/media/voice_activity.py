@@ -11,8 +11,8 @@ from lemma.media.audio import BYTES_PER_SAMPLE, SAMPLE_RATE
 FRAME_MILLISECONDS = 30
 FRAME_BYTES = SAMPLE_RATE * FRAME_MILLISECONDS // 1000 * BYTES_PER_SAMPLE
 VAD_AGGRESSIVENESS = 2
-# In samples. The difference is largest near 1.3 kHz.
-LEVEL_LAG = 6
+# The gain of a difference with this lag peaks near 1.3 kHz.
+LAG_SAMPLES = 6
 MIN_AUDIBLE_LEVEL = 5
 NOISE_FLOOR_QUANTILE = 0.1
 MIN_SPEECH_TO_NOISE_RATIO = 1.6
@@ -43,4 +43,4 @@ def contains_speech(pcm: bytes) -> bool:
 def _measure_level(frame: bytes) -> float:
     """Return the RMS of a lagged difference, which passes speech and attenuates rumble."""
     samples = array("h", frame)
-    return math.dist(samples[LEVEL_LAG:], samples[:-LEVEL_LAG]) / math.sqrt(len(samples))
+    return math.dist(samples[LAG_SAMPLES:], samples[:-LAG_SAMPLES]) / math.sqrt(len(samples))
