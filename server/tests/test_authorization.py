@@ -4,8 +4,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.answers.helpers import upload_photo
 from tests.factories import AnswerFactory, UserFactory
+from tests.media.helpers import upload_photo
 
 PUBLIC_ENDPOINTS = {
     "accounts.confirm_password_reset",

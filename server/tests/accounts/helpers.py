@@ -14,7 +14,3 @@ def log_in(client, email=EMAIL, password=PASSWORD, **options):
 
 def create_auth_headers(session_response):
     return {"Authorization": f"Bearer {session_response.json['token']}"}
-
-
-def get_error(response):
-    return response.status_code, response.json["error"]["code"]

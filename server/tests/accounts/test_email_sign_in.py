@@ -10,10 +10,10 @@ from tests.accounts.helpers import (
     EMAIL,
     PASSWORD,
     create_auth_headers,
-    get_error,
     log_in,
     sign_up,
 )
+from tests.helpers import get_error
 
 
 def test_sign_up_returns_a_working_session(anonymous_client):

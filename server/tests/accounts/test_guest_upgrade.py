@@ -4,11 +4,11 @@ from tests.accounts.helpers import (
     EMAIL,
     PASSWORD,
     create_auth_headers,
-    get_error,
     log_in,
     sign_up,
 )
 from tests.factories import ChatFactory, UsageDayFactory
+from tests.helpers import get_error
 
 
 def upgrade_guest(client, email=EMAIL):

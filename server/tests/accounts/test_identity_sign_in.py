@@ -5,7 +5,8 @@ from joserfc.jwk import ECKey, OctKey, RSAKey
 from dev import identity_provider
 from dev.settings import FAKE_CLIENT_ID
 from lemma.accounts.identity import APPLE_ISSUER
-from tests.accounts.helpers import EMAIL, create_auth_headers, get_error, sign_up
+from tests.accounts.helpers import EMAIL, create_auth_headers, sign_up
+from tests.helpers import get_error
 
 INVALID_TOKEN = (401, "invalid_identity_token")
 PROVIDER_UNAVAILABLE = (503, "identity_provider_unavailable")

@@ -6,7 +6,8 @@ import time_machine
 
 from lemma.accounts.password_reset import CODE_LIFETIME_MINUTES, MAX_FAILED_ATTEMPTS
 from lemma.database import get_current_time
-from tests.accounts.helpers import EMAIL, create_auth_headers, get_error, log_in, sign_up
+from tests.accounts.helpers import EMAIL, create_auth_headers, log_in, sign_up
+from tests.helpers import get_error
 
 NEW_PASSWORD = "battery staple"
 INVALID_CODE = (400, "invalid_reset_code")

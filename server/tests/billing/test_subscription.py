@@ -6,6 +6,7 @@ import time_machine
 from lemma.billing.models import SubscriptionStatus
 from lemma.database import get_current_time
 from tests.factories import SubscriptionFactory, UserFactory
+from tests.helpers import run_command
 
 PERIOD_END = datetime(2099, 3, 1, tzinfo=UTC)
 SECOND = timedelta(seconds=1)
@@ -18,10 +19,6 @@ def get_plan(client):
 
 def get_subscription(client):
     return client.get("/subscription").json["subscription"]
-
-
-def run_subscription_command(app, *arguments):
-    return app.test_cli_runner().invoke(args=["subscription", *arguments])
 
 
 @pytest.mark.parametrize(
@@ -93,14 +90,14 @@ def test_client_cannot_set_its_plan(client):
 def test_operator_grants_premium_by_email(app, create_client):
     client = create_client(UserFactory(email="sam@example.com"))
 
-    run_subscription_command(app, "grant", "Sam@example.com")
+    run_command(app, "subscription", "grant", "Sam@example.com")
 
     assert get_plan(client) == "premium"
 
 
 def test_granted_premium_ends_after_the_given_days(app, client, user):
     with time_machine.travel(PERIOD_END, tick=False):
-        run_subscription_command(app, "grant", str(user.id), "--days", "7")
+        run_command(app, "subscription", "grant", str(user.id), "--days", "7")
 
     assert get_subscription(client)["premiumUntil"] == "2099-03-08T00:00:00Z"
 
@@ -108,7 +105,7 @@ def test_granted_premium_ends_after_the_given_days(app, client, user):
 def test_grant_replaces_an_expired_subscription(app, client, user):
     SubscriptionFactory(user_id=user.id, status=SubscriptionStatus.EXPIRED)
 
-    run_subscription_command(app, "grant", str(user.id))
+    run_command(app, "subscription", "grant", str(user.id))
 
     assert get_plan(client) == "premium"
 
@@ -116,13 +113,13 @@ def test_grant_replaces_an_expired_subscription(app, client, user):
 def test_operator_ends_premium(app, client, user):
     SubscriptionFactory(user_id=user.id)
 
-    run_subscription_command(app, "end", str(user.id))
+    run_command(app, "subscription", "end", str(user.id))
 
     assert get_plan(client) == "free"
 
 
 def test_command_reports_an_unknown_user(app):
-    result = run_subscription_command(app, "grant", "kim@example.com")
+    result = run_command(app, "subscription", "grant", "kim@example.com")
 
     assert result.output == "Error: no user has the email or id 'kim@example.com'\n"
 
@@ -130,4 +127,4 @@ def test_command_reports_an_unknown_user(app):
 def test_command_asks_for_an_id_when_users_share_an_email(app):
     UserFactory.create_batch(2, email="sam@example.com")
 
-    assert "pass an id" in run_subscription_command(app, "grant", "sam@example.com").output
+    assert "pass an id" in run_command(app, "subscription", "grant", "sam@example.com").output

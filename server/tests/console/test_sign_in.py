@@ -7,14 +7,25 @@ import time_machine
 from lemma.database import get_current_time
 from tests.console.browser import EMAIL, PASSWORD, Browser
 
-PUBLIC_ENDPOINTS = {"sign_in", "sign_out", "static", "show_start_page", "reject_unknown_path"}
-PUBLIC_ENDPOINTS |= {"explain_account_deletion"}
+PUBLIC_ENDPOINTS = {
+    "sign_in",
+    "sign_out",
+    "static",
+    "show_start_page",
+    "reject_unknown_path",
+    "explain_account_deletion",
+}
 
 
 def list_private_requests(app):
     """Return the method and URL of every console route that needs an editor."""
-    values = {"article_id": "privacy", "feedback_id": uuid4(), "direction": "up"}
-    values |= {"part": "answer", "new_status": "reviewed"}
+    values = {
+        "article_id": "privacy",
+        "feedback_id": uuid4(),
+        "direction": "up",
+        "part": "answer",
+        "new_status": "reviewed",
+    }
     return [
         (method, rule.build(values, append_unknown=False)[1])
         for rule in app.url_map.iter_rules()

@@ -28,10 +28,6 @@ def upload_photo(client):
     return upload_file(client, encode_image(Image.new("RGB", (40, 30)))).json["id"]
 
 
-def get_error_code(response):
-    return response.json["error"]["code"]
-
-
 def create_json_response(body, status=200):
     return Response(json.dumps(body), status, mimetype="application/json")
 

@@ -15,15 +15,15 @@ from tests.media.helpers import create_json_response, encode_image
 GENERATION_PATH = "/v1/images/generations"
 MODERATION_PATH = "/v1/moderations"
 CHAT_PATH = "/v1/chat/completions"
-PICTURE = encode_image(Image.new("RGB", (64, 48), "orange"), "PNG")
+PNG_CONTENT = encode_image(Image.new("RGB", (64, 48), "orange"), "PNG")
 
 
 def create_image_response(**image):
     return create_json_response({"data": [image]})
 
 
-def create_picture_response():
-    return create_image_response(b64_json=b64encode(PICTURE).decode())
+def create_base64_response():
+    return create_image_response(b64_json=b64encode(PNG_CONTENT).decode())
 
 
 def create_chat_response(text):
@@ -34,7 +34,7 @@ def create_chat_response(text):
 @pytest.fixture(autouse=True)
 def script_success(model):
     model.replies[MODERATION_PATH] = create_json_response({"results": [{"flagged": False}]})
-    model.replies[GENERATION_PATH] = create_picture_response()
+    model.replies[GENERATION_PATH] = create_base64_response()
 
 
 @pytest.fixture
@@ -66,7 +66,7 @@ def test_stores_generated_image(client, generate):
 
 def test_serves_image_after_the_model_url_has_expired(client, model, generate):
     model.replies[GENERATION_PATH] = create_image_response(url=f"{model.origin}/fox.png")
-    model.replies["/fox.png"] = Response(PICTURE)
+    model.replies["/fox.png"] = Response(PNG_CONTENT)
 
     attachment = generate()
     del model.replies["/fox.png"]
@@ -182,7 +182,7 @@ def test_leaves_no_file_when_stopped(model, generate, list_stored_files):
 
     def stop_during_download():
         cancellation.cancel()
-        return Response(PICTURE)
+        return Response(PNG_CONTENT)
 
     model.replies[GENERATION_PATH] = create_image_response(url="/fox.png")
     model.replies["/fox.png"] = stop_during_download
@@ -195,7 +195,7 @@ def test_leaves_no_file_when_stopped(model, generate, list_stored_files):
 def test_leaves_no_file_when_account_is_deleted(client, model, generate, list_stored_files):
     def delete_account_during_generation():
         client.delete("/account")
-        return create_picture_response()
+        return create_base64_response()
 
     model.replies[GENERATION_PATH] = delete_account_during_generation
 

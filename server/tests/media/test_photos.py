@@ -5,7 +5,8 @@ import pytest
 from PIL import ExifTags, Image, ImageDraw
 
 from lemma.media.routes import MAX_UPLOAD_BYTES
-from tests.media.helpers import encode_image, get_error_code, upload_file
+from tests.helpers import get_error
+from tests.media.helpers import encode_image, upload_file
 
 # What a camera does to the upright scene before it writes each EXIF orientation.
 SENSOR_TRANSPOSITIONS = {
@@ -142,7 +143,7 @@ def test_keeps_incompressible_photo_under_5_megabytes(client):
 def test_rejects_unsupported_or_truncated_file(client, list_stored_files, content):
     response = upload_file(client, content, mime_type="image/jpeg")
 
-    assert (response.status_code, get_error_code(response)) == (422, "invalid_photo")
+    assert get_error(response) == (422, "invalid_photo")
     assert list_stored_files() == []
 
 
@@ -150,10 +151,10 @@ def test_rejects_unsupported_or_truncated_file(client, list_stored_files, conten
 def test_rejects_small_file_with_too_many_pixels(client, edge):
     response = upload_file(client, encode_image(Image.new("1", (edge, edge)), "PNG"))
 
-    assert (response.status_code, get_error_code(response)) == (413, "photo_too_large")
+    assert get_error(response) == (413, "photo_too_large")
 
 
 def test_rejects_too_many_bytes(client):
     response = upload_file(client, bytes(MAX_UPLOAD_BYTES + 1))
 
-    assert (response.status_code, get_error_code(response)) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")

@@ -5,6 +5,7 @@ from pydantic import SecretStr
 from sqlalchemy import text
 from werkzeug import Response
 
+from tests.helpers import get_error
 from tests.media.helpers import (
     SPEECH_PATH,
     create_json_response,
@@ -12,7 +13,6 @@ from tests.media.helpers import (
     create_silence,
     create_speech,
     encode_m4a,
-    get_error_code,
     upload_file,
 )
 
@@ -100,13 +100,13 @@ def test_removes_blank_audio_marker(client, model):
 def test_rejects_damaged_recording(client, content):
     response = transcribe_file(client, content)
 
-    assert (response.status_code, get_error_code(response)) == (422, "invalid_audio")
+    assert get_error(response) == (422, "invalid_audio")
 
 
 def test_opens_no_url_that_an_uploaded_playlist_names(client, model):
     playlist = f"#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n{model.origin}/a.aac\n#EXT-X-ENDLIST"
 
-    assert get_error_code(transcribe_file(client, playlist.encode())) == "invalid_audio"
+    assert get_error(transcribe_file(client, playlist.encode())) == (422, "invalid_audio")
     assert model.requests == []
 
 
@@ -117,7 +117,7 @@ def test_accepts_recording_that_stopped_just_after_the_limit(client):
 def test_rejects_recording_over_the_limit(client):
     response = transcribe_file(client, encode_m4a(create_silence(125)))
 
-    assert (response.status_code, get_error_code(response)) == (422, "audio_too_long")
+    assert get_error(response) == (422, "audio_too_long")
 
 
 @pytest.mark.parametrize("reply", [Response(status=500), Response("<html>")], ids=["500", "html"])
@@ -126,13 +126,13 @@ def test_reports_model_failure(client, model, reply):
 
     response = transcribe_file(client, RECORDING)
 
-    assert (response.status_code, get_error_code(response)) == (503, "model_unavailable")
+    assert get_error(response) == (503, "model_unavailable")
 
 
 def test_reports_unconfigured_model(client, settings):
     settings.speech_model_url = None
 
-    assert get_error_code(transcribe_file(client, RECORDING)) == "speech_not_available"
+    assert get_error(transcribe_file(client, RECORDING)) == (503, "speech_not_available")
 
 
 def test_holds_no_transaction_while_waiting_for_model(client, model, session):
@@ -151,4 +151,4 @@ def test_limits_transcription_rate(client, settings):
     settings.transcription_rate_limit = "1 per minute"
     transcribe_file(client, RECORDING)
 
-    assert get_error_code(transcribe_file(client, RECORDING)) == "rate_limited"
+    assert get_error(transcribe_file(client, RECORDING)) == (429, "rate_limited")
