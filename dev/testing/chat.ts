@@ -1,10 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 
 import type { Message } from '../../src/api';
 import type { RootStackParamList } from '../../src/navigation';
 import type { TestApi } from '../api';
+import { pressButton } from './actions';
 import { renderApp } from './index';
+
+export { pressButton };
 
 export const SEND_ROUTE = '/chats/{chat_id}/messages';
 
@@ -39,11 +42,6 @@ export function addTurn(api: TestApi, questionText: string, answer: Partial<Mess
 
 export function getComposerField() {
   return screen.getByLabelText('Message');
-}
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export function selectMode(name: string) {

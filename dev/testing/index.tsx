@@ -11,6 +11,7 @@ import { createInMemoryApi, createUser, type TestApi } from '../api';
 import { createInMemoryServices, type InMemoryServices } from '../fakes/inMemory';
 
 export * from '../api';
+export * from './actions';
 
 type RouteName = keyof RootStackParamList;
 type Destination = {

@@ -1,12 +1,16 @@
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { createInMemoryApi, createUser, renderApp } from '../../dev/testing';
+import {
+  createInMemoryApi,
+  createUser,
+  fillField,
+  pressButton,
+  renderApp,
+} from '../../dev/testing';
 
 const EMAIL = 'sam@example.com';
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const pressOption = async name => userEvent.press(await screen.findByRole('radio', { name }));
-const fillField = (label, text) => userEvent.paste(screen.getByLabelText(label), text);
 const findSignIn = () => screen.findByRole('button', { name: 'Continue as guest' });
 
 async function renderSettings(fields = {}, api = createInMemoryApi()) {
@@ -49,6 +53,19 @@ describe('preferences', () => {
     await pressOption(/^Expert/);
 
     await waitFor(() => expect(getSavedUser().explanationLevel).toBe('expert'));
+  });
+
+  test('a change that is still being saved stays shown after a second change', async () => {
+    const { api } = await renderSettings();
+    api.delayNext('patch', '/account');
+    await pressButton(/^Explanations/);
+    await pressOption(/^Expert/);
+
+    await pressButton(/^Answer language/);
+    await pressOption(/^Spanish/);
+
+    await screen.findByText('Spanish');
+    expect(screen.getByRole('button', { name: /^Explanations/ })).toHaveTextContent(/Expert/);
   });
 
   test('a failed change is reported and reverted', async () => {
