@@ -1,8 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
-import { renderWithProviders } from '../../dev/testing';
+import { pressButton, renderWithProviders } from '../../dev/testing';
 import { ApiError } from '../api';
 import { Button, ConfirmDialog, Sheet, useToast } from '.';
 
@@ -34,8 +34,6 @@ function ChatActions({ onClosed = () => {}, error = null, isLoading = false }) {
     </>
   );
 }
-
-const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
 
 test("Android's back button closes a sheet", async () => {
   await renderWithProviders(<ChatActions />);

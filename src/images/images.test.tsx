@@ -4,10 +4,10 @@ import {
   createAttachment,
   createInMemoryApi,
   createMessage,
+  pressButton,
   renderApp,
   renderWithProviders,
 } from '../../dev/testing';
-import { pressButton } from '../../dev/testing/chat';
 import { GeneratedImage, ImagesUnavailableNotice } from '.';
 
 const prompt = 'a fox reading in a library';

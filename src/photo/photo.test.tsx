@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { createAttachment, renderWithProviders } from '../../dev/testing';
-import { pressButton } from '../../dev/testing/chat';
+import { createAttachment, pressButton, renderWithProviders } from '../../dev/testing';
 import { Button, Text } from '../design';
 import type { LocalPhoto } from '../services';
 import { ComposerPhoto, MessagePhoto, PhotoSheets, usePhotoInput, usePhotoUploads } from '.';

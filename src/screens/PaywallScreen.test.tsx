@@ -1,9 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FakeBillingService } from '../../dev/fakes/billing/FakeBillingService';
-import { createInMemoryApi, createUser, renderApp } from '../../dev/testing';
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
+import { createInMemoryApi, createUser, pressButton, renderApp } from '../../dev/testing';
 
 async function renderPaywall(prepareBilling = async (_billing, _api) => {}) {
   const api = createInMemoryApi();

@@ -1,13 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { RESET_CODE } from '../../dev/api/routes/accounts';
-import { renderApp } from '../../dev/testing';
+import { fillField, pressButton, renderApp } from '../../dev/testing';
 import { ApiError } from '../api';
 
 const CREDENTIALS = { email: 'sam@example.com', password: 'correct horse' };
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
-const fillField = (label, text) => userEvent.paste(screen.getByLabelText(label), text);
 const findChatList = () => screen.findByRole('heading', { name: 'Chats' });
 
 async function renderSignIn(options = {}) {

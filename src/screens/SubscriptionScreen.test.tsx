@@ -1,11 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSubscription } from '../../dev/api/routes/billing';
 import { FakeBillingService } from '../../dev/fakes/billing/FakeBillingService';
-import { createInMemoryApi, renderWithProviders } from '../../dev/testing';
+import { createInMemoryApi, pressButton, renderWithProviders } from '../../dev/testing';
 import { SubscriptionScreen } from './SubscriptionScreen';
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderSubscription(fields, api = createInMemoryApi()) {
   api.billing.subscription = fields && createSubscription(fields);
