@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { ApiError, useApi, type Schemas } from '../api';
+import { ApiError, useApi } from '../api';
 import { Button, createThemedStyles, spacing, Text } from '../design';
-import { useServices, type IdentityCredential, type IdentityProvider } from '../services';
+import { useServices, type IdentityProvider } from '../services';
 import { AppleIcon, GoogleIcon } from './providerIcons';
 import { useSession } from './SessionProvider';
 import type { Authentication } from './useAuthentication';
@@ -27,7 +27,7 @@ export function IdentityButtons({ authentication }: { authentication: Authentica
       case 'unavailable':
         throw new ApiError('identity_provider_unavailable');
       case 'authorized':
-        return api.post(path, { body: createRequestBody(result.credential) });
+        return api.post(path, { body: result.credential });
     }
   }
 
@@ -54,12 +54,6 @@ export function IdentityButtons({ authentication }: { authentication: Authentica
       ))}
     </>
   );
-}
-
-function createRequestBody(credential: IdentityCredential): Schemas['IdentityCredential'] {
-  return credential.provider === 'apple'
-    ? credential
-    : { provider: 'google', identityToken: credential.idToken };
 }
 
 const useStyles = createThemedStyles(colors => ({

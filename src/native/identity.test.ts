@@ -74,7 +74,7 @@ describe('Google', () => {
   it('returns the ID token', async () => {
     expect(await identity.signIn('google')).toEqual({
       status: 'authorized',
-      credential: { provider: 'google', idToken: 'token' },
+      credential: { provider: 'google', identityToken: 'token' },
     });
   });
 

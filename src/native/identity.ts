@@ -50,7 +50,7 @@ async function signInWithGoogle(config: GoogleConfig): Promise<IdentityResult> {
     if (!idToken) {
       throw new Error(`Google returned no idToken for webClientId ${config.googleWebClientId}`);
     }
-    return { status: 'authorized', credential: { provider: 'google', idToken } };
+    return { status: 'authorized', credential: { provider: 'google', identityToken: idToken } };
   } catch (error) {
     if (getErrorCode(error) === statusCodes.PLAY_SERVICES_NOT_AVAILABLE) {
       return { status: 'unavailable' };

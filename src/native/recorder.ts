@@ -1,7 +1,7 @@
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { AppState } from 'react-native';
 import Sound from 'react-native-nitro-sound';
-import { v4 as uuidv4 } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 
 import type { Recorder, RecordingListener, RecordingResult } from '../services';
 import { removePath, toFileUri } from './files';
@@ -20,7 +20,7 @@ function toLevel(decibels = SILENCE_DB): number {
  * reporting progress during a call, and Android records silence once the app is in the background.
  */
 function monitorRecording(listener: RecordingListener) {
-  let elapsedMs = 0;
+  let hasAudio = false;
   let progressTimer = setTimeout(reportInterruption, PROGRESS_TIMEOUT_MS);
   const appStateSubscription = AppState.addEventListener('change', state => {
     if (state === 'background') {
@@ -30,8 +30,8 @@ function monitorRecording(listener: RecordingListener) {
   Sound.addRecordBackListener(({ currentPosition, currentMetering }) => {
     clearTimeout(progressTimer);
     progressTimer = setTimeout(reportInterruption, PROGRESS_TIMEOUT_MS);
-    elapsedMs = currentPosition;
-    listener.onProgress({ elapsedMs, level: toLevel(currentMetering) });
+    hasAudio = currentPosition > 0;
+    listener.onProgress({ elapsedMs: currentPosition, level: toLevel(currentMetering) });
   });
 
   function stopMonitoring(): void {
@@ -45,13 +45,13 @@ function monitorRecording(listener: RecordingListener) {
     listener.onInterrupted();
   }
 
-  return { stop: stopMonitoring, getElapsedMs: () => elapsedMs };
+  return { stop: stopMonitoring, hasAudio: () => hasAudio };
 }
 
 export const recorder: Recorder = {
   async start(listener) {
     // The library takes a path, not a URI, and would name the file .mp4 on Android.
-    const name = `${uuidv4()}.m4a`;
+    const name = `${createUuid()}.m4a`;
     const path = `${CachesDirectoryPath}/${name}`;
     const isMeteringEnabled = true;
     Sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC);
@@ -66,16 +66,13 @@ export const recorder: Recorder = {
     async function stop(): Promise<RecordingResult> {
       monitor.stop();
       // Android's MediaRecorder throws when it is stopped before it has received any audio.
-      const hasAudio = await Sound.stopRecorder().then(
-        () => monitor.getElapsedMs() > 0,
-        () => false
-      );
+      const hasAudio = await Sound.stopRecorder().then(monitor.hasAudio, () => false);
       if (!hasAudio) {
         await removePath(path);
         return { status: 'empty' };
       }
       const file = { uri: toFileUri(path), name, mimeType: 'audio/mp4' };
-      return { status: 'recorded', file, durationMs: monitor.getElapsedMs() };
+      return { status: 'recorded', file };
     }
 
     async function cancel(): Promise<void> {

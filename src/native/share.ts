@@ -1,12 +1,11 @@
 import { mkdir, writeFile } from '@dr.pogodin/react-native-fs';
 import Share, { type ShareOptions } from 'react-native-share';
 
-import { sanitizeFileName, type ShareResult, type ShareService } from '../services';
+import { sanitizeFileName, type ShareService } from '../services';
 import { EXPORT_DIRECTORY, toFileUri } from './files';
 
-async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
-  const { success } = await Share.open({ ...options, failOnCancel: false });
-  return { status: success ? 'shared' : 'cancelled' };
+async function openShareSheet(options: ShareOptions): Promise<void> {
+  await Share.open({ ...options, failOnCancel: false });
 }
 
 export const share: ShareService = {

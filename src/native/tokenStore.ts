@@ -8,7 +8,7 @@ import {
 
 import type { TokenStore } from '../services';
 
-const service = 'app.lemma.mobile.session';
+const SERVICE = 'app.lemma.mobile.session';
 
 /** The iOS keychain outlives an uninstall and AsyncStorage does not, so this key detects one. */
 const INSTALLATION_KEY = 'device/isKeychainInitialized';
@@ -19,17 +19,17 @@ export const tokenStore: TokenStore = {
       await tokenStore.clearToken();
       return null;
     }
-    const credentials = await getGenericPassword({ service });
+    const credentials = await getGenericPassword({ service: SERVICE });
     return credentials ? credentials.password : null;
   },
 
   async setToken(token) {
     const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
-    await setGenericPassword('session', token, { service, accessible });
+    await setGenericPassword('session', token, { service: SERVICE, accessible });
     await AsyncStorage.setItem(INSTALLATION_KEY, 'true');
   },
 
   async clearToken() {
-    await resetGenericPassword({ service });
+    await resetGenericPassword({ service: SERVICE });
   },
 };

@@ -43,7 +43,7 @@ interface ServicesProviderProps {
 const ServicesContext = createContext<AppServices | null>(null);
 
 export function ServicesProvider({ services, children }: ServicesProviderProps) {
-  return <ServicesContext.Provider value={services}>{children}</ServicesContext.Provider>;
+  return <ServicesContext value={services}>{children}</ServicesContext>;
 }
 
 export function useServices(): AppServices {

@@ -8,7 +8,7 @@ export type IdentityCredential =
       /** The raw nonce. The token's `nonce` claim is its SHA-256 digest in hex. */
       nonce: string;
     }
-  | { provider: 'google'; idToken: string };
+  | { provider: 'google'; identityToken: string };
 
 /** `unavailable` means, for example, that Google Play services are missing. */
 export type IdentityResult =

@@ -14,11 +14,10 @@ export interface RecordingListener {
 }
 
 /** `empty` means that the recording was too short to produce a file. */
-export type RecordingResult =
-  { status: 'recorded'; file: LocalFile; durationMs: number } | { status: 'empty' };
+export type RecordingResult = { status: 'recorded'; file: LocalFile } | { status: 'empty' };
 
 /** A recording in progress. Call exactly one of its methods. */
-export interface Recording {
+interface Recording {
   stop(): Promise<RecordingResult>;
   /** Stops and deletes the audio. */
   cancel(): Promise<void>;

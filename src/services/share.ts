@@ -1,7 +1,5 @@
 import type { LocalFile } from './fileStore';
 
-export type ShareResult = { status: 'shared' } | { status: 'cancelled' };
-
 export interface TextDocument {
   /** File name with its extension. It may contain user text: the service sanitizes it. */
   name: string;
@@ -9,9 +7,9 @@ export interface TextDocument {
   content: string;
 }
 
-/** Opens the system share sheet. */
+/** Opens the system share sheet. Each method also resolves when the user dismisses it. */
 export interface ShareService {
-  shareText(text: string): Promise<ShareResult>;
-  shareFile(file: LocalFile): Promise<ShareResult>;
-  shareDocument(document: TextDocument): Promise<ShareResult>;
+  shareText(text: string): Promise<void>;
+  shareFile(file: LocalFile): Promise<void>;
+  shareDocument(document: TextDocument): Promise<void>;
 }

@@ -43,7 +43,7 @@ export function RecordControl({ session, status }: RecordControlProps) {
   const isTranscribing = status === 'transcribing';
   const isCancelling = isRecording && pressState === 'slidAway';
   const icon = isRecording ? RECORDING_ICONS[pressState] : Mic;
-  const restingHint = isTranscribing ? 'Transcribing…' : 'Hold to record, or tap to start';
+  const inactiveHint = isTranscribing ? 'Transcribing…' : 'Hold to record, or tap to start';
 
   return (
     <View style={styles.control}>
@@ -84,7 +84,7 @@ export function RecordControl({ session, status }: RecordControlProps) {
         <View style={styles.side} />
       </View>
       <Text variant="row" color={isCancelling ? 'danger' : 'textMuted'} align="center">
-        {isRecording ? RECORDING_HINTS[pressState] : restingHint}
+        {isRecording ? RECORDING_HINTS[pressState] : inactiveHint}
       </Text>
     </View>
   );

@@ -91,7 +91,7 @@ function RecorderDisplay({ state, onOpenHelp }: { state: VoiceState; onOpenHelp(
   }
 }
 
-/** The usual texts of the model's error codes speak of an answer. */
+/** The default messages of the model's error codes refer to an answer, not a transcript. */
 function describeFailure(error: unknown): string {
   const cause = hasErrorCode(error, 'model_unavailable', 'model_timeout')
     ? 'Voice input is having trouble right now.'

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createInMemoryApi, renderWithProviders } from '../../dev/testing';
-import { pressButton } from '../../dev/testing/chat';
+import { createInMemoryApi, pressButton, renderWithProviders } from '../../dev/testing';
 import { VoiceButton } from '.';
 
 async function renderVoiceButton(options?: Parameters<typeof renderWithProviders>[1]) {
@@ -140,6 +139,16 @@ describe('transcription', () => {
 
     expect(await screen.findByText("Didn't catch that")).toBeOnTheScreen();
     expect(onTranscript).not.toHaveBeenCalled();
+  });
+
+  it('sends no recording that captured no audio', async () => {
+    const { api, recorder } = await openRecorder();
+    recorder.result = { status: 'empty' };
+
+    await holdAndRelease();
+
+    expect(await screen.findByText("Didn't catch that")).toBeOnTheScreen();
+    expect(api.getRequests('post', '/transcribe')).toEqual([]);
   });
 
   it('retries with the same recording, also after the sheet was closed', async () => {

@@ -32,7 +32,7 @@ export function createIdentity(apiUrl: string): IdentityService {
         credential:
           provider === 'apple'
             ? { provider, identityToken, authorizationCode, nonce }
-            : { provider, idToken: identityToken },
+            : { provider, identityToken },
       };
     },
   };

@@ -12,10 +12,10 @@ function getSpeechLevel(elapsedMs: number): number {
   return 0.15 + 0.8 * Math.abs(Math.sin(elapsedMs / 170) * Math.cos(elapsedMs / 610));
 }
 
-async function loadSample(url: URL, durationMs: number): Promise<RecordingResult> {
+async function loadSample(url: URL): Promise<RecordingResult> {
   const uri = URL.createObjectURL(await (await fetch(url)).blob());
   const file = { uri, name: `${crypto.randomUUID()}.m4a`, mimeType: 'audio/mp4' };
-  return { status: 'recorded', file, durationMs };
+  return { status: 'recorded', file };
 }
 
 /** Uses no microphone: every recording is one of the two sample clips. */
@@ -38,7 +38,7 @@ export const recorder: Recorder = {
 
     const stop = () => {
       clearInterval(timer);
-      return loadSample(isSilent ? SILENCE_URL : SPEECH_URL, Date.now() - startTime);
+      return loadSample(isSilent ? SILENCE_URL : SPEECH_URL);
     };
     return { status: 'recording', recording: { stop, cancel: async () => clearInterval(timer) } };
   },

@@ -9,6 +9,12 @@ interface Simulations extends Record<PermissionName, PermissionStatus> {
   billing: 'unavailable' | 'loading' | 'failed';
 }
 
+const KEY_PREFIX = 'simulate.';
+
 export function getSimulation<K extends keyof Simulations>(name: K): Simulations[K] | null {
-  return localStorage.getItem(`simulate.${name}`) as Simulations[K] | null;
+  return localStorage.getItem(KEY_PREFIX + name) as Simulations[K] | null;
+}
+
+export function clearSimulation(name: keyof Simulations): void {
+  localStorage.removeItem(KEY_PREFIX + name);
 }

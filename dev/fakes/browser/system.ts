@@ -7,7 +7,7 @@ import {
   type PhotoLibrary,
   type ShareService,
 } from '../../../src/services';
-import { getSimulation } from './simulation';
+import { clearSimulation, getSimulation } from './simulation';
 
 function downloadFile({ uri, name }: Pick<LocalFile, 'uri' | 'name'>): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
@@ -31,10 +31,7 @@ export const clipboard: ClipboardService = {
 /** A download stands in for the share sheet. */
 export const share: ShareService = {
   shareText: content => share.shareDocument({ name: 'Lemma.txt', mimeType: 'text/plain', content }),
-  async shareFile(file) {
-    downloadFile(file);
-    return { status: 'shared' };
-  },
+  shareFile: async file => downloadFile(file),
   shareDocument({ name, mimeType, content }) {
     const uri = URL.createObjectURL(new Blob([content], { type: mimeType }));
     return share.shareFile({ uri, name: sanitizeFileName(name), mimeType });
@@ -52,8 +49,8 @@ export const permissions: PermissionService = {
   request: async name => getSimulation(name) ?? 'granted',
   /** Acts as a user who grants every permission in Settings. */
   async openSettings() {
-    ['camera', 'microphone', 'photoLibraryAdd'].forEach(name =>
-      localStorage.removeItem(`simulate.${name}`)
-    );
+    clearSimulation('camera');
+    clearSimulation('microphone');
+    clearSimulation('photoLibraryAdd');
   },
 };

@@ -36,7 +36,6 @@ export class FakeRecorder implements Recorder {
   result: RecordingResult = {
     status: 'recorded',
     file: { uri: 'memory://temporary/voice.m4a', name: 'voice.m4a', mimeType: 'audio/mp4' },
-    durationMs: 3000,
   };
   state: 'idle' | 'recording' | 'stopped' | 'cancelled' = 'idle';
   private listener: RecordingListener | null = null;
@@ -69,13 +68,10 @@ export class FakeRecorder implements Recorder {
 }
 
 export class FakePhotoLibrary implements PhotoLibrary {
-  result: SaveImageResult = { status: 'saved' };
   readonly savedFiles: LocalFile[] = [];
 
   async saveImage(file: LocalFile): Promise<SaveImageResult> {
-    if (this.result.status === 'saved') {
-      this.savedFiles.push(file);
-    }
-    return this.result;
+    this.savedFiles.push(file);
+    return { status: 'saved' };
   }
 }

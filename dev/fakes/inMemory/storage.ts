@@ -35,7 +35,6 @@ export class InMemoryKeyValueStore implements KeyValueStore {
 export class InMemoryFileStore implements FileStore {
   /** The URIs of the stored files, each `memory://<accountId>/<name>`. */
   readonly uris = new Set<string>();
-  readonly uploadedFiles: LocalFile[] = [];
   readonly removedFiles: LocalFile[] = [];
   /** When set, a download that is not cached rejects with it. */
   downloadError: Error | null = null;
@@ -62,7 +61,6 @@ export class InMemoryFileStore implements FileStore {
   }
 
   async createUploadBody(file: LocalFile): Promise<FormData> {
-    this.uploadedFiles.push(file);
     const body = new FormData();
     body.append('file', file.uri);
     return body;

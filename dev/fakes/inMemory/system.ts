@@ -9,7 +9,6 @@ import type {
   PermissionName,
   PermissionService,
   PermissionStatus,
-  ShareResult,
   ShareService,
   TextDocument,
 } from '../../../src/services';
@@ -39,24 +38,20 @@ export class FakeClipboard implements ClipboardService {
 }
 
 export class FakeShare implements ShareService {
-  result: ShareResult = { status: 'shared' };
   readonly texts: string[] = [];
   readonly files: LocalFile[] = [];
   readonly documents: TextDocument[] = [];
 
-  async shareText(text: string): Promise<ShareResult> {
+  async shareText(text: string): Promise<void> {
     this.texts.push(text);
-    return this.result;
   }
 
-  async shareFile(file: LocalFile): Promise<ShareResult> {
+  async shareFile(file: LocalFile): Promise<void> {
     this.files.push(file);
-    return this.result;
   }
 
-  async shareDocument(document: TextDocument): Promise<ShareResult> {
+  async shareDocument(document: TextDocument): Promise<void> {
     this.documents.push(document);
-    return this.result;
   }
 }
 
@@ -89,7 +84,7 @@ export class FakeIdentity implements IdentityService {
       authorizationCode: 'apple-code',
       nonce: 'apple-nonce',
     },
-    google: { provider: 'google', idToken: 'google-token' },
+    google: { provider: 'google', identityToken: 'google-token' },
   };
 
   async signIn(provider: IdentityProvider): Promise<IdentityResult> {
