@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { getErrorMessage, hasErrorCode, isConnectionError } from '../api';
 import { Banner } from '../design';
-import { useAppNavigation } from '../navigation';
+import { useOpenArticle } from '../help';
 import { INVALID_EMAIL_MESSAGE } from './formSchemas';
 
 interface AuthErrorBannerProps {
@@ -14,7 +14,7 @@ interface AuthErrorBannerProps {
 
 /** Explains a failed attempt and offers the next step. Renders nothing without an error. */
 export function AuthErrorBanner({ error, onRetry, onSignIn }: AuthErrorBannerProps) {
-  const navigation = useAppNavigation();
+  const openArticle = useOpenArticle();
 
   function getAction() {
     if (isConnectionError(error) || hasErrorCode(error, 'service_unavailable')) {
@@ -23,10 +23,7 @@ export function AuthErrorBanner({ error, onRetry, onSignIn }: AuthErrorBannerPro
     if (onSignIn && hasErrorCode(error, 'email_in_use', 'identity_in_use')) {
       return { label: 'Sign in', onPress: onSignIn };
     }
-    return {
-      label: 'Get help',
-      onPress: () => navigation.navigate('HelpArticle', { articleId: 'sign-in-problems' }),
-    };
+    return { label: 'Get help', onPress: () => openArticle('sign-in-problems') };
   }
 
   if (!error) {

@@ -1,5 +1,5 @@
 import { Banner } from '../design';
-import { useAppNavigation } from '../navigation';
+import { useOpenArticle } from '../help';
 
 const MESSAGES: Partial<Record<string, string>> = {
   declined: "The payment was declined, and you weren't charged. Try another payment method.",
@@ -14,11 +14,11 @@ interface PurchaseProblemBannerProps {
 
 /** Renders nothing after a success, or after the user has cancelled. */
 export function PurchaseProblemBanner({ mutation }: PurchaseProblemBannerProps) {
-  const navigation = useAppNavigation();
+  const openArticle = useOpenArticle();
   const message = mutation.isError ? FAILURE_MESSAGE : MESSAGES[mutation.data?.status ?? ''];
   if (!message) {
     return null;
   }
-  const openHelp = () => navigation.navigate('HelpArticle', { articleId: 'purchase-problems' });
+  const openHelp = () => openArticle('purchase-problems');
   return <Banner isAnnounced message={message} action={{ label: 'Get help', onPress: openHelp }} />;
 }

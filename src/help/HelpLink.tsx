@@ -1,46 +1,24 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '../design';
-import { useAppNavigation } from '../navigation';
-
-/** The ids of the built-in articles, from the file names in server/migrations/help_articles. */
-type HelpArticleId =
-  | 'modes'
-  | 'math'
-  | 'checked'
-  | 'photos'
-  | 'voice'
-  | 'images'
-  | 'chats'
-  | 'limits'
-  | 'premium'
-  | 'guest-accounts'
-  | 'privacy'
-  | 'wrong-answer'
-  | 'failed-answer'
-  | 'offline'
-  | 'permissions'
-  | 'photo-problems'
-  | 'voice-problems'
-  | 'image-problems'
-  | 'sign-in-problems'
-  | 'purchase-problems';
+import type { LinkedArticleId } from './linkedArticles';
+import { useOpenArticle } from './useOpenArticle';
 
 interface HelpLinkProps {
-  articleId: HelpArticleId;
-  label?: string;
+  articleId: LinkedArticleId;
+  label: string;
   /** Called before navigating, so that a sheet can close. */
   onOpen?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function HelpLink({ articleId, label = 'Learn more', onOpen, style }: HelpLinkProps) {
-  const navigation = useAppNavigation();
+export function HelpLink({ articleId, label, onOpen, style }: HelpLinkProps) {
+  const openArticle = useOpenArticle();
 
-  function openArticle() {
+  function followLink() {
     onOpen?.();
-    navigation.navigate('HelpArticle', { articleId });
+    openArticle(articleId);
   }
 
-  return <Button variant="text" isCompact label={label} onPress={openArticle} style={style} />;
+  return <Button variant="text" isCompact label={label} onPress={followLink} style={style} />;
 }

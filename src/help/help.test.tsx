@@ -107,10 +107,12 @@ test('a link to a deleted article leads to the other articles', async () => {
 
 test('a help link closes its sheet and opens its article', async () => {
   const onOpen = jest.fn();
-  const app = await renderWithProviders(<HelpLink articleId="limits" onOpen={onOpen} />);
+  const app = await renderWithProviders(
+    <HelpLink articleId="privacy" label="Privacy" onOpen={onOpen} />
+  );
 
-  await userEvent.press(screen.getByRole('button', { name: 'Learn more' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Privacy' }));
 
   expect(onOpen).toHaveBeenCalled();
-  expect(app.getCurrentRoute()?.params).toEqual({ articleId: 'limits' });
+  expect(app.getCurrentRoute()?.params).toEqual({ articleId: 'privacy' });
 });
