@@ -5,9 +5,10 @@ import { queryKeys } from '../api';
 import { useUser } from '../auth';
 import {
   Badge,
+  createPanelStyle,
   createThemedStyles,
   MAX_FONT_SCALE,
-  radii,
+  sizes,
   spacing,
   Text,
   Touchable,
@@ -73,15 +74,12 @@ export function AdBanner({ placement, style }: AdBannerProps) {
 
 const useStyles = createThemedStyles(colors => ({
   banner: {
+    ...createPanelStyle(colors),
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
-    borderRadius: radii.panel,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    paddingHorizontal: sizes.rowPadding,
   },
   text: { flex: 1 },
 }));

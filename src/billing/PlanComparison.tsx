@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ListPanel, spacing, Text, useIsLargeText } from '../design';
+import { Icon, ListPanel, sizes, spacing, Text, useIsLargeText } from '../design';
 
 /** A benefit without amounts is one that only Premium has. */
 const BENEFITS = [
@@ -57,7 +57,12 @@ export function PlanComparison() {
 }
 
 const inlineStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingStart: 14, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: sizes.rowPadding,
+    paddingVertical: 10,
+  },
   header: { paddingVertical: spacing.md },
   name: { flex: 1 },
   freeCell: { minWidth: '20%' },
@@ -67,7 +72,7 @@ const inlineStyles = StyleSheet.create({
 /** The name takes a line of its own above the two cells. */
 const stackedStyles = StyleSheet.create({
   ...inlineStyles,
-  row: { ...inlineStyles.row, flexWrap: 'wrap', paddingEnd: 14 },
+  row: { ...inlineStyles.row, flexWrap: 'wrap', paddingEnd: sizes.rowPadding },
   name: { width: '100%' },
   freeCell: { width: '50%' },
   premiumCell: { width: '50%', alignItems: 'center' },

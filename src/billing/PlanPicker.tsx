@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 import {
   Banner,
+  createPanelStyle,
   createThemedStyles,
   fonts,
   Icon,
   radii,
+  sizes,
   Skeleton,
   SkeletonGroup,
   spacing,
@@ -92,17 +94,10 @@ const useStyles = createThemedStyles(colors => ({
   cards: { flexDirection: 'row', gap: spacing.md },
   stackedCards: { gap: spacing.md },
   cardSize: { flex: 1, minHeight: CARD_HEIGHT },
-  card: {
-    justifyContent: 'center',
-    padding: 14,
-    borderRadius: radii.panel,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  card: { ...createPanelStyle(colors), justifyContent: 'center', padding: sizes.rowPadding },
   // The padding offsets the thicker border, so that the text does not move.
   selectedCard: {
-    padding: 13,
+    padding: sizes.rowPadding - 1,
     borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.accentContainer,

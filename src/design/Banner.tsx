@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 14,
+    paddingHorizontal: sizes.rowPadding,
     borderRadius: radii.control,
   },
   message: { flex: 1, paddingVertical: spacing.md },

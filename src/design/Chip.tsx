@@ -12,7 +12,6 @@ interface ChipProps {
   trailingIcon?: IconComponent;
   /** When given, the chip is a radio button; otherwise it is a plain button. */
   isSelected?: boolean;
-  isDisabled?: boolean;
   'aria-label'?: string;
 }
 
@@ -23,7 +22,6 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected,
-  isDisabled = false,
   'aria-label': accessibleName = label,
 }: ChipProps) {
   const styles = useStyles();
@@ -33,9 +31,8 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={accessibleName}
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, (pressed || isDisabled) && styles.dimmed]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} color={color} size={16} />}
@@ -50,7 +47,7 @@ export function Chip({
 
 const useStyles = createThemedStyles(colors => ({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
-  dimmed: { opacity: 0.55 },
+  pressed: { opacity: 0.55 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

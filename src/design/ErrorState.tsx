@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
 
 import { getErrorMessage, isConnectionError } from '../api/errors';
 import { Button } from './Button';
@@ -12,11 +11,9 @@ interface ErrorStateProps {
   title: string;
   error: unknown;
   onRetry(): void;
-  /** Further buttons, shown below Retry. */
-  children?: ReactNode;
 }
 
-export function ErrorState({ title, error, onRetry, children }: ErrorStateProps) {
+export function ErrorState({ title, error, onRetry }: ErrorStateProps) {
   const isConnectionProblem = isConnectionError(error);
   return (
     <EmptyState
@@ -26,7 +23,6 @@ export function ErrorState({ title, error, onRetry, children }: ErrorStateProps)
       message={getErrorMessage(error)}
     >
       <Button label="Retry" icon={RotateCw} isPill onPress={onRetry} />
-      {children}
     </EmptyState>
   );
 }

@@ -85,19 +85,13 @@ export function ListRow({
 interface SwitchRowProps extends RowContentProps {
   value: boolean;
   onValueChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the touch target. Screen readers and keyboards reach the switch itself. */
-export function SwitchRow({ value, onValueChange, isDisabled, ...content }: SwitchRowProps) {
+export function SwitchRow({ value, onValueChange, ...content }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      disabled={isDisabled}
-      onPress={() => onValueChange(!value)}
-    >
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onValueChange(!value)}>
       <ListRow
         {...content}
         trailing={
@@ -105,7 +99,6 @@ export function SwitchRow({ value, onValueChange, isDisabled, ...content }: Swit
             aria-label={content.title}
             value={value}
             onValueChange={onValueChange}
-            disabled={isDisabled}
             trackColor={{ true: colors.accentTrack, false: colors.border }}
           />
         }
@@ -117,7 +110,6 @@ export function SwitchRow({ value, onValueChange, isDisabled, ...content }: Swit
 interface OptionRowProps extends RowContentProps {
   isSelected: boolean;
   onPress(): void;
-  isDisabled?: boolean;
 }
 
 /** A radio button as a row. Put the rows in a view with `role="radiogroup"`. */
@@ -141,7 +133,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 14,
+    paddingHorizontal: sizes.rowPadding,
     paddingVertical: spacing.md,
   },
   disabled: { opacity: 0.45 },

@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.control,
-    paddingStart: 14,
+    paddingStart: sizes.rowPadding,
     paddingEnd: 2,
     gap: 10,
     borderRadius: radii.control,

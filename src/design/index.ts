@@ -14,7 +14,7 @@ export { createNavigationTheme } from './libraryThemes';
 export { ListRow, OptionRow, SwitchRow } from './ListRow';
 export { Logo } from './Logo';
 export { useIsReducedMotion } from './motion';
-export { ListPanel, Panel, SectionLabel } from './Panel';
+export { createPanelStyle, ListPanel, Panel, SectionLabel } from './Panel';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';

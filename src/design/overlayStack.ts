@@ -40,6 +40,7 @@ export function useOverlayTransition(isVisible: boolean, onClosed?: () => void) 
     [id, isMounted]
   );
 
+  // `isWaiting` only reruns this effect: it misses an overlay that began to close in this commit.
   useEffect(() => {
     if (isVisible && !isMounted && useOverlayStore.getState().closingIds.length === 0) {
       // On Android, a keyboard that is already open would stay above the modal and cover it.

@@ -80,6 +80,8 @@ export const sizes = {
   iconLarge: 24,
   touchTarget: 44,
   control: 50,
+  /** The horizontal padding of rows, fields and banners, which aligns their content. */
+  rowPadding: 14,
   contentMaxWidth: 720,
 } as const;
 

@@ -2,8 +2,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { EmptyState, OptionRow, SearchField, SectionLabel, Sheet, spacing } from '../design';
-import { getLanguages, searchLanguages } from './languages';
+import { EmptyState, OptionRow, SearchField, SectionLabel, Sheet, sizes, spacing } from '../design';
+import { getLanguages, LANGUAGES, searchLanguages } from './languages';
 
 const COMMON_CODES = ['en', 'es', 'fr', 'de', 'pt', 'zh', 'ar', 'hi'];
 /** Keeps a right-to-left name aligned with the English name above it. */
@@ -87,21 +87,25 @@ function LanguageList({ selectedCode, recentCodes = [], onSelect }: LanguageList
 
 /** Each language appears once. The selected one is always near the top. */
 function createSections(selectedCode: string | null, recentCodes: readonly string[]) {
-  const suggestedCodes = [...new Set([selectedCode ?? [], COMMON_CODES].flat())].filter(
-    code => !recentCodes.includes(code)
-  );
+  const candidateCodes = new Set(selectedCode ? [selectedCode, ...COMMON_CODES] : COMMON_CODES);
+  const suggestedCodes = [...candidateCodes].filter(code => !recentCodes.includes(code));
   const listedCodes = [...recentCodes, ...suggestedCodes];
   return [
     { key: 'Recent', data: getLanguages(recentCodes) },
     { key: 'Suggested', data: getLanguages(suggestedCodes) },
     {
       key: 'More languages',
-      data: searchLanguages('').filter(({ code }) => !listedCodes.includes(code)),
+      data: LANGUAGES.filter(({ code }) => !listedCodes.includes(code)),
     },
   ];
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -14 },
-  sectionLabel: { marginTop: spacing.sm, marginBottom: spacing.xs, paddingHorizontal: 14 },
+  // Cancels the rows' padding, so that their text aligns with the search field.
+  list: { marginHorizontal: -sizes.rowPadding },
+  sectionLabel: {
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    paddingHorizontal: sizes.rowPadding,
+  },
 });

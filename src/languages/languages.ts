@@ -2,15 +2,16 @@ import ISO6391 from 'iso-639-1';
 
 import { foldText } from '../text';
 
-export interface Language {
+interface Language {
   /** ISO 639-1. */
   code: string;
   name: string;
   nativeName: string;
 }
 
-const LANGUAGES: Language[] = ISO6391.getLanguages(ISO6391.getAllCodes()).sort((first, second) =>
-  first.name < second.name ? -1 : 1
+/** Sorted by English name. */
+export const LANGUAGES: Language[] = ISO6391.getLanguages(ISO6391.getAllCodes()).sort(
+  (first, second) => (first.name < second.name ? -1 : 1)
 );
 
 /** The English name, or the code itself if it is unknown. */

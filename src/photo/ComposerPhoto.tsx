@@ -3,9 +3,17 @@ import X from 'lucide-react-native/icons/x';
 import { Image, View } from 'react-native';
 
 import { getErrorMessage, hasErrorCode, isConnectionError, useIsOnline } from '../api';
-import { createThemedStyles, IconButton, ProgressBar, radii, spacing, Text } from '../design';
+import {
+  createThemedStyles,
+  IconButton,
+  Panel,
+  ProgressBar,
+  radii,
+  spacing,
+  Text,
+} from '../design';
 import type { LocalPhoto } from '../services';
-import { usePhotoUpload } from './photoUploads';
+import { useUploadState } from './photoUploads';
 
 const THUMBNAIL_SIZE = 52;
 
@@ -18,7 +26,7 @@ interface ComposerPhotoProps {
 export function ComposerPhoto({ photo, onRemove }: ComposerPhotoProps) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const { isUploading, progress, error, retryUpload } = usePhotoUpload(photo);
+  const { isUploading, progress, error, retryUpload } = useUploadState(photo);
   const hasFailed = !isUploading && error !== null;
   const isRejected = hasErrorCode(error, 'invalid_photo', 'photo_too_large', 'payload_too_large');
 
@@ -56,7 +64,7 @@ export function ComposerPhoto({ photo, onRemove }: ComposerPhotoProps) {
   }
 
   return (
-    <View style={styles.row}>
+    <Panel style={styles.row}>
       <Image
         accessible
         aria-label="Attached photo"
@@ -69,7 +77,7 @@ export function ComposerPhoto({ photo, onRemove }: ComposerPhotoProps) {
         <IconButton icon={RotateCw} label="Retry upload" color="accent" onPress={retryUpload} />
       )}
       <IconButton icon={X} label="Remove photo" onPress={() => onRemove()} />
-    </View>
+    </Panel>
   );
 }
 
@@ -79,10 +87,6 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     padding: spacing.sm,
     paddingEnd: spacing.xs,
-    borderRadius: radii.panel,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
   thumbnail: {
     width: THUMBNAIL_SIZE,

@@ -36,7 +36,7 @@ export function PendingPhoto({ photo }: { photo: LocalPhoto }) {
   );
 }
 
-/** Has its final size before the photo loads, and never crops it: the edges hold part of the task. */
+/** Has its final size before the photo loads. It never crops, since text can reach the edges. */
 function PhotoFrame({ aspectRatio, children }: { aspectRatio: number; children: ReactNode }) {
   const styles = useStyles();
   const width = Math.max(MIN_WIDTH, MAX_EDGE * Math.min(1, aspectRatio));

@@ -31,7 +31,7 @@ function useUploadQueryFactory() {
 }
 
 /** Starts uploading `photo` and tracks the upload. A failed one restarts on reconnection. */
-export function usePhotoUpload(photo: LocalPhoto) {
+export function useUploadState(photo: LocalPhoto) {
   const createUploadQuery = useUploadQueryFactory();
   const { isFetching, error, refetch } = useQuery(createUploadQuery(photo));
   const { data: progress = 0 } = useQuery<number>({

@@ -14,7 +14,7 @@ import { ImageViewerFooter, ZoomableImage } from '../images';
 import { getAspectRatio, useAttachmentFile } from '../media';
 import type { ScreenProps } from '../navigation';
 
-/** Shows a generated image or a question's photo, on a dark ground in both themes. */
+/** Shows a generated image or a question's photo, on a dark background in both themes. */
 export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>) {
   const { attachment, prompt } = route.params;
   const { data: file, error, refetch } = useAttachmentFile(attachment);
