@@ -4,7 +4,7 @@ import { useIsOnline } from '../api';
 import { Button, ConfirmDialog } from '../design';
 import { useAppNavigation } from '../navigation';
 import { PurchaseProblemBanner } from './PurchaseProblemBanner';
-import { usePlans, useStoreMutation } from './queries';
+import { usePlans, useStoreMutation, type StoreCall } from './queries';
 import { RestoreButton } from './RestoreButton';
 import { formatDate, type Subscription } from './subscriptionStatus';
 
@@ -21,43 +21,44 @@ export function SubscriptionActions({ subscription }: { subscription: Subscripti
     );
   }
   if (!subscription.willRenew) {
-    return isStoreAvailable && <ResumeButton />;
+    return (
+      isStoreAvailable && (
+        <StoreButton
+          label="Turn renewal on"
+          callStore={(billing, session) => billing.setAutoRenew(true, session)}
+        />
+      )
+    );
   }
   return (
     <>
-      {subscription.status === 'past_due' && <UpdatePaymentButton />}
+      {subscription.status === 'past_due' && (
+        <StoreButton
+          label="Update payment"
+          callStore={(billing, session) => billing.updatePayment(session)}
+        />
+      )}
       <CancelButton premiumUntil={subscription.premiumUntil} />
     </>
   );
 }
 
-function ResumeButton() {
-  const isOnline = useIsOnline();
-  const resumption = useStoreMutation((billing, session) => billing.setAutoRenew(true, session));
-  return (
-    <>
-      <PurchaseProblemBanner mutation={resumption} />
-      <Button
-        label="Turn renewal on"
-        isLoading={resumption.isPending}
-        isDisabled={!isOnline}
-        onPress={resumption.mutate}
-      />
-    </>
-  );
+interface StoreButtonProps {
+  label: string;
+  callStore: StoreCall<{ status: string }>;
 }
 
-function UpdatePaymentButton() {
+function StoreButton({ label, callStore }: StoreButtonProps) {
   const isOnline = useIsOnline();
-  const payment = useStoreMutation((billing, session) => billing.updatePayment(session));
+  const mutation = useStoreMutation(callStore);
   return (
     <>
-      <PurchaseProblemBanner mutation={payment} />
+      <PurchaseProblemBanner mutation={mutation} />
       <Button
-        label="Update payment"
-        isLoading={payment.isPending}
+        label={label}
+        isLoading={mutation.isPending}
         isDisabled={!isOnline}
-        onPress={payment.mutate}
+        onPress={mutation.mutate}
       />
     </>
   );

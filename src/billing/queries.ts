@@ -41,10 +41,13 @@ export function useEntitlement() {
   });
 }
 
+export type StoreCall<Result> = (
+  billing: BillingService,
+  session: BillingSession
+) => Promise<Result>;
+
 /** Calls the store, and stays pending until the plan, limits and subscription are refetched. */
-export function useStoreMutation<Result>(
-  callStore: (billing: BillingService, session: BillingSession) => Promise<Result>
-) {
+export function useStoreMutation<Result>(callStore: StoreCall<Result>) {
   const { billing } = useServices();
   const session = useBillingSession();
   const queryClient = useQueryClient();
