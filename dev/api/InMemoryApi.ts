@@ -48,12 +48,14 @@ export class InMemoryApi extends Router implements ApiTransport {
     return { token, user };
   }
 
+  /** Adds a chat, or replaces the one with the same id. */
   addChat(fields: Partial<Chat> = {}): Chat {
     const chat = createChat(fields);
     this.chats.set(chat.id, chat);
     return chat;
   }
 
+  /** Adds a message, or replaces the one with the same id. */
   addMessage(fields: Partial<Message> & Pick<Message, 'chatId'>): Message {
     const message = createMessage(fields);
     this.messages.set(message.id, message);
@@ -63,6 +65,11 @@ export class InMemoryApi extends Router implements ApiTransport {
   getUsage({ plan }: User): Usage {
     const resetAt = new Date(new Date().setUTCHours(24, 0, 0, 0)).toISOString();
     return { plan, resetAt, ...DAILY_LIMITS[plan], ...this.usage };
+  }
+
+  /** Charges a question or an image with 1, and refunds one with -1. */
+  adjustUsage(mode: Message['mode'], delta: 1 | -1): void {
+    this.usage[mode === 'image' ? 'imagesUsed' : 'questionsUsed'] += delta;
   }
 
   /** Sends a live update, as a change on another device does. */

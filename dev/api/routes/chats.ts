@@ -10,7 +10,6 @@ export function registerChatRoutes(api: InMemoryApi) {
       .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
     return paginate(chats, cursor);
   });
-  api.route('post', '/chats', ({ body }) => api.chats.get(body.id) ?? api.addChat(body));
   api.route('get', '/chats/{chat_id}', ({ params }) => getOrFail(api.chats, params.chat_id));
   api.route('patch', '/chats/{chat_id}', ({ params, body }) =>
     api.addChat({ ...getOrFail(api.chats, params.chat_id), ...body, titleEdited: true })

@@ -13,7 +13,7 @@ export function registerFeedbackRoutes(api: InMemoryApi) {
       hasFeedback: true,
     });
     const { reason = null, comment = null } = body;
-    const feedback: Schemas['Feedback'] = {
+    const feedback: Schemas['Feedback'] = records.get(answer.id) ?? {
       id: createUuid(),
       messageId: answer.id,
       rating: 'down',
@@ -21,9 +21,11 @@ export function registerFeedbackRoutes(api: InMemoryApi) {
       reason,
       comment,
       createdAt: new Date().toISOString(),
-      ...records.get(answer.id),
-      ...((reason || comment) && { reason, comment }),
     };
+    // A repeated request without details keeps the earlier ones.
+    if (reason || comment) {
+      Object.assign(feedback, { reason, comment });
+    }
     records.set(answer.id, feedback);
     return feedback;
   });
