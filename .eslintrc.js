@@ -6,6 +6,7 @@ const DOMAINS = [
   'help',
   'history',
   'images',
+  'languages',
   'math',
   'media',
   'photo',
