@@ -83,6 +83,7 @@ def test_shows_ambiguous_notation_as_it_was_read(text, expected):
         "√4x = 8",
         "sin(30 + 60)",
         "5!!",
+        "lim x->0 x!",
         "2 to the x plus 1 equals 16",
         "x plus 1 over 2 equals 4",
         "x plus 1 squared equals 4",

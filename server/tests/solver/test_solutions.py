@@ -138,6 +138,7 @@ def test_solves_inequalities(text, expected):
     ("text", "expected"),
     [
         ("derivative of (2x + 1)/(x - 3)", "−7/(x − 3)²"),
+        ("derivative of sqrt(e^(2x) + 25)", "e^(2x)/√(e^(2x) + 25)"),
         ("second derivative of x^4", "12x²"),
         ("derivative of x^3 at x = 2", "12"),
         ("integrate 2x/(x^2 + 1)", "ln(x² + 1) + C"),
@@ -166,6 +167,7 @@ def test_solves_calculus_problems(text, expected):
         "9^9^9^9",
         "integral of 1/x from -1 to 1",
         "integral of 1/x^2 from -1 to 1",
+        "integral of 0.0000000000001/x^2 from -1 to 2",
         "derivative of ln(x) at x = -1",
         "derivative of (x^2 - 1)/(x - 1) at x = 1",
         "lim x->0 x^a",

@@ -55,8 +55,8 @@ class Sentence:
 
 
 def segment_text(text: str) -> Sentence:
-    if re.search(r"[\d)]!!", text):
-        raise UnsupportedProblemError("'!!' may be a double factorial or an exclamation")
+    if re.search(r"[\d)]!!|(?<![A-Za-z'])[a-z]!(?!=)", text):
+        raise UnsupportedProblemError("'!' may be a factorial or an exclamation")
     tokens = list(TOKEN.finditer(text))
     parts: list[str | slice] = []
     depth, follows_math = 0, False

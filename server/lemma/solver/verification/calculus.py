@@ -16,6 +16,7 @@ from lemma.solver.verification.evaluation import (
 
 DIFFERENCE_STEP = PRECISE_CONTEXT.ldexp(1, -38)
 DERIVATIVE_TOLERANCE = 1e-12
+QUADRATURE_TOLERANCE = 1e-9
 QUADRATURE_CONTEXT = PRECISE_CONTEXT.clone()
 QUADRATURE_CONTEXT.dps = 24
 QUADRATURE = Evaluator(QUADRATURE_CONTEXT, 1e-30)
@@ -82,7 +83,7 @@ def is_definite_integral(value: Node, integrand: Node, name: str, bounds: list[N
         actual, error = QUADRATURE_CONTEXT.quad(evaluate_integrand, splits, error=True, maxdegree=5)
     except ArithmeticError:
         return False
-    return bool(max(error, abs(actual - expected)) < 1e-9 * max(1, abs(expected)))
+    return bool(max(error, abs(actual - expected)) < QUADRATURE_TOLERANCE * (abs(expected) or 1))
 
 
 def create_parameter_point(body: Node, target: Node) -> Point:

@@ -12,6 +12,7 @@ from lemma.solver.syntax.nodes import (
     Disjunction,
     Node,
     Number,
+    Power,
     Relation,
     find_variables,
     is_call,
@@ -64,10 +65,16 @@ def generate_points(names: list[str], is_positive: bool = False) -> Iterator[Poi
         }
 
 
+def has_variable_exponent(node: Node) -> bool:
+    return any(isinstance(n, Power) and find_variables(n.exponent) for n in walk_tree(node))
+
+
 def generate_distant_points(nodes: list[Node], is_positive: bool) -> Iterator[Point]:
     """Yield points beyond the numbers in roots and absolute values: |x + 20| is not x + 20."""
     calls = (part for node in nodes for part in walk_tree(node) if is_call(part, "abs", "root"))
-    numbers = [part.value for call in calls for part in walk_tree(call) if isinstance(part, Number)]
+    # Far from zero, an exponential would exceed the precision of a finite difference.
+    algebraic = (call for call in calls if not has_variable_exponent(call))
+    numbers = [n.value for call in algebraic for n in walk_tree(call) if isinstance(n, Number)]
     if not numbers:
         return
     names = find_variables(*nodes)
