@@ -106,7 +106,8 @@ test('streams an answer that another device started', async () => {
   const answer = api.answers.holdNext();
 
   api.answers.submitQuestion(chatId, { id: 'other', mode: 'ask', text: 'From the tablet' });
-  await act(async () => api.notifyChange({ resource: 'messages', chatId }));
+  // Not in act(): the refetch, and then the stream, render later, while findByText is waiting.
+  api.notifyChange({ resource: 'messages', chatId });
   await screen.findByText('From the tablet');
   await act(async () => answer.append(WORDS[0]!));
 
