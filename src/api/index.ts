@@ -1,3 +1,4 @@
+export { hasContent, isCutOff, isInProgress } from './answerStatus';
 export { useApi } from './ApiContext';
 export type { ApiClient } from './client';
 export { useIsOnline } from './connectivity';
@@ -9,6 +10,6 @@ export {
   isConnectionError,
   type ApiErrorCode,
 } from './errors';
-export { dropOldestPages } from './pages';
+export { dropOldestPages, flattenPages, loadNextPage, mapPageItems } from './pages';
 export { queryKeys } from './queryKeys';
 export type * from './types';

@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { ApiError, hasErrorCode, queryKeys, useApi, type Message } from '../api';
+import { ApiError, hasErrorCode, isInProgress, queryKeys, useApi, type Message } from '../api';
 import { usePhotoUploads } from '../photo';
-import { isInProgress } from './messages/answerStatus';
 import { storeMessage } from './messages/messageCache';
 import type { Question } from './messages/question';
 import { useMessages } from './messages/useMessages';

@@ -3,7 +3,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
-import { dropOldestPages, queryKeys, useIsOnline, type Chat } from '../api';
+import { dropOldestPages, loadNextPage, queryKeys, useIsOnline, type Chat } from '../api';
 import { Banner, Button, EmptyState, ErrorState, spacing, Spinner } from '../design';
 import { groupChatsByDate } from './chatDates';
 import { ChatListSkeleton } from './ChatListSkeleton';
@@ -19,7 +19,7 @@ interface ChatHistoryProps {
 
 /** All chats by date with the New chat button, or the loading, empty or error state. */
 export function ChatHistory({ list, onAction, onNewChat }: ChatHistoryProps) {
-  const { query, chats, loadNextPage } = list;
+  const { query, chats } = list;
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const newChatProps = { label: 'New chat', icon: Plus, isPill: true, onPress: onNewChat };
@@ -45,7 +45,7 @@ export function ChatHistory({ list, onAction, onNewChat }: ChatHistoryProps) {
       <Banner
         tone="neutral"
         message="Couldn't load older chats."
-        action={{ label: 'Retry', onPress: loadNextPage }}
+        action={{ label: 'Retry', onPress: () => loadNextPage(query) }}
       />
     ) : null;
   }
@@ -69,7 +69,7 @@ export function ChatHistory({ list, onAction, onNewChat }: ChatHistoryProps) {
           onAction={onAction}
           onRefresh={query.refetch}
           onStartReached={() => dropOldestPages(queryClient, queryKeys.chatList)}
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(query)}
         />
       )}
       <Button {...newChatProps} style={styles.floatingButton} />

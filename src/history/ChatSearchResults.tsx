@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import { useIsOnline, type Chat } from '../api';
+import { loadNextPage, useIsOnline, type Chat } from '../api';
 import { Banner, EmptyState, ErrorState, Spinner } from '../design';
 import { ChatListSkeleton } from './ChatListSkeleton';
 import type { ChatAction } from './ChatRow';
@@ -17,7 +17,7 @@ interface ChatSearchResultsProps {
 
 export function ChatSearchResults({ searchText, cachedChats, onAction }: ChatSearchResultsProps) {
   const isOnline = useIsOnline();
-  const { titleSearch, titleMatches, messageMatches, isSearching, error, refetch } = useChatSearch(
+  const { titleQuery, titleMatches, messageMatches, isSearching, error, refetch } = useChatSearch(
     searchText,
     cachedChats
   );
@@ -43,7 +43,7 @@ export function ChatSearchResults({ searchText, cachedChats, onAction }: ChatSea
     if (!isOnline) {
       return <Banner tone="neutral" message={OFFLINE_MESSAGE} />;
     }
-    if (isSearching || titleSearch.query.isFetchingNextPage) {
+    if (isSearching || titleQuery.isFetchingNextPage) {
       return <Spinner label="Searching" />;
     }
     return (
@@ -66,7 +66,7 @@ export function ChatSearchResults({ searchText, cachedChats, onAction }: ChatSea
       footer={renderFooter()}
       onAction={onAction}
       onRefresh={refetch}
-      onEndReached={titleSearch.loadNextPage}
+      onEndReached={() => loadNextPage(titleQuery)}
     />
   );
 }

@@ -1,13 +1,9 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
-import { queryKeys, type Chat, type ChatPage } from '../api';
-
-export function flattenChatPages(data: InfiniteData<ChatPage> | undefined): Chat[] {
-  return data?.pages.flatMap(page => page.items) ?? [];
-}
+import { flattenPages, mapPageItems, queryKeys, type Chat, type ChatPage } from '../api';
 
 export function findListedChat(queryClient: QueryClient, chatId: string): Chat | undefined {
-  const chats = flattenChatPages(queryClient.getQueryData(queryKeys.chatList));
+  const chats = flattenPages<Chat>(queryClient.getQueryData(queryKeys.chatList));
   return chats.find(chat => chat.id === chatId);
 }
 
@@ -18,10 +14,6 @@ export function updateChatPages(
 ): void {
   queryClient.setQueryData<InfiniteData<ChatPage>>(
     queryKeys.chatList,
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) => ({ ...page, items: update(page.items, index) })),
-      }
+    data => data && mapPageItems(data, update)
   );
 }

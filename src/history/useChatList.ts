@@ -1,33 +1,21 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { queryKeys, useApi } from '../api';
-import { flattenChatPages } from './chatCache';
+import { flattenPages, queryKeys, useApi } from '../api';
 import { applyChanges, usePendingChanges } from './chatChanges';
 
 export type ChatListState = ReturnType<typeof useChatList>;
 
-/** The user's chats, newest first; with `titleQuery`, those whose title contains it. */
-export function useChatList(titleQuery = '') {
+/** The user's chats, newest first; with `searchText`, those whose title contains it. */
+export function useChatList(searchText = '') {
   const api = useApi();
   const changes = usePendingChanges();
   const query = useInfiniteQuery({
-    queryKey: titleQuery ? queryKeys.chatSearch(titleQuery) : queryKeys.chatList,
+    queryKey: searchText ? queryKeys.chatSearch(searchText) : queryKeys.chatList,
     queryFn: ({ pageParam, signal }) =>
-      api.get('/chats', { params: { query: { query: titleQuery, cursor: pageParam } }, signal }),
+      api.get('/chats', { params: { query: { query: searchText, cursor: pageParam } }, signal }),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
   });
 
-  async function loadNextPage() {
-    if (!query.hasNextPage) {
-      return;
-    }
-    // Waits for a refetch in progress, which `fetchNextPage` would otherwise cancel or join.
-    if (query.isRefetching) {
-      await query.refetch({ cancelRefetch: false });
-    }
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
-  return { query, loadNextPage, chats: applyChanges(flattenChatPages(query.data), changes) };
+  return { query, chats: applyChanges(flattenPages(query.data), changes) };
 }

@@ -17,7 +17,7 @@ export function useChatSearch(searchText: string, cachedChats: Chat[]) {
   const api = useApi();
   const changes = usePendingChanges();
   const [sentText] = useDebounce(searchText, DEBOUNCE_MS);
-  const titleSearch = useChatList(sentText);
+  const { query: titleQuery, chats: foundChats } = useChatList(sentText);
   const messageQuery = useQuery({
     queryKey: queryKeys.messageSearch(sentText),
     queryFn: ({ signal }) =>
@@ -27,8 +27,8 @@ export function useChatSearch(searchText: string, cachedChats: Chat[]) {
   const isTyping = sentText !== searchText;
   const foldedText = foldText(searchText);
   const titleMatches =
-    titleSearch.query.data && !isTyping
-      ? titleSearch.chats
+    titleQuery.data && !isTyping
+      ? foundChats
       : cachedChats.filter(chat => foldText(chat.title).includes(foldedText));
   const titleMatchIds = new Set(titleMatches.map(chat => chat.id));
   const messageMatches = (messageQuery.data?.items ?? [])
@@ -36,11 +36,11 @@ export function useChatSearch(searchText: string, cachedChats: Chat[]) {
     .map(({ chat, before, match, after }) => ({ ...chat, excerpt: { before, match, after } }));
 
   return {
-    titleSearch,
+    titleQuery,
     titleMatches,
     messageMatches: applyChanges(messageMatches, changes),
-    isSearching: isTyping || titleSearch.query.isPending || messageQuery.isPending,
-    error: messageQuery.error ?? titleSearch.query.error,
-    refetch: () => Promise.all([titleSearch.query.refetch(), messageQuery.refetch()]),
+    isSearching: isTyping || titleQuery.isPending || messageQuery.isPending,
+    error: messageQuery.error ?? titleQuery.error,
+    refetch: () => Promise.all([titleQuery.refetch(), messageQuery.refetch()]),
   };
 }

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { queryKeys, useApi, useIsOnline, type ChatPage, type MessagePage } from '../api';
-import { fetchMessagePage } from '../chat/messages/useMessages';
+import { useApi, useIsOnline, type ChatPage } from '../api';
+import { createMessagesQuery } from '../chat/messages/messagesQuery';
 
 const PREFETCHED_CHAT_COUNT = 10;
 
@@ -22,16 +22,10 @@ export function useRecentChatPrefetch(firstPage: ChatPage | undefined): void {
       return;
     }
     for (const chat of firstPage.items.slice(0, PREFETCHED_CHAT_COUNT)) {
-      const queryKey = queryKeys.messages(chat.id);
-      const cachedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      const query = createMessagesQuery(api, chat.id);
+      const cachedAt = queryClient.getQueryState(query.queryKey)?.dataUpdatedAt ?? 0;
       if (cachedAt < Date.parse(chat.updatedAt)) {
-        void queryClient.prefetchInfiniteQuery({
-          queryKey,
-          queryFn: ({ pageParam }) => fetchMessagePage(api, chat.id, pageParam),
-          initialPageParam: undefined as string | undefined,
-          getNextPageParam: (page: MessagePage) => page.nextCursor,
-          staleTime: 0,
-        });
+        void queryClient.prefetchInfiniteQuery({ ...query, staleTime: 0 });
       }
     }
   }, [api, queryClient, firstPage, isFocused, isOnline]);

@@ -1,7 +1,6 @@
-import type { ApiClient, Chat, Message } from '../../api';
+import { hasContent, type ApiClient, type Chat, type Message } from '../../api';
 import type { TextDocument } from '../../services';
-import { hasContent } from '../messages/answerStatus';
-import { fetchMessagePage } from '../messages/useMessages';
+import { fetchMessagePage } from '../messages/messagesQuery';
 import { createThreadRows, type ThreadRow } from '../thread/threadRows';
 
 /** Returns every message of a chat, oldest first. */

@@ -1,7 +1,13 @@
 import { createStore } from 'zustand';
 
-import { ApiError, hasErrorCode, type AnswerEvent, type ApiClient, type Message } from '../../api';
-import { isInProgress } from '../messages/answerStatus';
+import {
+  ApiError,
+  hasErrorCode,
+  isInProgress,
+  type AnswerEvent,
+  type ApiClient,
+  type Message,
+} from '../../api';
 import { applyAnswerEvent } from './answerReducer';
 
 const FIRST_RECONNECT_DELAY_MS = 500;

@@ -6,9 +6,8 @@ import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline, type Message } from '../../api';
+import { hasContent, useIsOnline, type Message } from '../../api';
 import { IconButton, spacing } from '../../design';
-import { hasContent } from '../messages/answerStatus';
 import type { Question } from '../messages/question';
 import type { ThreadActionHandler } from './threadActions';
 

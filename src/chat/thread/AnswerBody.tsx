@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
 
-import type { Message } from '../../api';
+import { hasContent, isCutOff, isInProgress, type Message } from '../../api';
 import { useUser } from '../../auth';
 import { GeneratedImage } from '../../images';
 import { Markdown } from '../../markdown';
 import { isMathAnswer, MathAnswer } from '../../math';
-import { hasContent, isCutOff, isInProgress } from '../messages/answerStatus';
 import { isRevision } from '../messages/answerText';
 import type { Question } from '../messages/question';
 import { RevisionCard } from '../revision/RevisionCard';

@@ -3,10 +3,9 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorCodeMessage, useIsOnline, type Message } from '../../api';
+import { getErrorCodeMessage, isInProgress, useIsOnline, type Message } from '../../api';
 import { Banner, Icon, spacing, Text, type IconComponent } from '../../design';
 import { HelpLink } from '../../help';
-import { isInProgress } from '../messages/answerStatus';
 import type { Question } from '../messages/question';
 import type { ThreadAction, ThreadActionHandler } from './threadActions';
 

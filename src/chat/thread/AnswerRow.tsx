@@ -2,10 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Message } from '../../api';
+import { isInProgress, type Message } from '../../api';
 import { spacing } from '../../design';
 import { PhotoTranscriptionCard } from '../../photo';
-import { isInProgress } from '../messages/answerStatus';
 import type { Question } from '../messages/question';
 import type { AnswerStream } from '../streaming/AnswerStream';
 import { AnswerActions } from './AnswerActions';

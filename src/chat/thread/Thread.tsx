@@ -72,7 +72,7 @@ export function Thread({ rows, conversation, onAction }: ThreadProps) {
         getItemType={row => row.type}
         initialScrollIndex={initialIndex}
         initialScrollIndexParams={END_OF_ROW}
-        onStartReached={history.hasEarlierPage ? history.loadEarlierPage : undefined}
+        onStartReached={history.loadEarlierPage}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,4 @@
-import type { Message } from '../../api';
-import { hasContent, isInProgress } from '../messages/answerStatus';
+import { hasContent, isInProgress, type Message } from '../../api';
 import type { Question } from '../messages/question';
 
 const ANSWERS_PER_AD = 5;

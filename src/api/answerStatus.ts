@@ -1,4 +1,4 @@
-import type { Message } from '../../api';
+import type { Message } from './types';
 
 export function isInProgress({ status }: Message): boolean {
   return status === 'pending' || status === 'streaming';
