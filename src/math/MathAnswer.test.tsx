@@ -91,6 +91,12 @@ describe('steps', () => {
     expect(getStep(2)).toHaveTextContent('2Divide.');
   });
 
+  it('keep their numbers in a long answer', async () => {
+    const steps = Array.from({ length: 20 }, (_value, index) => `1. Add ${index + 1}.`);
+    await renderAnswer({ text: steps.join('\n') });
+    expect(getStep(20)).toHaveTextContent('20Add 20.');
+  });
+
   it('ask for an explanation with their number and plain text', async () => {
     const onExplainStep = jest.fn();
     await renderAnswer({}, { onExplainStep });

@@ -2,7 +2,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
-import type { Message, Solution } from '../api';
+import { isCutOff, isInProgress, type Message, type Solution } from '../api';
 import { Button, spacing, Text } from '../design';
 import { DisplayFormula, Markdown } from '../markdown';
 import { AnswerCard } from './AnswerCard';
@@ -12,7 +12,8 @@ import { CorrectionNote } from './CorrectionNote';
 import { parseFinalAnswer } from './finalAnswer';
 import { GraphView } from './graph/GraphView';
 import { LineVerdicts } from './LineVerdicts';
-import { type ExplainStepHandler, StepList } from './StepList';
+import type { ExplainStepHandler } from './Step';
+import { StepList } from './StepList';
 import { TutorControls } from './TutorControls';
 import { useTutorProgress } from './useTutorProgress';
 
@@ -43,20 +44,21 @@ export function MathAnswer(props: MathAnswerProps) {
 function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: MathAnswerProps) {
   const { solution, stepCorrections, status } = message;
   const { revealedCount, setRevealedCount } = useTutorProgress(message.id);
-  const isStreaming = status === 'pending' || status === 'streaming';
-  const isCutOff = !isStreaming && (status !== 'done' || message.isTruncated);
+  const isStreaming = isInProgress(message);
+  const isTextCutOff = isCutOff(message);
   const { introduction, steps, finalAnswer, closingText } = parseAnswerStructure(
     message.text,
     isStreaming
   );
   // An answer that ends the text may be incomplete, and a wrong answer is worse than none.
-  const isAnswerComplete = closingText !== '' || !(isStreaming || isCutOff);
+  const isAnswerComplete = closingText !== '' || !(isStreaming || isTextCutOff);
   const isStepsStreaming = isStreaming && finalAnswer === null;
 
   // A reply with neither steps nor an answer, such as a question back, has nothing to hide.
-  const hasSpoiler = solution !== null || steps.length > 0 || finalAnswer !== null || isStreaming;
-  const isConcealed = isTutorMode && hasSpoiler && revealedCount !== Infinity;
-  const visibleSteps = isConcealed ? steps.slice(0, revealedCount) : steps;
+  const hasContentToHide =
+    solution !== null || steps.length > 0 || finalAnswer !== null || isStreaming;
+  const isAnswerHidden = isTutorMode && hasContentToHide && revealedCount !== Infinity;
+  const visibleSteps = isAnswerHidden ? steps.slice(0, revealedCount) : steps;
   const isIntroductionStreaming = isStepsStreaming && steps.length === 0;
   const otherCorrections = stepCorrections.filter(
     ({ stepNumber }) => !stepNumber || stepNumber > steps.length
@@ -71,19 +73,23 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
       {solution?.lineVerdicts.length === 0 && !message.photoTranscription && (
         <Problem solution={solution} />
       )}
-      {!isConcealed && (introduction !== '' || isIntroductionStreaming) && (
-        <Markdown text={introduction} isStreaming={isIntroductionStreaming} isCutOff={isCutOff} />
+      {!isAnswerHidden && (introduction !== '' || isIntroductionStreaming) && (
+        <Markdown
+          text={introduction}
+          isStreaming={isIntroductionStreaming}
+          isCutOff={isTextCutOff}
+        />
       )}
       {visibleSteps.length > 0 && (
         <StepList
           steps={visibleSteps}
           corrections={stepCorrections}
           isStreaming={isStepsStreaming && visibleSteps.length === steps.length}
-          isCutOff={isCutOff}
+          isCutOff={isTextCutOff}
           onExplainStep={isStreaming ? undefined : onExplainStep}
         />
       )}
-      {isConcealed ? (
+      {isAnswerHidden ? (
         <TutorControls
           revealedCount={visibleSteps.length}
           stepCount={steps.length}
@@ -102,7 +108,7 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
             !!finalAnswer && isAnswerComplete && <ModelAnswer markdown={finalAnswer} />
           )}
           {closingText !== '' && (
-            <Markdown text={closingText} isStreaming={isStreaming} isCutOff={isCutOff} />
+            <Markdown text={closingText} isStreaming={isStreaming} isCutOff={isTextCutOff} />
           )}
           {onPractice && solution?.hasPractice && status === 'done' && (
             <Button

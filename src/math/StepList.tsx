@@ -1,16 +1,13 @@
-import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
-import { createThemedStyles, IconButton, radii, spacing, Text } from '../design';
-import { convertToPlainText, Markdown, useFontScale } from '../markdown';
-import { CorrectionNote } from './CorrectionNote';
+import { type ExplainStepHandler, Step } from './Step';
 import type { StepCorrection } from './types';
 
-const BADGE_SIZE = 24;
+/** React visits every sibling of a changed element, so finished steps are skipped in groups. */
+const STEPS_PER_GROUP = 8;
 const NO_CORRECTIONS: StepCorrection[] = [];
-
-export type ExplainStepHandler = (stepNumber: number, stepText: string) => void;
 
 interface StepListProps {
   /** The Markdown of each step. */
@@ -25,127 +22,61 @@ interface StepListProps {
   onExplainStep?: ExplainStepHandler;
 }
 
-export function StepList({
+export function StepList({ steps, ...props }: StepListProps) {
+  const groupCount = Math.ceil(steps.length / STEPS_PER_GROUP);
+  return (
+    <View role="list" aria-label="Steps">
+      {Array.from({ length: groupCount }, (_value, index) => (
+        <StepGroup
+          key={index}
+          steps={steps.slice(index * STEPS_PER_GROUP, (index + 1) * STEPS_PER_GROUP)}
+          firstStepNumber={index * STEPS_PER_GROUP + 1}
+          isLastGroup={index === groupCount - 1}
+          {...props}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface StepGroupProps extends StepListProps {
+  firstStepNumber: number;
+  isLastGroup: boolean;
+}
+
+const StepGroup = memo(function StepGroupView({
   steps,
+  firstStepNumber,
+  isLastGroup,
   corrections = [],
   isStreaming = false,
   isCutOff = false,
   isOnSurface = false,
   onExplainStep,
-}: StepListProps) {
-  return (
-    <View role="list" aria-label="Steps">
-      {steps.map((text, index) => {
-        const isLast = index === steps.length - 1;
-        const stepCorrections = corrections.filter(({ stepNumber }) => stepNumber === index + 1);
-        return (
-          <Step
-            key={index}
-            stepNumber={index + 1}
-            text={text}
-            corrections={stepCorrections.length > 0 ? stepCorrections : NO_CORRECTIONS}
-            isLast={isLast}
-            isStreaming={isStreaming && isLast}
-            isCutOff={isCutOff && isLast}
-            isOnSurface={isOnSurface}
-            onExplain={onExplainStep}
-          />
-        );
-      })}
-    </View>
-  );
+}: StepGroupProps) {
+  return steps.map((text, index) => {
+    const stepNumber = firstStepNumber + index;
+    const isLast = isLastGroup && index === steps.length - 1;
+    const stepCorrections = corrections.filter(correction => correction.stepNumber === stepNumber);
+    return (
+      <Step
+        key={index}
+        stepNumber={stepNumber}
+        text={text}
+        corrections={stepCorrections.length > 0 ? stepCorrections : NO_CORRECTIONS}
+        isLast={isLast}
+        isStreaming={isStreaming && isLast}
+        isCutOff={isCutOff && isLast}
+        isOnSurface={isOnSurface}
+        onExplain={onExplainStep}
+      />
+    );
+  });
+}, areGroupsEqual);
+
+function areGroupsEqual(
+  { steps: previousSteps, ...previousProps }: StepGroupProps,
+  { steps: nextSteps, ...nextProps }: StepGroupProps
+): boolean {
+  return shallow(previousSteps, nextSteps) && shallow(previousProps, nextProps);
 }
-
-interface StepProps {
-  stepNumber: number;
-  text: string;
-  corrections: StepCorrection[];
-  isLast: boolean;
-  isStreaming: boolean;
-  isCutOff: boolean;
-  isOnSurface: boolean;
-  onExplain: ExplainStepHandler | undefined;
-}
-
-const Step = memo(function StepView({
-  stepNumber,
-  text,
-  corrections,
-  isLast,
-  isStreaming,
-  isCutOff,
-  isOnSurface,
-  onExplain,
-}: StepProps) {
-  const styles = useStyles();
-  const badgeSize = BADGE_SIZE * useFontScale();
-  const isCorrected = corrections.length > 0;
-
-  // The slot is kept without the button, so that the text does not reflow when the button appears.
-  const explainSlot = (
-    <View style={styles.explainSlot}>
-      {onExplain && (
-        <IconButton
-          icon={MessageCircleQuestionMark}
-          iconSize={18}
-          color="textSubtle"
-          label={`Explain step ${stepNumber}`}
-          style={styles.explainButton}
-          onPress={() => onExplain(stepNumber, convertToPlainText(text).replace(/\n+/g, '\n'))}
-        />
-      )}
-    </View>
-  );
-
-  return (
-    <View role="listitem" style={styles.step}>
-      <View style={styles.rail}>
-        <View
-          style={[
-            styles.badge,
-            isCorrected && styles.correctedBadge,
-            { width: badgeSize, height: badgeSize },
-          ]}
-        >
-          <Text
-            aria-label={`Step ${stepNumber}`}
-            variant="captionStrong"
-            color={isCorrected ? 'warning' : 'accent'}
-          >
-            {stepNumber}
-          </Text>
-        </View>
-        {!isLast && <View style={styles.connector} />}
-      </View>
-      <View style={[styles.content, !isLast && styles.contentBeforeStep]}>
-        <Markdown
-          text={text}
-          isStreaming={isStreaming}
-          isCutOff={isCutOff}
-          appearance={isOnSurface ? 'panelStep' : 'step'}
-          accessory={explainSlot}
-        />
-        {corrections.map((correction, index) => (
-          <CorrectionNote key={index} correction={correction} />
-        ))}
-      </View>
-    </View>
-  );
-});
-
-const useStyles = createThemedStyles(colors => ({
-  step: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentContainer,
-  },
-  correctedBadge: { backgroundColor: colors.warningContainer },
-  connector: { flex: 1, width: 1, marginVertical: spacing.xs, backgroundColor: colors.border },
-  content: { flex: 1, gap: spacing.sm },
-  contentBeforeStep: { paddingBottom: 14 },
-  explainSlot: { width: 30 },
-  explainButton: { position: 'absolute', top: -10, end: -12 },
-}));
