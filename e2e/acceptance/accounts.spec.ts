@@ -1,14 +1,8 @@
 import type { Browser, Page } from '@playwright/test';
 
-import {
-  createEmail,
-  getField,
-  PASSWORD,
-  pressButton,
-  readResetCode,
-  submitCredentials,
-} from '../support/accountScreens';
+import { createEmail, PASSWORD, readResetCode, submitCredentials } from '../support/accountScreens';
 import { getChatRow, openChatMenu } from '../support/chatList';
+import { getField, pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const QUESTION = '3x-4=11';
@@ -31,9 +25,9 @@ async function buyMonthlyPlan(page: Page) {
 
 test('check 7: buying the monthly plan gives Premium, 300 questions and no ads', async ({
   page,
-  createAccount,
+  account,
 }) => {
-  await (await createAccount()).openApp(page);
+  await account.openApp(page);
   await expect(getAd(page)).toBeVisible();
   await pressButton(page, 'Settings');
 
@@ -81,10 +75,9 @@ test('check 12: a deleted account is signed out, and its email starts with no ch
 test('a guest who creates an account finds their chats on another device', async ({
   page,
   browser,
-  createAccount,
+  account,
 }) => {
   const email = createEmail();
-  const account = await createAccount();
   await account.askQuestion(QUESTION, 'math');
   await account.openApp(page);
 
@@ -152,9 +145,8 @@ test('a rename appears on a second device', async ({ page, browser, createAccoun
 
 test("a worker's answer appears in the list of a device that did not ask", async ({
   page,
-  createAccount,
+  account,
 }) => {
-  const account = await createAccount();
   await account.openApp(page);
   await page.getByText(EMPTY_HISTORY).waitFor();
 

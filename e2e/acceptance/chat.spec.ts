@@ -1,13 +1,9 @@
 import { PREVIEW_URL } from '../support/addresses';
-import { ChatPage } from '../support/chat';
+import { ChatPage, openNewChat } from '../support/chat';
 import { scriptModel } from '../support/model';
 import { expect, test } from '../support/test';
 
-test('check 2: the first question becomes the title', async ({ page, createAccount }) => {
-  await (await createAccount()).openApp(page);
-  const chat = new ChatPage(page);
-  await chat.openNew();
-
+test('check 2: the first question becomes the title', async ({ page, chat }) => {
   await chat.ask('Solve 2x+6=14');
 
   await expect(page.getByRole('heading', { name: 'Solve 2x+6=14' })).toBeVisible();
@@ -22,10 +18,8 @@ test('check 6: a question over the limit shows the card and is not counted', asy
   const account = await createAccount({ questionsUsed: 14 });
   // Without live updates, the app does not learn that another device used the last question.
   await page.routeWebSocket(/socket\.io/, socket => socket.close());
-  await account.openApp(page);
-  const chat = new ChatPage(page);
   const usageResponse = page.waitForResponse(/\/usage$/);
-  await chat.openNew();
+  const chat = await openNewChat(page, account);
   await usageResponse;
   await account.askQuestion('The fifteenth question');
 
@@ -34,16 +28,10 @@ test('check 6: a question over the limit shows the card and is not counted', asy
   await expect(page.getByText("You've used today's 15 questions")).toBeVisible();
   await expect(page.getByText(/^They reset at \d+:\d\d/)).toBeVisible();
   await expect(page.getByText('Draft saved: The sixteenth question')).toBeVisible();
-  expect(await (await account.callApi('GET', '/usage')).json()).toMatchObject({
-    questionsUsed: 15,
-  });
+  expect(await account.getUsage()).toMatchObject({ questionsUsed: 15 });
 });
 
-test('check 9: a thumbs down is recorded and its icon stays filled', async ({
-  page,
-  createAccount,
-}) => {
-  const account = await createAccount();
+test('check 9: a thumbs down is recorded and its icon stays filled', async ({ page, account }) => {
   await account.askQuestion('Why is the sky blue?');
   await account.openApp(page);
   const chat = new ChatPage(page);
@@ -68,9 +56,8 @@ test('check 11: offline, messages are readable and Send is disabled', async ({
   page,
   context,
   request,
-  createAccount,
+  account,
 }) => {
-  const account = await createAccount();
   await account.askQuestion('3x - 4 = 11', 'math');
   await account.openApp(page);
   const chat = new ChatPage(page);
@@ -102,14 +89,11 @@ test('Correct marks the changed words and copies the clean text', async ({
   page,
   context,
   request,
-  createAccount,
+  chat,
 }) => {
   const corrected = 'She sent 3 invoices on 04.05.';
   await scriptModel(request, { match: 'She send 3 invoice', chunks: [corrected] });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await (await createAccount()).openApp(page);
-  const chat = new ChatPage(page);
-  await chat.openNew();
   await chat.selectMode('Correct');
 
   await chat.ask('She send 3 invoice on 04.05.');
@@ -123,10 +107,7 @@ test('Correct marks the changed words and copies the clean text', async ({
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(corrected);
 });
 
-test('a new chat keeps Send above the keyboard', async ({ page, createAccount }) => {
-  await (await createAccount()).openApp(page);
-  const chat = new ChatPage(page);
-  await chat.openNew();
+test('a new chat keeps Send above the keyboard', async ({ page, chat }) => {
   await chat.selectMode('Math');
 
   await page.setViewportSize({ width: 360, height: 400 });

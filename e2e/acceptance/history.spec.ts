@@ -1,31 +1,28 @@
 import { randomUUID } from 'node:crypto';
 
 import { getChatRow, openChatMenu } from '../support/chatList';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 test('check 1: a new guest sees the empty history and New chat', async ({ page }) => {
   await page.goto('/');
 
-  await page.getByRole('button', { name: 'Continue as guest' }).click();
+  await pressButton(page, 'Continue as guest');
 
   await expect(page.getByText('No chats yet — ask your first question')).toBeVisible();
   await expect(page.getByRole('button', { name: 'New chat' })).toBeVisible();
 });
 
-test('check 8: a renamed chat is listed and found by its title', async ({
-  page,
-  createAccount,
-}) => {
-  const account = await createAccount();
+test('check 8: a renamed chat is listed and found by its title', async ({ page, account }) => {
   await account.askQuestion('3x-4=11', 'math');
   await account.askQuestion('2x+6=14', 'math');
   await account.openApp(page);
 
   await openChatMenu(page, '3x-4=11');
-  await page.getByRole('button', { name: 'Rename' }).click();
+  await pressButton(page, 'Rename');
   await page.getByLabel('Title').fill('Physics lab');
   const saved = page.waitForResponse(response => response.request().method() === 'PATCH');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(getChatRow(page, 'Physics lab')).toBeVisible();
   await saved;
   await page.reload();
@@ -35,8 +32,7 @@ test('check 8: a renamed chat is listed and found by its title', async ({
   await expect(getChatRow(page, '2x+6=14')).toBeHidden();
 });
 
-test('a word inside a message finds its chat, with an excerpt', async ({ page, createAccount }) => {
-  const account = await createAccount();
+test('a word inside a message finds its chat, with an excerpt', async ({ page, account }) => {
   const { chatId } = await account.askQuestion('Homework');
   await account.askQuestion('What is the torque on the wheel?', 'ask', chatId);
   await account.openApp(page);
@@ -47,13 +43,12 @@ test('a word inside a message finds its chat, with an excerpt', async ({ page, c
   await expect(getChatRow(page, 'Homework')).toContainText('torque');
 });
 
-test('a deleted chat stays deleted after a restart', async ({ page, createAccount }) => {
-  const account = await createAccount();
+test('a deleted chat stays deleted after a restart', async ({ page, account }) => {
   await account.askQuestion('Homework');
   await account.openApp(page);
 
   await openChatMenu(page, 'Homework');
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'Delete');
   const deleted = page.waitForResponse(response => response.request().method() === 'DELETE');
   const dialog = page.getByRole('dialog', { name: 'Delete this chat?' });
   await dialog.getByRole('button', { name: 'Delete' }).click();
@@ -63,8 +58,7 @@ test('a deleted chat stays deleted after a restart', async ({ page, createAccoun
   await expect(page.getByText('No chats yet')).toBeVisible();
 });
 
-test('scrolling reaches the oldest of 70 chats', async ({ page, createAccount }) => {
-  const account = await createAccount();
+test('scrolling reaches the oldest of 70 chats', async ({ page, account }) => {
   await account.askQuestion('The oldest');
   for (let index = 1; index < 70; index++) {
     await account.callApi('POST', '/chats', { id: randomUUID() });

@@ -1,30 +1,28 @@
 import type { Page } from '@playwright/test';
 
 import type { Account } from '../support/account';
-import { ChatPage } from '../support/chat';
+import { openNewChat } from '../support/chat';
 import { expect, test } from '../support/test';
 
 async function askInMathMode(page: Page, account: Account, problem: string) {
-  await account.openApp(page);
-  const chat = new ChatPage(page);
-  await chat.openNew();
+  const chat = await openNewChat(page, account);
   await chat.selectMode('Math');
   await chat.ask(problem);
   return chat;
 }
 
-test('check 3: Math mode shows numbered steps and the answer', async ({ page, createAccount }) => {
-  const chat = await askInMathMode(page, await createAccount(), '3x−4=11');
+test('check 3: Math mode shows numbered steps and the answer', async ({ page, account }) => {
+  const chat = await askInMathMode(page, account, '3x−4=11');
 
   await expect(chat.lastAnswer.getByRole('listitem')).toContainText([/^1/, /^2/]);
   await expect(page.getByRole('heading', { name: 'Answer: x = 5' })).toBeVisible();
   await expect(chat.getButton('Checked')).toBeVisible();
 });
 
-test("finds the first wrong line of the user's working", async ({ page, createAccount }) => {
+test("finds the first wrong line of the user's working", async ({ page, account }) => {
   const working = '2(x - 3) = 10\n2x - 3 = 10\nx = 6.5';
 
-  const chat = await askInMathMode(page, await createAccount(), working);
+  const chat = await askInMathMode(page, account, working);
 
   await expect(chat.lastAnswer.getByText(/first line that doesn.t follow/)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Answer: x = 8' })).toBeVisible();

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 
 import { API_URL } from '../support/addresses';
-import { ChatPage } from '../support/chat';
 import {
   attachPhoto,
   holdRecordButton,
@@ -9,20 +8,9 @@ import {
   renderPrintedPhoto,
   simulateDevice,
 } from '../support/media';
-import { expect, test as base } from '../support/test';
-import type { Account } from '../support/account';
+import { expect, test } from '../support/test';
 
 const PROMPT = 'a fox reading in a library';
-
-const test = base.extend<{ account: Account; chat: ChatPage }>({
-  account: async ({ createAccount }, provide) => provide(await createAccount()),
-  async chat({ account, page }, provide) {
-    await account.openApp(page);
-    const chat = new ChatPage(page);
-    await chat.openNew();
-    await provide(chat);
-  },
-});
 
 test('check 4: the answer refers to the equation in a photo', async ({ account, chat, page }) => {
   const upload = page.waitForResponse(
@@ -105,7 +93,7 @@ test('a refused prompt is explained and not counted', async ({ account, chat }) 
   await chat.ask('a forbidden picture');
 
   await expect(chat.lastAnswer).toContainText(/prompt not allowed/i);
-  expect(await (await account.callApi('GET', '/usage')).json()).toMatchObject({ imagesUsed: 0 });
+  expect(await account.getUsage()).toMatchObject({ imagesUsed: 0 });
 });
 
 test('an image is shown after a restart without the server', async ({ chat, page }) => {

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import type { Account } from '../support/account';
 import { ChatPage } from '../support/chat';
 import { PAUSE, scriptModel } from '../support/model';
 import { expect, test as base } from '../support/test';
@@ -11,21 +10,10 @@ import { expect, test as base } from '../support/test';
 const WORDS = Array.from({ length: 100 }, (_value, index) => `word${index + 1} `);
 const LINES = Array.from({ length: 80 }, (_value, index) => `Line ${index + 1}.\n\n`);
 
-const test = base.extend<{ account: Account; chat: ChatPage; question: string }>({
-  account: async ({ createAccount }, provide) => provide(await createAccount()),
-  async chat({ page, account }, provide) {
-    await account.openApp(page);
-    const chat = new ChatPage(page);
-    await chat.openNew();
-    await provide(chat);
-  },
+const test = base.extend<{ question: string }>({
   // Unique, so that no other test takes this test's scripted reply.
   question: ({ account }, provide) => provide(`Count ${account.session.user.id.slice(0, 8)}`),
 });
-
-async function getQuestionsUsed(account: Account): Promise<number> {
-  return (await (await account.callApi('GET', '/usage')).json()).questionsUsed;
-}
 
 test('Stop keeps the partial answer', async ({ chat, request, question }) => {
   await scriptModel(request, { match: question, chunks: ['The start', PAUSE, ' and the rest'] });
@@ -50,39 +38,42 @@ test('Retry answers a failed question, which counts once', async ({
   await chat.getButton('Retry').click();
 
   await expect(chat.lastAnswer).toHaveText('The whole answer');
-  expect(await getQuestionsUsed(account)).toBe(1);
+  expect(await account.getUsage()).toMatchObject({ questionsUsed: 1 });
 });
 
-for (const interruption of ['the network is lost', 'the app restarts']) {
-  test(`shows each word once after ${interruption}`, async ({
-    page,
-    chat,
-    request,
-    question,
-    account,
-  }) => {
-    const chunks = [...WORDS.slice(0, 20), PAUSE, ...WORDS.slice(20)];
+test.describe('an interrupted stream shows each word once', () => {
+  const chunks = [...WORDS.slice(0, 20), PAUSE, ...WORDS.slice(20)];
+
+  test('after the network is lost', async ({ context, chat, request, question, account }) => {
     const script = await scriptModel(request, { match: question, chunks });
     await chat.send(question);
     await expect(chat.lastAnswer).toContainText('word20');
 
-    if (interruption === 'the app restarts') {
-      await page.reload();
-      await chat.open(question);
-      await expect(chat.lastAnswer).toContainText('word20');
-      await script.resume();
-    } else {
-      await page.context().setOffline(true);
-      await expect(chat.lastAnswer).toContainText("Continues when you're back online");
-      await script.resume();
-      await page.context().setOffline(false);
-    }
+    await context.setOffline(true);
+    await expect(chat.lastAnswer).toContainText("Continues when you're back online");
+    await script.resume();
+    await context.setOffline(false);
 
     await chat.waitForAnswer();
     await expect(chat.lastAnswer).toHaveText(WORDS.join('').trim());
-    expect(await getQuestionsUsed(account)).toBe(1);
+    expect(await account.getUsage()).toMatchObject({ questionsUsed: 1 });
   });
-}
+
+  test('after the app restarts', async ({ page, chat, request, question, account }) => {
+    const script = await scriptModel(request, { match: question, chunks });
+    await chat.send(question);
+    await expect(chat.lastAnswer).toContainText('word20');
+
+    await page.reload();
+    await chat.open(question);
+    await expect(chat.lastAnswer).toContainText('word20');
+    await script.resume();
+
+    await chat.waitForAnswer();
+    await expect(chat.lastAnswer).toHaveText(WORDS.join('').trim());
+    expect(await account.getUsage()).toMatchObject({ questionsUsed: 1 });
+  });
+});
 
 test('Continue extends an answer that reached the output limit', async ({
   chat,
@@ -157,25 +148,25 @@ test('follows a stream only while the reader is at the bottom', async ({
   await expect(chat.lastAnswer.getByText('Line 80.')).toBeInViewport();
 });
 
-base(
-  'opens a long chat at its end and pages back to its start',
-  async ({ page, createAccount }) => {
-    const account = await createAccount({ plan: 'premium' });
-    const chatId = randomUUID();
-    for (let number = 1; number <= 20; number++) {
-      await account.askQuestion(`${number} + 1`, 'math', chatId);
-    }
-    await account.openApp(page);
-    const chat = new ChatPage(page);
-
-    await chat.open('1 + 1');
-
-    await expect(page.getByRole('heading', { name: 'Answer: 21' })).toBeInViewport();
-    await expect(async () => {
-      await page.getByTestId('thread').evaluate(list => list.scrollBy(0, -2000));
-      await expect(chat.questions.getByText('1 + 1', { exact: true })).toBeInViewport({
-        timeout: 200,
-      });
-    }).toPass({ intervals: [0] });
+test('opens a long chat at its end and pages back to its start', async ({
+  page,
+  createAccount,
+}) => {
+  const account = await createAccount({ plan: 'premium' });
+  const chatId = randomUUID();
+  for (let number = 1; number <= 20; number++) {
+    await account.askQuestion(`${number} + 1`, 'math', chatId);
   }
-);
+  await account.openApp(page);
+  const chat = new ChatPage(page);
+
+  await chat.open('1 + 1');
+
+  await expect(page.getByRole('heading', { name: 'Answer: 21' })).toBeInViewport();
+  await expect(async () => {
+    await page.getByTestId('thread').evaluate(list => list.scrollBy(0, -2000));
+    await expect(chat.questions.getByText('1 + 1', { exact: true })).toBeInViewport({
+      timeout: 200,
+    });
+  }).toPass({ intervals: [0] });
+});

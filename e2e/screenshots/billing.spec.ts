@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { AccountOptions } from '../support/account';
-import { createEmail, pressButton } from '../support/accountScreens';
+import { createEmail } from '../support/accountScreens';
+import { pressButton } from '../support/controls';
 import { captureState, captureStateAtAllWidths } from '../support/screenshots';
 import { test } from '../support/test';
 
@@ -43,9 +44,9 @@ test('paywall', async ({ page, context, createAccount }) => {
   await captureState(page, 'paywall-offline');
 });
 
-test('paywall of a guest whose purchase is not confirmed yet', async ({ page, createAccount }) => {
+test('paywall of a guest whose purchase is not confirmed yet', async ({ page, account }) => {
   await page.route('**/dev/checkout/payments', route => route.fulfill({ status: 204 }));
-  await (await createAccount()).openApp(page);
+  await account.openApp(page);
   await pressButton(page, /^Ad:/);
   await pressButton(page, 'Continue with yearly');
   await pressButton(page, /^Pay/);
@@ -54,9 +55,9 @@ test('paywall of a guest whose purchase is not confirmed yet', async ({ page, cr
 });
 
 for (const [state, text] of Object.entries(STORE_STATES)) {
-  test(`paywall: store ${state}`, async ({ page, createAccount }) => {
+  test(`paywall: store ${state}`, async ({ page, account }) => {
     await page.addInitScript(value => localStorage.setItem('simulate.billing', value), state);
-    await (await createAccount()).openApp(page);
+    await account.openApp(page);
     await pressButton(page, /^Ad:/);
     await page.getByText(text).or(page.getByLabel(text)).waitFor();
     await captureState(page, `paywall-${state}`);
@@ -85,9 +86,9 @@ for (const [name, options] of Object.entries(SUBSCRIPTIONS)) {
   });
 }
 
-test('subscription that is loading or has failed', async ({ page, createAccount }) => {
+test('subscription that is loading or has failed', async ({ page, account }) => {
   await page.route('**/subscription', route => route.abort());
-  await (await createAccount()).openApp(page);
+  await account.openApp(page);
   await openSubscription(page);
   await page.getByText('Retry').waitFor();
   await captureState(page, 'subscription-error');

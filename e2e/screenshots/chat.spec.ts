@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Account } from '../support/account';
-import { ChatPage } from '../support/chat';
+import { ChatPage, openNewChat } from '../support/chat';
 import { PAUSE, scriptModel } from '../support/model';
 import { captureState, captureStateAtAllWidths } from '../support/screenshots';
 import { expect, test } from '../support/test';
@@ -16,16 +16,15 @@ const PENDULUM_ANSWER = [
   '| 1 m | 2.0 s |\n\n```python\nperiod = 2 * pi * sqrt(length / 9.81)\n```',
 ];
 
-async function openNewChat(page: Page, account: Account) {
-  await account.openApp(page);
-  const chat = new ChatPage(page);
-  await chat.openNew();
+/** Moves the pointer away, so that no control shows its hover state. */
+async function openChatWithoutHover(page: Page, account: Account) {
+  const chat = await openNewChat(page, account);
   await page.mouse.move(0, 0);
   return chat;
 }
 
-test('composer', async ({ page, createAccount }) => {
-  const chat = await openNewChat(page, await createAccount());
+test('composer', async ({ page, account }) => {
+  const chat = await openChatWithoutHover(page, account);
   await captureStateAtAllWidths(page, 'chat-empty');
 
   await chat.selectMode('Translate');
@@ -46,9 +45,9 @@ test('composer', async ({ page, createAccount }) => {
   await captureState(page, 'chat-send-failed');
 });
 
-test('answer lifecycle and actions', async ({ page, context, request, createAccount }) => {
+test('answer lifecycle and actions', async ({ page, context, request, account }) => {
   const question = 'Why does a longer pendulum swing more slowly?';
-  const chat = await openNewChat(page, await createAccount());
+  const chat = await openChatWithoutHover(page, account);
   const script = await scriptModel(request, {
     match: question,
     chunks: [PAUSE, ...PENDULUM_ANSWER],
@@ -87,8 +86,8 @@ test('answer lifecycle and actions', async ({ page, context, request, createAcco
   await captureState(page, 'chat-stopped');
 });
 
-test('incomplete answers', async ({ page, request, createAccount }) => {
-  const chat = await openNewChat(page, await createAccount());
+test('incomplete answers', async ({ page, request, account }) => {
+  const chat = await openChatWithoutHover(page, account);
   const chunks = ['The Rhine rises in the Swiss Alps and flows north through'];
   await scriptModel(request, { match: 'Rhine', chunks, finishReason: 'length' });
   await chat.ask('Describe the course of the Rhine');
@@ -105,8 +104,8 @@ test('incomplete answers', async ({ page, request, createAccount }) => {
   await captureState(page, 'chat-regenerate-failed');
 });
 
-test('writing tools', async ({ page, request, createAccount }) => {
-  const chat = await openNewChat(page, await createAccount());
+test('writing tools', async ({ page, request, account }) => {
+  const chat = await openChatWithoutHover(page, account);
   async function revise(mode: string, original: string, revised: string) {
     await scriptModel(request, { match: original, chunks: [revised] });
     await chat.selectMode(mode);
@@ -140,7 +139,7 @@ test('writing tools', async ({ page, request, createAccount }) => {
 });
 
 test('math', async ({ page, createAccount }) => {
-  const chat = await openNewChat(page, await createAccount({ questionsUsed: 11 }));
+  const chat = await openChatWithoutHover(page, await createAccount({ questionsUsed: 11 }));
   await chat.selectMode('Math');
   await chat.ask('Solve x² − 5x + 4 = 0');
   await captureStateAtAllWidths(page, 'chat-math');
@@ -169,7 +168,7 @@ test('preview features', async ({ page, createAccount }) => {
     plan: 'premium',
     previewFeatures: ['tutor_mode', 'practice'],
   });
-  const chat = await openNewChat(page, account);
+  const chat = await openChatWithoutHover(page, account);
   await chat.selectMode('Math');
   await chat.ask('3x − 4 = 11');
   await chat.getButton('Show first step').click();
@@ -181,8 +180,7 @@ test('preview features', async ({ page, createAccount }) => {
   await captureState(page, 'chat-practice');
 });
 
-test('loading, error and deleted', async ({ page, createAccount }) => {
-  const account = await createAccount();
+test('loading, error and deleted', async ({ page, account }) => {
   const { chatId } = await account.askQuestion('Physics lab');
   const failure = Promise.withResolvers<void>();
   await page.route('**/messages', route => failure.promise.then(() => route.abort()));

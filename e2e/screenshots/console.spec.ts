@@ -38,8 +38,7 @@ test('console public pages', async ({ page }) => {
   await capturePage(page, 'login');
 });
 
-test('console feedback', async ({ page, createAccount }) => {
-  const account = await createAccount();
+test('console feedback', async ({ page, account }) => {
   const reports = [
     ['ask', 'A chat that gets deleted', 'not_helpful', null],
     ['write', 'Write a toast for my sister’s wedding. '.repeat(5), null, null],

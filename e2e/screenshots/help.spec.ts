@@ -1,10 +1,11 @@
 import { API_URL } from '../support/addresses';
+import { pressButton } from '../support/controls';
 import { captureState, captureStateAtAllWidths } from '../support/screenshots';
 import { test } from '../support/test';
 
 test('help list, search and articles', async ({ page }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: 'Help', exact: true }).click();
+  await pressButton(page, 'Help');
   await page.getByText('Daily limits').waitFor();
   await captureStateAtAllWidths(page, 'help-list');
 
@@ -13,13 +14,13 @@ test('help list, search and articles', async ({ page }) => {
   await page.getByLabel('Search help').fill('zebra');
   await captureState(page, 'help-search-empty');
 
-  await page.getByRole('button', { name: 'Clear search' }).click();
-  await page.getByRole('button', { name: 'Daily limits' }).click();
+  await pressButton(page, 'Clear search');
+  await pressButton(page, 'Daily limits');
   await page.getByText('When limits reset').waitFor();
   await captureStateAtAllWidths(page, 'help-article');
 
-  await page.getByRole('button', { name: 'See all articles' }).click();
-  await page.getByRole('button', { name: 'Solve math step by step' }).click();
+  await pressButton(page, 'See all articles');
+  await pressButton(page, 'Solve math step by step');
   await page.getByText('Typing a problem').waitFor();
   await page.evaluate(() => document.fonts.ready);
   await page.context().setOffline(true);
@@ -30,7 +31,7 @@ test('help loading, error, empty and a deleted article', async ({ page }) => {
   const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
   await page.route(`${API_URL}/help`, route => failure.then(() => route.abort()));
   await page.goto('/');
-  await page.getByRole('button', { name: 'Help', exact: true }).click();
+  await pressButton(page, 'Help');
   await page.getByLabel('Loading help').waitFor();
   await captureState(page, 'help-loading');
 
@@ -39,12 +40,12 @@ test('help loading, error, empty and a deleted article', async ({ page }) => {
   await captureState(page, 'help-error');
 
   await page.route(`${API_URL}/help`, route => route.fulfill({ json: { items: [] } }));
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
   await page.getByText('No articles yet').waitFor();
   await captureState(page, 'help-empty');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Privacy' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Privacy');
   await page.getByText('This article is no longer available').waitFor();
   await captureState(page, 'help-article-deleted');
 });

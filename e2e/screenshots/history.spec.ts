@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { openChatMenu } from '../support/chatList';
+import { pressButton } from '../support/controls';
 import { captureState, captureStateAtAllWidths } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
@@ -36,27 +37,27 @@ function serveSampleChats(page: Page) {
   return page.route(isChatListUrl, route => route.fulfill({ json: { items, nextCursor: null } }));
 }
 
-test('chat list, menu and dialogs', async ({ page, createAccount }) => {
+test('chat list, menu and dialogs', async ({ page, account }) => {
   await serveSampleChats(page);
-  await (await createAccount()).openApp(page);
+  await account.openApp(page);
   await page.getByText('Physics lab').waitFor();
   await captureStateAtAllWidths(page, 'history-list');
 
   await openChatMenu(page, LONG_TITLE);
   await captureState(page, 'history-menu');
-  await page.getByRole('button', { name: 'Rename' }).click();
+  await pressButton(page, 'Rename');
   await page.getByLabel('Title').waitFor();
   await captureStateAtAllWidths(page, 'history-rename');
   await page.getByLabel('Title').fill(`${LONG_TITLE} again`);
   await captureState(page, 'history-rename-too-long');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressButton(page, 'Cancel');
 
   await openChatMenu(page, 'Physics lab');
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'Delete');
   await page.getByText('Delete this chat?').waitFor();
   await captureState(page, 'history-delete');
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'Delete');
   await page.getByText("Couldn't delete the chat").waitFor();
   await captureState(page, 'history-offline-rollback');
   await page.getByLabel('Search chats').fill('lab');
@@ -78,10 +79,10 @@ test('chat search', async ({ page, createAccount }) => {
   await captureState(page, 'history-search-empty');
 });
 
-test('chat list loading, error and empty', async ({ page, createAccount }) => {
+test('chat list loading, error and empty', async ({ page, account }) => {
   const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
   await page.route(isChatListUrl, route => failure.then(() => route.fulfill({ status: 503 })));
-  await (await createAccount()).openApp(page);
+  await account.openApp(page);
   await page.getByLabel('Loading chats').waitFor();
   await captureState(page, 'history-loading');
 
@@ -90,7 +91,7 @@ test('chat list loading, error and empty', async ({ page, createAccount }) => {
   await captureState(page, 'history-error');
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
   await expect(page.getByText('No chats yet')).toBeVisible();
   await captureStateAtAllWidths(page, 'history-empty');
 });

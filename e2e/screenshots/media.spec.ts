@@ -1,7 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
-import { ChatPage } from '../support/chat';
+import { openNewChat } from '../support/chat';
 import {
   attachPhoto,
   holdRecordButton,
@@ -11,18 +11,9 @@ import {
   takePhoto,
 } from '../support/media';
 import { captureState, captureStateAtAllWidths } from '../support/screenshots';
-import { test as base } from '../support/test';
+import { test } from '../support/test';
 
 const PROMPT = 'a fox reading in a library';
-
-const test = base.extend<{ chat: ChatPage }>({
-  async chat({ createAccount, page }, provide) {
-    await (await createAccount()).openApp(page);
-    const chat = new ChatPage(page);
-    await chat.openNew();
-    await provide(chat);
-  },
-});
 
 /** Holds the next request to `path`; the result is that request, to continue or abort. */
 function holdRequest(page: Page, path: string): Promise<Route> {
@@ -155,15 +146,13 @@ test('image with a long prompt', async ({ chat, page }) => {
   await captureStateAtAllWidths(page, 'image-viewer-long-prompt');
 });
 
-test('models not configured', async ({ createAccount, page }) => {
+test('models not configured', async ({ account, page }) => {
   await page.route(`${API_URL}/media/availability`, async route => {
     const response = await route.fetch();
     const json = { ...(await response.json()), isSpeechAvailable: false, isImageAvailable: false };
     await route.fulfill({ response, json });
   });
-  await (await createAccount()).openApp(page);
-  const chat = new ChatPage(page);
-  await chat.openNew();
+  const chat = await openNewChat(page, account);
   await chat.selectMode('Image');
   await page.getByText("Image creation isn't available").waitFor();
   await captureState(page, 'image-not-available');

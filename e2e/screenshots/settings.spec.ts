@@ -1,4 +1,4 @@
-import { getField, pressButton } from '../support/accountScreens';
+import { getField, pressButton } from '../support/controls';
 import { captureState, captureStateAtAllWidths } from '../support/screenshots';
 import { test } from '../support/test';
 
@@ -66,9 +66,9 @@ test('settings of a guest at the limit', async ({ page, createAccount }) => {
   await captureState(page, 'settings-guest-sign-out');
 });
 
-test('usage that is loading or has failed', async ({ page, createAccount }) => {
+test('usage that is loading or has failed', async ({ page, account }) => {
   await page.route('**/usage', route => route.abort());
-  await (await createAccount()).openApp(page);
+  await account.openApp(page);
   await pressButton(page, 'Settings');
   await page.getByText('Retry').waitFor();
   await captureState(page, 'settings-usage-error');

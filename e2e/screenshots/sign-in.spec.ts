@@ -1,4 +1,5 @@
-import { createEmail, getField, pressButton, submitCredentials } from '../support/accountScreens';
+import { createEmail, submitCredentials } from '../support/accountScreens';
+import { getField, pressButton } from '../support/controls';
 import { captureState, captureStateAtAllWidths } from '../support/screenshots';
 import { test } from '../support/test';
 
@@ -62,8 +63,8 @@ test('password reset', async ({ page }) => {
   await captureState(page, 'password-reset-wrong-code');
 });
 
-test('guest upgrade', async ({ page, createAccount }) => {
-  await (await createAccount()).openApp(page);
+test('guest upgrade', async ({ page, account }) => {
+  await account.openApp(page);
   await pressButton(page, 'Settings');
   await pressButton(page, /^Create account/);
   await captureState(page, 'upgrade-account');

@@ -40,6 +40,10 @@ export class Account {
     return response;
   }
 
+  async getUsage(): Promise<Schemas['Usage']> {
+    return (await this.callApi('GET', '/usage')).json();
+  }
+
   /** Asks `text`, in a new chat unless `chatId` is given, and returns the finished answer. */
   async askQuestion(text: string, mode: Schemas['Mode'] = 'ask', chatId: string = randomUUID()) {
     const question = { id: randomUUID(), mode, text, startsChat: true };

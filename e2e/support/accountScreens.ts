@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
+import { getField, pressButton } from './controls';
 
 export const PASSWORD = 'correct horse';
 
@@ -10,22 +11,13 @@ export function createEmail() {
   return `${randomUUID().slice(0, 6)}@example.com`;
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
 export async function submitCredentials(
   page: Page,
   buttonName: 'Sign in' | 'Create account',
-  email: string,
-  password = PASSWORD
+  email: string
 ) {
   await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
+  await getField(page, 'Password').fill(PASSWORD);
   await pressButton(page, buttonName);
 }
 

@@ -1,6 +1,17 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-/** The Chat screen, by the roles and labels that a user meets. */
+import type { Account } from './account';
+
+/** Starts the app as `account` and opens an empty chat. */
+export async function openNewChat(page: Page, account: Account): Promise<ChatPage> {
+  await account.openApp(page);
+  const chat = new ChatPage(page);
+  await chat.getButton('New chat').click();
+  await page.getByText('What are you working on?').waitFor();
+  return chat;
+}
+
+/** The page object of the Chat screen. */
 export class ChatPage {
   readonly field: Locator;
   readonly questions: Locator;
@@ -18,12 +29,6 @@ export class ChatPage {
 
   getButton(name: string): Locator {
     return this.page.getByRole('button', { name, exact: true });
-  }
-
-  /** Opens an empty chat from the chat list. */
-  async openNew() {
-    await this.getButton('New chat').click();
-    await this.page.getByText('What are you working on?').waitFor();
   }
 
   /** Opens the chat whose row in the chat list contains `title`. */

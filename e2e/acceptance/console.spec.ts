@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { palettes } from '../../src/design/tokens';
+import { LINKED_ARTICLE_IDS } from '../../src/help/linkedArticles';
 import { API_URL } from '../support/addresses';
 import { getChatRow } from '../support/chatList';
 import { openConsole, publishArticle, signInToConsole } from '../support/console';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const SCRIPT = '<script>document.title = "executed"</script>';
@@ -15,13 +15,12 @@ for (const [mode, question] of [
   test(`an offensive ${mode} answer goes from the app to "reviewed"`, async ({
     page,
     browser,
-    createAccount,
+    account,
   }) => {
-    const account = await createAccount();
     await account.askQuestion(question, mode);
     await account.openApp(page);
     await getChatRow(page, question).click();
-    await page.getByRole('button', { name: 'Thumbs down' }).click();
+    await pressButton(page, 'Thumbs down');
     const reported = page.waitForResponse(response =>
       Boolean(response.request().postData()?.includes('offensive'))
     );
@@ -46,29 +45,29 @@ for (const [mode, question] of [
 test('an edited article reaches the app and stays readable offline', async ({
   page,
   browser,
-  createAccount,
+  account,
 }) => {
   const consolePage = await openConsole(browser);
   await publishArticle(consolePage, 'Exam tips', 'Sleep well.');
-  await (await createAccount()).openApp(page);
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await account.openApp(page);
+  await pressButton(page, 'Settings');
 
   await consolePage.getByRole('link', { name: 'Exam tips' }).click();
   await consolePage.getByLabel('Body').fill(`Bring a **protractor**.\n\n${SCRIPT}`);
   await expect(consolePage.locator('#preview-body strong')).toHaveText('protractor');
   await consolePage.getByRole('button', { name: 'Save' }).click();
   await expect(consolePage.getByRole('status')).toContainText('Saved');
-  await page.getByRole('button', { name: 'Help' }).click();
+  await pressButton(page, 'Help');
   await page.getByLabel('Search help').fill('protractor');
   await expect(page.getByRole('button', { name: 'Exam tips' })).toBeVisible();
 
   // The preview cannot load without a network, so only the API is cut off for the restart.
   await page.route(`${API_URL}/**`, route => route.abort());
   await page.reload();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await pressButton(page, 'Settings');
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Help' }).click();
-  await page.getByRole('button', { name: 'Exam tips' }).click();
+  await pressButton(page, 'Help');
+  await pressButton(page, 'Exam tips');
 
   await expect(page.getByText('Bring a protractor.')).toBeVisible();
   await expect(page.getByText(SCRIPT)).toBeVisible();
@@ -87,15 +86,11 @@ test('leaving an article with unsaved text asks first', async ({ page }) => {
 });
 
 test('every article that the app links to is built in', async ({ request }) => {
-  const source = readFileSync(`${__dirname}/../../src/help/HelpLink.tsx`, 'utf8');
-  const linkedIds = Array.from(source.matchAll(/\| '([\w-]+)'/g), match => match[1]);
-
   const { items }: { items: { id: string }[] } = await (
     await request.get(`${API_URL}/help`)
   ).json();
 
-  expect(linkedIds).toContain('privacy');
-  expect(items.map(article => article.id)).toEqual(expect.arrayContaining(linkedIds));
+  expect(items.map(article => article.id)).toEqual(expect.arrayContaining([...LINKED_ARTICLE_IDS]));
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {
