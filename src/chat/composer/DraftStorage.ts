@@ -20,9 +20,7 @@ export class DraftStorage {
     try {
       const json = await this.storage.getItem(getKey(chatId));
       const draft = createDraft({ mode: defaultMode, ...JSON.parse(json ?? '{}') });
-      const photo =
-        draft.photo && (await this.fileStore.findDraftFile(this.accountId, draft.photo));
-      return { ...draft, photo };
+      return await this.resolvePhotos(draft);
     } catch (error) {
       reportStorageFailure(error);
       return createDraft({ mode: defaultMode });
@@ -38,13 +36,25 @@ export class DraftStorage {
     this.storage.removeItem(getKey(chatId)).catch(reportStorageFailure);
   }
 
-  /** Removes the draft of a deleted chat, with its photo. */
+  /** Removes the draft of a deleted chat, with its photos. */
   async purgeDraft(chatId: string): Promise<void> {
-    const { photo } = await this.loadDraft(chatId);
+    const { photo, edit } = await this.loadDraft(chatId);
     this.removeDraft(chatId);
-    if (photo) {
-      await this.fileStore.removeFile(photo).catch(reportStorageFailure);
+    for (const file of [photo, edit?.previousDraft.photo]) {
+      if (file) {
+        await this.fileStore.removeFile(file).catch(reportStorageFailure);
+      }
     }
+  }
+
+  /** Gives each photo of `draft` its current `uri`, and drops one whose file is gone. */
+  private async resolvePhotos(draft: Draft): Promise<Draft> {
+    const { photo, edit } = draft;
+    return {
+      ...draft,
+      photo: photo && (await this.fileStore.findDraftFile(this.accountId, photo)),
+      edit: edit && { ...edit, previousDraft: await this.resolvePhotos(edit.previousDraft) },
+    };
   }
 }
 
