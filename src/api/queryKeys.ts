@@ -10,6 +10,8 @@ export const queryKeys = {
   allChats: ['chats'],
   /** Holds `InfiniteData<ChatPage>`. */
   chatList: ['chats', 'list'],
+  /** Holds `Chat[]`. It is never fetched. */
+  offlineChats: ['offlineChats'],
   chat: (chatId: string) => ['chats', 'detail', chatId] as const,
   chatSearch: (query: string) => ['chats', 'titleSearch', query] as const,
   messageSearch: (query: string) => ['chats', 'messageSearch', query] as const,
@@ -29,6 +31,7 @@ export const PERSISTED_KEY_PREFIXES = [
   queryKeys.subscription,
   queryKeys.usage,
   queryKeys.chatList,
+  queryKeys.offlineChats,
   ['chats', 'detail'],
   ['messages'],
   queryKeys.help,

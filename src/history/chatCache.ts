@@ -7,6 +7,18 @@ export function findListedChat(queryClient: QueryClient, chatId: string): Chat |
   return chats.find(chat => chat.id === chatId);
 }
 
+/** Every chat that the list has loaded on this device, newest first. */
+export function getOfflineChats(queryClient: QueryClient): Chat[] {
+  return queryClient.getQueryData(queryKeys.offlineChats) ?? [];
+}
+
+export function updateOfflineChats(
+  queryClient: QueryClient,
+  update: (chats: Chat[]) => Chat[]
+): void {
+  queryClient.setQueryData(queryKeys.offlineChats, update(getOfflineChats(queryClient)));
+}
+
 /** Replaces the chats of each cached page of the list. */
 export function updateChatPages(
   queryClient: QueryClient,

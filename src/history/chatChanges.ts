@@ -12,9 +12,9 @@ import {
   type ApiClient,
   type Chat,
 } from '../api';
-import { useDraftStorage } from '../chat/composer/DraftStorage';
 import { useToast } from '../design';
-import { updateChatPages } from './chatCache';
+import { updateChatPages, updateOfflineChats } from './chatCache';
+import { usePurgeChat } from './usePurgeChat';
 
 type ChatChange =
   { type: 'rename'; chatId: string; title: string } | { type: 'delete'; chatId: string };
@@ -43,21 +43,23 @@ export function usePendingChanges(): ChatChange[] {
 export function useChangeChat() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const draftStorage = useDraftStorage();
+  const purgeChat = usePurgeChat();
   const { showErrorToast } = useToast();
 
   return useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: (change: ChatChange) => sendChange(api, change),
     onSuccess(_result, change) {
-      updateChatPages(queryClient, chats => applyChanges(chats, [change]));
-      const chatKey = queryKeys.chat(change.chatId);
+      const applyChange = (chats: Chat[]) => applyChanges(chats, [change]);
+      updateChatPages(queryClient, applyChange);
       if (change.type === 'delete') {
-        queryClient.removeQueries({ queryKey: chatKey });
-        queryClient.removeQueries({ queryKey: queryKeys.messages(change.chatId) });
-        void draftStorage.purgeDraft(change.chatId);
+        purgeChat(change.chatId);
       } else {
-        queryClient.setQueryData<Chat>(chatKey, chat => chat && applyChanges([chat], [change])[0]);
+        updateOfflineChats(queryClient, applyChange);
+        queryClient.setQueryData<Chat>(
+          queryKeys.chat(change.chatId),
+          chat => chat && applyChange([chat])[0]
+        );
       }
       // Returned so that the change stays pending until open search results have caught up.
       return queryClient.invalidateQueries({ queryKey: queryKeys.allChats });

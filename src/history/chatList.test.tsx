@@ -1,15 +1,19 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createInMemoryApi, renderApp } from '../../dev/testing';
+import { createInMemoryApi, fillField, renderApp, type TestApi } from '../../dev/testing';
 import { ChatSectionList } from './ChatSectionList';
 
-function createApiWithChats(chatCount: number) {
-  const api = createInMemoryApi();
+function addChats(api: TestApi, chatCount: number) {
   for (let index = 0; index < chatCount; index++) {
     const updatedAt = new Date(Date.now() - index).toISOString();
     api.addChat({ title: `Chat ${index}`, preview: `Preview ${index}`, updatedAt });
   }
+}
+
+function createApiWithChats(chatCount: number) {
+  const api = createInMemoryApi();
+  addChats(api, chatCount);
   return api;
 }
 
@@ -114,6 +118,59 @@ test('chats are listed after a restart without a network', async () => {
   await restart();
 
   expect(screen.getByText('Chat 0')).toBeVisible();
+});
+
+describe('a chat that newer ones have pushed off the first page', () => {
+  async function renderOlderChat() {
+    const api = createInMemoryApi();
+    const chat = api.addChat({ title: 'Older chat', updatedAt: '2020-01-01T00:00:00Z' });
+    const app = await renderApp({ api });
+    await screen.findByText('Older chat');
+    addChats(api, 30);
+    await pullToRefresh();
+    await screen.findByText('Chat 0');
+    return { ...app, chat };
+  }
+
+  test('is found after a restart without a network', async () => {
+    const { setOnline, restart } = await renderOlderChat();
+    await setOnline(false);
+    await restart();
+
+    await fillField('Search chats', 'older');
+
+    expect(screen.getByText('Older chat')).toBeVisible();
+  });
+
+  test('opens with its title without a network', async () => {
+    const { setOnline, navigate, chat } = await renderOlderChat();
+    await setOnline(false);
+
+    await navigate({ name: 'Chat', params: { chatId: chat.id } });
+
+    expect(await screen.findByRole('heading', { name: 'Older chat' })).toBeVisible();
+  });
+
+  test('adds no request to a start with a network', async () => {
+    const { api, restart } = await renderOlderChat();
+
+    await restart();
+
+    expect(api.getRequests('get', '/chats').filter(({ query }) => query.cursor)).toEqual([]);
+    expect(api.getRequests('get', '/chats/{chat_id}')).toEqual([]);
+  });
+});
+
+test('a chat that another device has deleted is not listed without a network', async () => {
+  const { api, setOnline } = await renderApp({ api: createApiWithChats(1) });
+  await screen.findByText('Chat 0');
+  api.chats.clear();
+  await pullToRefresh();
+  await waitFor(() => expect(api.getRequests('get', '/chats/{chat_id}')).toHaveLength(1));
+
+  await setOnline(false);
+
+  expect(await screen.findByText(/^No chats yet/)).toBeVisible();
 });
 
 test('a recent chat that was never opened on this device is readable offline', async () => {

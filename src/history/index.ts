@@ -5,7 +5,6 @@ export { DeleteChatDialog } from './DeleteChatDialog';
 export { MODE_ICONS } from './modeIcons';
 export { RenameChatDialog } from './RenameChatDialog';
 export { useChat } from './useChat';
-export { useChatList } from './useChatList';
+export { useChatHistory } from './useChatHistory';
 export { MAX_QUERY_LENGTH } from './useChatSearch';
-export { useRecentChatPrefetch } from './useRecentChatPrefetch';
 export { useRecordQuestion } from './useRecordQuestion';

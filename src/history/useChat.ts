@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { queryKeys, useApi, type Chat } from '../api';
-import { findListedChat } from './chatCache';
+import { findListedChat, getOfflineChats } from './chatCache';
 import { applyChanges, usePendingChanges } from './chatChanges';
 
 /** With `isNew`, the result is undefined and no request is sent until a question is recorded. */
@@ -14,8 +14,14 @@ export function useChat(chatId: string, { isNew = false } = {}): Chat | undefine
     queryFn: ({ signal }) =>
       api.get('/chats/{chat_id}', { params: { path: { chat_id: chatId } }, signal }),
     enabled: query => !isNew || query.state.data !== undefined,
-    initialData: () => findListedChat(queryClient, chatId),
-    initialDataUpdatedAt: () => queryClient.getQueryState(queryKeys.chatList)?.dataUpdatedAt,
+    initialData: () =>
+      findListedChat(queryClient, chatId) ??
+      getOfflineChats(queryClient).find(({ id }) => id === chatId),
+    // An offline copy can be of any age, so it is stale.
+    initialDataUpdatedAt: () =>
+      findListedChat(queryClient, chatId)
+        ? queryClient.getQueryState(queryKeys.chatList)?.dataUpdatedAt
+        : 0,
   });
   // A chat that is being deleted keeps its title while its screen closes.
   return chat && (applyChanges([chat], changes)[0] ?? chat);

@@ -11,19 +11,17 @@ import {
   ChatSearchResults,
   MAX_QUERY_LENGTH,
   useChatActions,
-  useChatList,
-  useRecentChatPrefetch,
+  useChatHistory,
 } from '../history';
 import type { ScreenProps } from '../navigation';
 import { collapseWhitespace } from '../text';
 
 export function ChatListScreen({ navigation }: ScreenProps<'ChatList'>) {
-  const list = useChatList();
+  const list = useChatHistory();
   const actions = useChatActions();
   const [typedText, setTypedText] = useState('');
   const searchText = collapseWhitespace(typedText);
   const isSearchable = list.query.isPending || list.chats.length > 0 || typedText !== '';
-  useRecentChatPrefetch(list.query.data?.pages[0]);
 
   return (
     <Screen

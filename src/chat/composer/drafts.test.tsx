@@ -157,26 +157,88 @@ test('offers a first question that never arrived in the next new chat', async ()
   expect(getComposerField()).toHaveDisplayValue('Undelivered');
 });
 
-test.each(['this', 'another'])(
-  'erases the draft of a chat that %s device deletes',
-  async device => {
-    const { api, services } = await renderExistingChat();
+describe('the draft of a deleted chat', () => {
+  async function renderDraft() {
+    const app = await renderExistingChat();
+    const { fileStore, keyValueStore } = app.services;
     fireEvent.changeText(getComposerField(), 'Private note');
     await attachPhoto();
-
-    if (device === 'this') {
-      await pressButton('Chat options');
-      await pressButton('Delete');
-      await pressButton('Delete');
-    } else {
-      api.chats.clear();
-      await act(async () => api.notifyChange({ resource: 'chats' }));
-    }
-
-    await waitFor(() => expect(services.fileStore.uris.size).toBe(0));
-    expect([...services.keyValueStore.items.values()].join()).not.toContain('Private note');
+    const getStoredDraft = () => ({
+      hasText: [...keyValueStore.items.values()].join().includes('Private note'),
+      hasPhoto: fileStore.uris.size > 0,
+    });
+    return { ...app, getStoredDraft };
   }
-);
+
+  async function deleteFromMenu() {
+    await pressButton('Chat options');
+    await pressButton('Delete');
+    await pressButton('Delete');
+  }
+
+  const ERASED = { hasText: false, hasPhoto: false };
+
+  test('is erased when this device deletes the chat', async () => {
+    const { getStoredDraft } = await renderDraft();
+
+    await deleteFromMenu();
+
+    await waitFor(() => expect(getStoredDraft()).toEqual(ERASED));
+  });
+
+  test('is erased although an edit has replaced it in the composer', async () => {
+    const { getStoredDraft } = await renderDraft();
+    await pressButton('Edit question');
+
+    await deleteFromMenu();
+
+    await waitFor(() => expect(getStoredDraft()).toEqual(ERASED));
+  });
+
+  test('is erased when another device deletes the open chat', async () => {
+    const { api, getStoredDraft } = await renderDraft();
+
+    api.chats.clear();
+    await act(async () => api.notifyChange({ resource: 'chats' }));
+
+    await waitFor(() => expect(getStoredDraft()).toEqual(ERASED));
+  });
+
+  test('is erased when another device deleted the chat while the app was closed', async () => {
+    const { api, restart, getStoredDraft } = await renderDraft();
+
+    api.chats.clear();
+    await restart();
+
+    await waitFor(() => expect(getStoredDraft()).toEqual(ERASED));
+  });
+});
+
+test('keeps the draft of a chat that is only missing from the list', async () => {
+  const { api, restart, openChat } = await renderExistingChat();
+  fireEvent.changeText(getComposerField(), 'A poem');
+  api.route('get', '/chats', () => ({ items: [], nextCursor: null }));
+  await restart();
+  await screen.findByText(/^No chats yet/);
+  await waitFor(() => expect(api.getRequests('get', '/chats/{chat_id}')).not.toEqual([]));
+
+  await openChat();
+
+  expect(getComposerField()).toHaveDisplayValue('A poem');
+});
+
+test('drops a photo whose file is gone from the draft that an edit had replaced', async () => {
+  const { services, restart, openChat } = await renderExistingChat();
+  await attachPhoto();
+  await pressButton('Edit question');
+  services.fileStore.uris.clear();
+  await restart();
+  await openChat();
+
+  await pressButton('Cancel');
+
+  expect(screen.queryByLabelText('Attached photo')).toBeNull();
+});
 
 test('uploads the photo again when the server has purged it', async () => {
   const { api } = await renderExistingChat();
