@@ -17,6 +17,7 @@ export const queryKeys = {
   messageSearch: (query: string) => ['chats', 'messageSearch', query] as const,
   /** Holds `InfiniteData<MessagePage>`. */
   messages: (chatId: string) => ['messages', chatId] as const,
+  practiceProblem: (messageId: string) => ['practice', messageId] as const,
   recentLanguages: ['recentLanguages'],
   help: ['help'],
   mediaAvailability: ['media', 'availability'],

@@ -1,14 +1,13 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createInMemoryApi, renderWithProviders } from '../../../dev/testing';
+import { createInMemoryApi, pressButton, renderWithProviders } from '../../../dev/testing';
+import { useLiveUpdates } from '../../api/useLiveUpdates';
 import { PracticeSheet } from './PracticeSheet';
 
 const PROBLEM_PATH = '/messages/{message_id}/practice';
 
 const renderSheet = (api = createInMemoryApi()) =>
   renderWithProviders(<PracticeSheet messageId="message-1" onDismiss={jest.fn()} />, { api });
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const findField = () => screen.findByLabelText('Your answer');
 
 async function submitAnswer(answer: string) {
@@ -81,6 +80,18 @@ it('keeps the problem when the connection returns', async () => {
   await findField();
   await setOnline(false);
   await setOnline(true);
+  expect(api.getRequests('post', PROBLEM_PATH)).toHaveLength(1);
+});
+
+it('keeps the problem when the live connection opens again', async () => {
+  const api = createInMemoryApi();
+  function LivePracticeSheet() {
+    useLiveUpdates(api, 'token');
+    return <PracticeSheet messageId="message-1" onDismiss={jest.fn()} />;
+  }
+  await renderWithProviders(<LivePracticeSheet />, { api });
+  await findField();
+  await act(async () => api.changeListeners.forEach(listener => listener.onConnect()));
   expect(api.getRequests('post', PROBLEM_PATH)).toHaveLength(1);
 });
 

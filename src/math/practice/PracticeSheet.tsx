@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
-import { useApi } from '../../api';
+import { queryKeys, useApi } from '../../api';
 import { ErrorState, radii, Sheet, sizes, Skeleton, SkeletonGroup, spacing } from '../../design';
 import { Exercise } from './Exercise';
 
@@ -30,12 +30,11 @@ function PracticeContent({ messageId }: { messageId: string }) {
     isFetching,
     refetch,
   } = useQuery({
-    queryKey: ['practice', messageId],
+    queryKey: queryKeys.practiceProblem(messageId),
     queryFn: () =>
       api.post('/messages/{message_id}/practice', { params: { path: { message_id: messageId } } }),
-    staleTime: Infinity,
+    staleTime: 'static',
     gcTime: 0,
-    refetchOnReconnect: false,
   });
 
   if (isFetching) {
