@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createMessage, createSolution, renderWithProviders } from '../../dev/testing';
+import { createMessage, createSolution, pressButton, renderWithProviders } from '../../dev/testing';
 import type { Message } from '../api';
 import { MathAnswer } from './MathAnswer';
 
@@ -22,7 +22,6 @@ function renderAnswer(fields: Partial<Message> = {}, props = {}) {
   );
 }
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const queryAnswer = () => screen.queryByRole('heading', { name: /^Answer:/ });
 const getStep = (stepNumber: number) =>
   screen.UNSAFE_getAllByProps({ role: 'listitem' }).filter(({ type }) => typeof type === 'string')[
@@ -83,6 +82,11 @@ describe('the answer card', () => {
 it('shows ambiguous notation as it was read', async () => {
   await renderAnswer({ solution: createSolution({ problemFormula: '\\frac{1}{2}x = 4' }) });
   expect(screen.getByRole('img', { name: '(1/2)x = 4' })).toBeOnTheScreen();
+});
+
+it('keeps a price that ends the introduction of a stopped answer', async () => {
+  await renderAnswer({ text: 'A pen costs $3.\n1. Divide', status: 'stopped' });
+  expect(screen.getByText('A pen costs $3.')).toBeOnTheScreen();
 });
 
 describe('steps', () => {

@@ -59,6 +59,7 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
     solution !== null || steps.length > 0 || finalAnswer !== null || isStreaming;
   const isAnswerHidden = isTutorMode && hasContentToHide && revealedCount !== Infinity;
   const visibleSteps = isAnswerHidden ? steps.slice(0, revealedCount) : steps;
+  const isLastStepVisible = visibleSteps.length === steps.length;
   const isIntroductionStreaming = isStepsStreaming && steps.length === 0;
   const otherCorrections = stepCorrections.filter(
     ({ stepNumber }) => !stepNumber || stepNumber > steps.length
@@ -77,15 +78,15 @@ function MathAnswerContent({ message, isTutorMode, onExplainStep, onPractice }: 
         <Markdown
           text={introduction}
           isStreaming={isIntroductionStreaming}
-          isCutOff={isTextCutOff}
+          isCutOff={isTextCutOff && steps.length === 0}
         />
       )}
       {visibleSteps.length > 0 && (
         <StepList
           steps={visibleSteps}
           corrections={stepCorrections}
-          isStreaming={isStepsStreaming && visibleSteps.length === steps.length}
-          isCutOff={isTextCutOff}
+          isStreaming={isStepsStreaming && isLastStepVisible}
+          isCutOff={isTextCutOff && isLastStepVisible}
           onExplainStep={isStreaming ? undefined : onExplainStep}
         />
       )}
