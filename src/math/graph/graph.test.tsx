@@ -3,9 +3,9 @@ import { Circle } from 'react-native-svg';
 
 import { palettes } from '../../design';
 import type { Graph } from '../types';
+import { doBoxesOverlap } from './geometry';
 import { computeGraphLayout } from './graphLayout';
 import { GraphView } from './GraphView';
-import { doBoxesOverlap } from './labelPlacement';
 
 const WIDTH = 260;
 const HEIGHT = 190;

@@ -1,14 +1,6 @@
 import type { Graph } from '../types';
-import {
-  clamp,
-  doBoxesOverlap,
-  doesLineCross,
-  getPointBox,
-  type Label,
-  measureLabel,
-  placeLabels,
-  type Point,
-} from './labelPlacement';
+import { clamp, doBoxesOverlap, doesLineCross, type Point } from './geometry';
+import { getPointBox, type Label, measureLabel, placeLabels } from './labelPlacement';
 
 const X_TICK_SPACING = 34;
 const Y_TICK_SPACING = 24;

@@ -1,14 +1,12 @@
-export interface Point {
-  x: number;
-  y: number;
-}
-
-interface Size {
-  width: number;
-  height: number;
-}
-
-type Box = Point & Size;
+import {
+  type Box,
+  clamp,
+  doBoxesOverlap,
+  doesLineCross,
+  getDistance,
+  type Point,
+  type Size,
+} from './geometry';
 
 export interface Label extends Box {
   text: string;
@@ -33,15 +31,6 @@ const COST = { overlap: 100, nearerPoint: 40, lineCrossing: 10, extraDistance: 3
 
 export function measureLabel(text: string, fontSize: number): Size & { text: string } {
   return { text, width: text.length * fontSize * CHARACTER_WIDTH + 4, height: fontSize + 4 };
-}
-
-export function doBoxesOverlap(first: Box, second: Box): boolean {
-  return (
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  );
 }
 
 /** The area that the marker of `point` covers. */
@@ -82,36 +71,4 @@ export function placeLabels(
     labels.push(candidates.reduce((best, other) => (other.cost < best.cost ? other : best)).label);
   }
   return labels;
-}
-
-function getDistance({ x, y }: Point, box: Box): number {
-  return Math.hypot(
-    x - clamp(x, box.x, box.x + box.width),
-    y - clamp(y, box.y, box.y + box.height)
-  );
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
-/** A line piece crosses `box` when their extents overlap and `box` has corners on both its sides. */
-export function doesLineCross(polyline: Point[], box: Box): boolean {
-  return polyline.some((start, index) => {
-    const end = polyline[index + 1] ?? start;
-    const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
-    const extent = {
-      x: Math.min(start.x, end.x),
-      y: Math.min(start.y, end.y),
-      width: Math.abs(deltaX),
-      height: Math.abs(deltaY),
-    };
-    if (!doBoxesOverlap(extent, box)) {
-      return false;
-    }
-    const sides = [box.x, box.x + box.width].flatMap(x =>
-      [box.y, box.y + box.height].map(y => deltaX * (y - start.y) - deltaY * (x - start.x))
-    );
-    return Math.min(...sides) <= 0 && Math.max(...sides) >= 0;
-  });
 }
