@@ -17,7 +17,7 @@ const STREAM_TIMEOUT_MS = 25_000;
 /** The server decodes or transcribes an upload before it answers. */
 const UPLOAD_TIMEOUT_MS = 90_000;
 
-export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
+export type HttpMethod = 'get' | 'post' | 'patch' | 'delete';
 export type ApiPath<Method extends HttpMethod> = ClientPathsWithMethod<Client<paths>, Method>;
 export type ApiResult<Method extends HttpMethod, Path extends ApiPath<Method>> = MethodResponse<
   Client<paths>,
@@ -142,7 +142,6 @@ export function createApiClient({
   return {
     get: createJsonCall('get'),
     post: createJsonCall('post'),
-    put: createJsonCall('put'),
     patch: createJsonCall('patch'),
     delete: createJsonCall('delete'),
     stream,

@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { InMemoryKeyValueStore } from '../../dev/fakes/inMemory/storage';
 import { createQueryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -6,19 +8,19 @@ import { persistQueries } from './queryPersistence';
 const LIMITS = { maxEntryLength: 1000, maxTotalLength: 2000 };
 
 /** Opens a client on `store` once the pending writes, which are all microtasks, have finished. */
-async function openClient(store) {
+async function openClient(store: InMemoryKeyValueStore) {
   await new Promise(setImmediate);
   const queryClient = createQueryClient();
   await persistQueries(queryClient, store, LIMITS);
   return queryClient;
 }
 
-function createPages(...lengths) {
+function createPages(...lengths: number[]) {
   return { pages: lengths.map(length => 'x'.repeat(length)), pageParams: lengths };
 }
 
-let store;
-let queryClient;
+let store: InMemoryKeyValueStore;
+let queryClient: QueryClient;
 
 beforeEach(async () => {
   store = new InMemoryKeyValueStore();

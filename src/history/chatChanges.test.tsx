@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createInMemoryApi, renderApp } from '../../dev/testing';
+import { createInMemoryApi, pressButton, renderApp } from '../../dev/testing';
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const findRow = (title: string) => screen.findByRole('button', { name: new RegExp(`^${title},`) });
 
 async function renderHistory() {

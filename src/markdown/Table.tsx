@@ -2,7 +2,7 @@ import { createContext, memo, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
-import { createThemedStyles, fonts, radii, spacing } from '../design';
+import { createPanelStyle, createThemedStyles, fonts, radii, spacing } from '../design';
 import { type Appearance, useFontScale } from './appearance';
 import { AppearanceOverride } from './containers';
 import { HorizontalScroll } from './HorizontalScroll';
@@ -97,13 +97,7 @@ function countCharacters(cell: ASTNode | undefined): number {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.control,
-    backgroundColor: colors.surface,
-  },
+  frame: { ...createPanelStyle(colors), borderRadius: radii.control, overflow: 'hidden' },
   table: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },

@@ -13,7 +13,7 @@ interface TutorControlsProps {
   onRevealAnswer(): void;
 }
 
-/** Stands in for the steps and the answer that Tutor mode still hides. */
+/** Shown instead of the steps and the answer that Tutor mode still hides. */
 export function TutorControls({
   revealedCount,
   stepCount,

@@ -16,7 +16,7 @@ import { useReachedLimit } from '../limits/useReachedLimit';
 import { MODES } from '../modes';
 import type { Conversation } from '../useConversation';
 import { ComposerField } from './ComposerField';
-import { MAX_QUESTION_LENGTH } from './draft';
+import { isDraftEmpty, MAX_QUESTION_LENGTH } from './draft';
 import type { DraftStore } from './DraftStore';
 import { EditNotice } from './EditNotice';
 import { LengthCounter } from './LengthCounter';
@@ -50,6 +50,7 @@ export function Composer({ drafts, conversation, photoInput, inputRef }: Compose
   // The card waits for the answer that used the last question, so that Stop stays available.
   const limit = useReachedLimit(mode);
   const visibleLimit = status === 'idle' ? limit : null;
+  // The card explains a refused send, so the error must not return when the limit lifts.
   useEffect(() => {
     if (visibleLimit && error) {
       dismissError();
@@ -60,8 +61,7 @@ export function Composer({ drafts, conversation, photoInput, inputRef }: Compose
   const length = countGraphemes(text);
   const hasPhoto = Boolean(photo ?? edit?.attachment);
   const hasUnusablePhoto = hasPhoto && mode === 'image';
-  const canSend =
-    (text.trim() !== '' || hasPhoto) && length <= MAX_QUESTION_LENGTH && !hasUnusablePhoto;
+  const canSend = !isDraftEmpty(draft) && length <= MAX_QUESTION_LENGTH && !hasUnusablePhoto;
   const sendDraft = () => submitDraft(targetLanguage);
 
   function changeText(nextText: string) {

@@ -24,7 +24,8 @@ export function SendButton({ status, canSend, onSend, onStop }: SendButtonProps)
 
   useEffect(() => {
     if (!isBusy) {
-      return setHasDelayElapsed(false);
+      setHasDelayElapsed(false);
+      return;
     }
     const timer = setTimeout(() => setHasDelayElapsed(true), STOP_DELAY_MS);
     return () => clearTimeout(timer);

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
-import { createInMemoryApi } from '../../../dev/testing';
+import { createInMemoryApi, pressButton } from '../../../dev/testing';
 import {
   addTurn,
   getComposerField,
-  pressButton,
   renderChat,
   selectMode,
   SEND_ROUTE,

@@ -30,7 +30,11 @@ export function createDraft(fields: Partial<Draft> = {}): Draft {
   };
 }
 
-/** The draft that takes the place of one that has been sent. */
+export function isDraftEmpty({ text, photo, edit }: Draft): boolean {
+  return text.trim() === '' && !photo && !edit?.attachment;
+}
+
+/** The draft that replaces one that has been sent. */
 export function createNextDraft({ edit, mode, targetLanguage }: Draft): Draft {
   return edit?.previousDraft ?? createDraft({ mode, targetLanguage });
 }

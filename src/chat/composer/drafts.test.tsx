@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createInMemoryApi } from '../../../dev/testing';
+import { createInMemoryApi, pressButton } from '../../../dev/testing';
 import {
   addTurn,
   getComposerField,
-  pressButton,
   renderChat,
   selectMode,
   SEND_ROUTE,

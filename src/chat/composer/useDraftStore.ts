@@ -7,7 +7,7 @@ import { DraftStore } from './DraftStore';
 /** Loads the draft of a chat, or of a new chat if `chatId` is null. Returns null until then. */
 export function useDraftStore(chatId: string | null, lastMode: Mode | undefined) {
   const storage = useDraftStorage();
-  // The first values hold: the store moves itself when a new chat is created.
+  // Later arguments are ignored: the store changes its own chat id when a new chat is created.
   const [initial] = useState({ chatId, lastMode });
   const [drafts, setDrafts] = useState<DraftStore | null>(null);
 

@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { usePhotoUploads } from '../../photo';
 import type { Conversation } from '../useConversation';
+import { isDraftEmpty } from './draft';
 import type { DraftStore } from './DraftStore';
 import { useIsDraftDelivered } from './useIsDraftDelivered';
 
@@ -37,7 +38,8 @@ export function useDraftSubmission(drafts: DraftStore, conversation: Conversatio
 
   function submitDraft(targetLanguage: string) {
     const { text, mode, photo, isVoiceNote, edit, submission } = drafts.draft;
-    if (text.trim() === '' && !photo && !edit?.attachment) {
+    // The second press of a double tap finds the draft already sent.
+    if (isDraftEmpty(drafts.draft)) {
       return;
     }
     const questionId = submission?.chatId === chatId ? submission.questionId : createUuid();

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createInMemoryApi } from '../../../dev/testing';
-import { addTurn, pressButton, renderChat } from '../../../dev/testing/chat';
+import { createInMemoryApi, pressButton } from '../../../dev/testing';
+import { addTurn, renderChat } from '../../../dev/testing/chat';
 import type { Attachment, Message } from '../../api';
 
 const FEEDBACK_ROUTE = '/messages/{message_id}/feedback';

@@ -16,7 +16,7 @@ const OTHER_KINDS = {
 
 interface LimitCardProps {
   limit: ReachedLimit;
-  /** The text that waits in the hidden composer. */
+  /** The text in the hidden composer. */
   draftText: string;
   onSelectMode(mode: Mode): void;
 }
@@ -32,7 +32,7 @@ export function LimitCard({ limit, draftText, onSelectMode }: LimitCardProps) {
         <IconTile icon={Hourglass} />
         <View style={styles.text}>
           <Text role="alert" aria-live="polite" variant="rowStrong">
-            {`You've used today's ${limit.count} ${limit.kind}`}
+            {`You've used today's ${limit.maxCount} ${limit.kind}`}
           </Text>
           <Text variant="secondary" color="textSubtle">
             {`They reset at ${formatTime(limit.resetAt)}, in ${formatDuration(limit.remainingMs)}`}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createInMemoryApi, createUser } from '../../../dev/testing';
-import { getComposerField, pressButton, renderChat, sendText } from '../../../dev/testing/chat';
+import { createInMemoryApi, createUser, pressButton } from '../../../dev/testing';
+import { getComposerField, renderChat, sendText } from '../../../dev/testing/chat';
 
 const TITLE = "You've used today's 15 questions";
 

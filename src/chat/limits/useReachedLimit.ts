@@ -7,7 +7,7 @@ const COUNTDOWN_INTERVAL_MS = 60_000;
 
 export interface ReachedLimit {
   kind: 'questions' | 'images';
-  count: number;
+  maxCount: number;
   plan: Usage['plan'];
   resetAt: Date;
   remainingMs: number;
@@ -34,20 +34,20 @@ export function useReachedLimit(mode: Mode): ReachedLimit | null {
 }
 
 function findReachedLimit(usage: Usage, mode: Mode, now: number): ReachedLimit | null {
-  const questions = { used: usage.questionsUsed, count: usage.questionLimit };
-  const images = { used: usage.imagesUsed, count: usage.imageLimit };
+  const questions = { usedCount: usage.questionsUsed, maxCount: usage.questionLimit };
+  const images = { usedCount: usage.imagesUsed, maxCount: usage.imageLimit };
   const [current, other] = mode === 'image' ? [images, questions] : [questions, images];
   const resetAt = new Date(usage.resetAt);
   const remainingMs = resetAt.getTime() - now;
-  if (current.used < current.count || remainingMs <= 0) {
+  if (current.usedCount < current.maxCount || remainingMs <= 0) {
     return null;
   }
   return {
     kind: mode === 'image' ? 'images' : 'questions',
-    count: current.count,
+    maxCount: current.maxCount,
     plan: usage.plan,
     resetAt,
     remainingMs,
-    isOtherKindAvailable: other.used < other.count,
+    isOtherKindAvailable: other.usedCount < other.maxCount,
   };
 }

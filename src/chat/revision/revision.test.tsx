@@ -28,7 +28,7 @@ test.each([
   expect(listChanges(original, revised)).toEqual(expected);
 });
 
-test('gives up on a long text that was rewritten entirely', () => {
+test('returns no diff for a long text that was rewritten entirely', () => {
   expect(diffWords('甲'.repeat(4000), '乙'.repeat(4000))).toBeNull();
 });
 

@@ -2,8 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createInMemoryApi } from '../../../dev/testing';
-import { addTurn, pressButton, renderChat, sendText } from '../../../dev/testing/chat';
+import { createInMemoryApi, pressButton } from '../../../dev/testing';
+import { addTurn, renderChat, sendText } from '../../../dev/testing/chat';
 
 const EVENTS_ROUTE = '/messages/{message_id}/events';
 const WORDS = Array.from({ length: 100 }, (_value, index) => `word${index + 1} `);

@@ -23,7 +23,7 @@ interface AnswerNoticeProps {
   onAction: ThreadActionHandler;
 }
 
-/** Says why an answer is incomplete, and offers the way on. */
+/** Says why an answer is incomplete, and offers Retry, Edit or Continue. */
 export function AnswerNotice({
   answer,
   replaceableQuestion: question,

@@ -50,8 +50,11 @@ export const AnswerRow = memo(function AnswerRowView(props: AnswerRowProps) {
   const replaceableQuestion = isLastTurn && hasEnded ? question : null;
   const { photoTranscription: transcription, solution } = answer;
   // Without the photo, the corrected text is what gets solved.
-  const editTranscription = (asked: Question, text: string) => () =>
-    onAction({ type: 'edit', question: { ...asked, text, attachment: null } });
+  const transcribedQuestion = replaceableQuestion && {
+    ...replaceableQuestion,
+    text: transcription ?? '',
+    attachment: null,
+  };
 
   return (
     <View testID="answer" style={styles.row}>
@@ -60,7 +63,9 @@ export const AnswerRow = memo(function AnswerRowView(props: AnswerRowProps) {
           text={transcription}
           formula={solution?.lineVerdicts.length === 0 ? solution.problemFormula : undefined}
           onEdit={
-            replaceableQuestion ? editTranscription(replaceableQuestion, transcription) : undefined
+            transcribedQuestion
+              ? () => onAction({ type: 'edit', question: transcribedQuestion })
+              : undefined
           }
         />
       )}

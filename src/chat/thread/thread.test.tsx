@@ -1,13 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createInMemoryApi, createUser, renderApp } from '../../../dev/testing';
-import {
-  addTurn,
-  getComposerField,
-  pressButton,
-  renderChat,
-  sendText,
-} from '../../../dev/testing/chat';
+import { createInMemoryApi, createUser, pressButton, renderApp } from '../../../dev/testing';
+import { addTurn, getComposerField, renderChat, sendText } from '../../../dev/testing/chat';
 import type { User } from '../../api';
 import { AnswerBody } from './AnswerBody';
 

@@ -90,8 +90,10 @@ function isAnswered({ answer }: Attempt): boolean {
 }
 
 function findContinuedAnswer(turn: Attempt[], question: Question | null): Message | null {
-  const continuedId = question?.isContinuation && question.replacesQuestionId;
-  return turn.find(attempt => continuedId && attempt.question?.id === continuedId)?.answer ?? null;
+  if (!question?.isContinuation) {
+    return null;
+  }
+  return turn.find(attempt => attempt.question?.id === question.replacesQuestionId)?.answer ?? null;
 }
 
 function createTurnRows(turn: Attempt[], isLastTurn: boolean, hasAds: boolean): ThreadRow[] {

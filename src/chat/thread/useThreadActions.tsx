@@ -16,7 +16,7 @@ import type { ThreadAction, ThreadActionHandler } from './threadActions';
 
 type OpenSheet = { type: 'selectText' | 'dislike' | 'practice'; answer: Message };
 
-/** Carries out the rows' actions. Render the returned `sheets` once. */
+/** Runs the rows' actions. Render the returned `sheets` once. */
 export function useThreadActions(conversation: Conversation, onEdit: (question: Question) => void) {
   const { clipboard, share } = useServices();
   const { showToast, showErrorToast } = useToast();

@@ -58,7 +58,7 @@ export function useThreadScroll() {
     const offset = Math.max(contentOffset.y, 0);
     const maxOffset = Math.max(contentSize.height - layoutMeasurement.height, 0);
     const movement = offset - scroll.current.offset;
-    // When the content shrinks, the offset decreases without the reader's doing.
+    // When the content shrinks, the offset decreases although the reader has not scrolled.
     const hasShrunk = maxOffset < scroll.current.maxOffset;
     Object.assign(scroll.current, { offset, maxOffset });
 

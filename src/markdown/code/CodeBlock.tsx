@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
 import {
+  createPanelStyle,
   createThemedStyles,
   IconButton,
   radii,
@@ -70,13 +71,7 @@ const HighlightedCode = memo(function HighlightedCodeView({
 });
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.control,
-    backgroundColor: colors.surface,
-  },
+  frame: { ...createPanelStyle(colors), borderRadius: radii.control, overflow: 'hidden' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -55,12 +55,12 @@ function parseFormulaSpan(state: StateInline, isSilent: boolean): boolean {
   if (match?.status !== 'closed' || match.endIndex > state.posMax) {
     return false;
   }
-  // Punctuation after a display formula would be left alone on the next line.
-  const punctuation = (match.isDisplay && /^[.,;]/.exec(state.src.charAt(match.endIndex))) || '';
   if (!isSilent) {
     state.push(match.isDisplay ? 'display_formula' : 'inline_formula', '', 0).content = match.latex;
   }
-  state.pos = match.endIndex + punctuation.length;
+  // Punctuation after a display formula is skipped: it would be alone on the next line.
+  const hasPunctuation = match.isDisplay && /[.,;]/.test(state.src.charAt(match.endIndex));
+  state.pos = match.endIndex + (hasPunctuation ? 1 : 0);
   return true;
 }
 
@@ -73,10 +73,8 @@ function markBlockFormulas(state: StateCore): void {
       child.type = child.block ? child.type : 'inline_formula';
     }
     children.forEach((child, index) => {
-      const [isAfterBlock, isBeforeBlock] = [
-        children[index - 1]?.block,
-        children[index + 1]?.block,
-      ];
+      const isAfterBlock = children[index - 1]?.block;
+      const isBeforeBlock = children[index + 1]?.block;
       if (child.type === 'text') {
         child.content = isAfterBlock ? child.content.trimStart() : child.content;
         child.content = isBeforeBlock ? child.content.trimEnd() : child.content;
