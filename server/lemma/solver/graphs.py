@@ -4,7 +4,7 @@ import itertools
 import math
 
 from lemma.solver.algebra.conversion import Converter, Expression
-from lemma.solver.algebra.real_sets import get_components
+from lemma.solver.algebra.real_sets import get_components, get_endpoints
 from lemma.solver.results import Coordinate, Curve, Graph, GraphInterval, GraphPoint
 from lemma.solver.syntax.latex import format_latex
 from lemma.solver.syntax.nodes import ZERO, Node, Relation, Symbol, find_variables, walk_tree
@@ -15,7 +15,9 @@ SAMPLE_COUNT = 100
 MAX_COORDINATE = 1e9
 MAX_LABEL_LENGTH = 6
 JUMP_BISECTION_COUNT = 12
-Range = tuple[float, float]
+Range = tuple[float, float]  # The lower and the upper bound.
+Sample = tuple[float, float]  # x and y.
+Segment = list[Sample]
 
 
 def format_label(value: Node, position: float) -> str:
@@ -26,11 +28,12 @@ def format_label(value: Node, position: float) -> str:
 
 
 def plot_equation(equation: Relation, variable: Symbol, roots: dict[Node, float]) -> Graph | None:
-    marks = [
-        (x, FLOAT.evaluate_node(equation.right, {variable.name: x}), format_label(root, x), True)
+    points = [
+        GraphPoint(x=x, y=float(y.real), label=format_label(root, x), is_included=True)
         for root, x in roots.items()
+        if (y := FLOAT.evaluate_node(equation.right, {variable.name: x})) is not None
     ]
-    return plot_sides(list(equation.operands), variable, marks, [])
+    return plot_sides(list(equation.operands), variable, points, [])
 
 
 def plot_inequality(
@@ -38,35 +41,26 @@ def plot_inequality(
 ) -> Graph | None:
     relations = [node for node in walk_tree(statement) if isinstance(node, Relation)]
     sides = list(dict.fromkeys(side for relation in relations for side in relation.operands))
-    parts = get_components(solutions)
-    ends = sorted({end for part in parts for end in (part.inf, part.sup) if end.is_finite})
-    marks: list[tuple[float, float | None, str, bool]] = [
-        (
-            float(end),
-            0.0,
-            format_label(converter.to_fraction_node(end), float(end)),
-            end in solutions,
+    points = [
+        GraphPoint(
+            x=float(end),
+            y=0.0,
+            label=format_label(converter.to_fraction_node(end), float(end)),
+            is_included=end in solutions,
         )
-        for end in ends
+        for end in get_endpoints(solutions)
     ]
-    return plot_sides(sides, variable, marks, [(float(p.inf), float(p.sup)) for p in parts])
+    intervals = [(float(part.inf), float(part.sup)) for part in get_components(solutions)]
+    return plot_sides(sides, variable, points, intervals)
 
 
 def plot_sides(
-    sides: list[Node],
-    variable: Symbol,
-    marks: list[tuple[float, float | None, str, bool]],
-    intervals: list[Range],
+    sides: list[Node], variable: Symbol, points: list[GraphPoint], intervals: list[Range]
 ) -> Graph | None:
-    """Plot y = side for each side. `marks` holds (x, y, label, is_included)."""
-    points = [
-        GraphPoint(x=x, y=float(y.real), label=label, is_included=is_included)
-        for x, y, label, is_included in marks
-        if y is not None
-    ]
+    """Plot y = side for each of `sides` that is not zero."""
     if any(not abs(value) < MAX_COORDINATE for point in points for value in (point.x, point.y)):
         return None
-    x_range = pad_range([point.x for point in points] or [-3.0, 3.0])
+    x_range = add_integer_margin([point.x for point in points] or [-3.0, 3.0])
     sides = [side for side in sides if side != ZERO]
     functions = [FLOAT.compile_node(side) for side in sides]
     samples = [sample_function(function, variable.name, x_range) for function in functions]
@@ -75,7 +69,7 @@ def plot_sides(
         return None
     limit = find_height_limit(samples, points, x_range)
     shown = [min(max(y, -limit), limit) for y in itertools.chain(*heights)]
-    y_range = pad_heights([0.0, *shown, *(point.y for point in points)])
+    y_range = add_margin([0.0, *shown, *(point.y for point in points)])
     name = "f(y)" if variable.name == "y" else "y"
     curves = [
         create_curve(f"{name} = {format_latex(side)}", segments, x_range, y_range)
@@ -97,7 +91,7 @@ def plot_system(
     x, y = [float(FLOAT.evaluate_node(node) or 0) for node in nodes] or (0.0, 0.0)
     if max(abs(x), abs(y)) > MAX_COORDINATE:
         return None
-    x_range, y_range = pad_range([x, 0]), pad_range([y, 0])
+    x_range, y_range = add_integer_margin([x, 0]), add_integer_margin([y, 0])
     lines = []
     for a, b, c in ([float(value) for value in row] for row in rows):
         if not (a or b):
@@ -105,8 +99,8 @@ def plot_system(
         ends = [(e, (c - a * e) / b) for e in x_range] if b else [(c / a, e) for e in y_range]
         lines.append([Coordinate(x=round(end[0], 6), y=round(end[1], 6)) for end in ends])
     if not values:
-        x_range = pad_heights([end.x for line in lines for end in line])
-        y_range = pad_heights([end.y for line in lines for end in line])
+        x_range = add_margin([end.x for line in lines for end in line])
+        y_range = add_margin([end.y for line in lines for end in line])
     curves = [
         Curve(formula=format_latex(equation), segments=[line])
         for equation, line in zip(equations, lines, strict=True)
@@ -134,21 +128,21 @@ def create_graph(
     )
 
 
-def pad_range(values: list[float]) -> Range:
-    """Return a range around `values` that also shows the origin if that is near."""
+def add_integer_margin(values: list[float]) -> Range:
+    """Return integer bounds around `values`, at least 2 away from them."""
     low, high = min(values), max(values)
     margin = max((high - low) / 2, 2.0) if high > low else max(abs(low) * 1.2, 3.0)
     return math.floor(low - margin), math.ceil(high + margin)
 
 
-def pad_heights(values: list[float]) -> Range:
+def add_margin(values: list[float]) -> Range:
     low, high = min(values), max(values)
     margin = (high - low) / 10 or 1.0
     return float(f"{low - margin:.4g}"), float(f"{high + margin:.4g}")
 
 
 def find_height_limit(
-    samples: list[list[list[Range]]], points: list[GraphPoint], x_range: Range
+    samples: list[list[Segment]], points: list[GraphPoint], x_range: Range
 ) -> float:
     """Bound the heights by those near `points`, so that a steep curve does not flatten them."""
     if not points:
@@ -175,7 +169,7 @@ def evaluate_height(function: Function, name: str, x: float) -> float | None:
     return float(y.real) if y is not None and not y.imag and abs(y) < 1e100 else None
 
 
-def sample_function(function: Function, name: str, x_range: Range) -> list[list[Range]]:
+def sample_function(function: Function, name: str, x_range: Range) -> list[Segment]:
     step = (x_range[1] - x_range[0]) / SAMPLE_COUNT
     positions = [x_range[0] + index * step for index in range(SAMPLE_COUNT + 1)]
     heights = [evaluate_height(function, name, x) for x in positions]
@@ -183,7 +177,7 @@ def sample_function(function: Function, name: str, x_range: Range) -> list[list[
         abs(b - a) for a, b in itertools.pairwise(heights) if a is not None and b is not None
     ]
     typical_change = sorted(changes)[len(changes) // 2] if changes else 0
-    segments: list[list[Range]] = [[]]
+    segments: list[Segment] = [[]]
     for x, y in zip(positions, heights, strict=True):
         previous = segments[-1][-1] if segments[-1] else None
         is_steep = previous and y is not None and abs(y - previous[1]) > 3 * typical_change
@@ -194,7 +188,7 @@ def sample_function(function: Function, name: str, x_range: Range) -> list[list[
     return [segment for segment in segments if len(segment) > 1]
 
 
-def has_jump(function: Function, name: str, left: Range, right: Range) -> bool:
+def has_jump(function: Function, name: str, left: Sample, right: Sample) -> bool:
     """Bisect towards the larger change: it shrinks on a continuous curve, but not at a pole."""
     initial_change = abs(right[1] - left[1])
     for _ in range(JUMP_BISECTION_COUNT):
@@ -208,20 +202,18 @@ def has_jump(function: Function, name: str, left: Range, right: Range) -> bool:
     return True
 
 
-def create_curve(
-    formula: str, segments: list[list[Range]], x_range: Range, y_range: Range
-) -> Curve:
+def create_curve(formula: str, segments: list[Segment], x_range: Range, y_range: Range) -> Curve:
     """Round to the resolution of a screen, and limit heights to one graph beyond its edges."""
     (low, high), height = y_range, y_range[1] - y_range[0]
     x_digits, y_digits = (3 - math.floor(math.log10(b - a)) for a, b in (x_range, y_range))
 
-    def create_coordinates(segment: list[Range]) -> list[Coordinate]:
-        is_level = len({y for _, y in segment}) == 1
+    def create_coordinates(segment: Segment) -> list[Coordinate]:
+        is_constant = len({y for _, y in segment}) == 1
         return [
             Coordinate(
                 x=round(x, x_digits), y=round(min(max(y, low - height), high + height), y_digits)
             )
-            for x, y in ([segment[0], segment[-1]] if is_level else segment)
+            for x, y in ([segment[0], segment[-1]] if is_constant else segment)
         ]
 
     return Curve(formula=formula, segments=[create_coordinates(segment) for segment in segments])

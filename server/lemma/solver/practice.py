@@ -7,7 +7,7 @@ from fractions import Fraction
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.conversion import CONVERTER, Converter
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.kinds.dispatch import solve_request
 from lemma.solver.outcome import Outcome, RootsAnswer
@@ -19,20 +19,18 @@ from lemma.solver.syntax.nodes import (
     Node,
     Number,
     Power,
-    Quotient,
     Relation,
-    Sum,
     Symbol,
     contains_node,
+    contains_type,
+    has_nested_sum,
     is_call,
-    split_sign,
-    walk_tree,
+    is_fraction,
 )
 from lemma.solver.syntax.numbers import contains_decimal, count_decimal_places, get_rational
 
 VARIATION_COUNT = 40
 SHIFTS = (1, 2, 3, 4, 5, -1, -2, -3)
-CONVERTER = Converter()
 
 
 def create_similar_problem(outcome: Outcome, seed: int) -> PracticeProblem | None:
@@ -41,9 +39,9 @@ def create_similar_problem(outcome: Outcome, seed: int) -> PracticeProblem | Non
         return None
     generator = random.Random(seed)
     variations = (vary_numbers(equation, generator) for _ in range(VARIATION_COUNT))
-    neat_variations = (node for node in variations if has_neat_roots(node, answer))
+    simple_variations = (node for node in variations if has_simple_roots(node, answer))
     shifted = generate_shifted_equations(equation, answer.variable, generator)
-    for candidate in itertools.chain(neat_variations, shifted):
+    for candidate in itertools.chain(simple_variations, shifted):
         formula = format_latex(candidate)
         try:
             solved = solve_request(read_request(formula))
@@ -63,17 +61,20 @@ def vary_numbers(node: Node, generator: random.Random) -> Node:
         return Number(value) if value > unit else node
     if isinstance(node, Power) or is_call(node, "root", "log"):
         return node.with_children([vary_numbers(node.children[0], generator), node.children[1]])
-    if get_rational(node) is not None and isinstance(split_sign(node)[1], Quotient):
+    if get_rational(node) is not None and is_fraction(node):
         return node
     return node.with_children([vary_numbers(child, generator) for child in node.children])
 
 
-def has_neat_roots(equation: Node, original: RootsAnswer) -> bool:
+def has_simple_roots(equation: Node, original: RootsAnswer) -> bool:
     """Return whether `equation` is a polynomial with as many small rational roots as `original`."""
     left, right = map(CONVERTER.to_sympy, equation.children)
     difference = left - right
-    has_call = any(isinstance(node, Call) for node in walk_tree(equation))
-    if has_call or not difference.is_polynomial() or not difference.free_symbols:
+    if (
+        contains_type(equation, Call)
+        or not difference.is_polynomial()
+        or not difference.free_symbols
+    ):
         return False
     denominators = [(get_rational(root) or Fraction(1)).denominator for root in original.roots]
     roots = sympy.Poly(difference, *difference.free_symbols).ground_roots()
@@ -94,10 +95,9 @@ def shift_variable(node: Node, variable: Symbol, shift: int) -> Node:
     """Multiply out the parts that were written without brackets, and keep the other brackets."""
     if not contains_node(node, variable):
         return node
-    has_brackets = any(isinstance(n, Sum) for child in node.children for n in walk_tree(child))
-    if not isinstance(node, Relation) and not has_brackets:
+    if not isinstance(node, Relation) and not has_nested_sum(node):
         value, symbol = CONVERTER.to_sympy(node), CONVERTER.to_sympy(variable)
-        if value.is_polynomial(symbol) and not any(isinstance(n, Call) for n in walk_tree(node)):
+        if value.is_polynomial(symbol) and not contains_type(node, Call):
             converter = Converter(prefers_decimal=contains_decimal(node))
             return converter.to_node(sympy.expand(value.subs(symbol, symbol + shift)))
     return node.with_children([shift_variable(child, variable, shift) for child in node.children])

@@ -1,9 +1,9 @@
 """Formats an `Outcome` as the plain data that leaves the solver process."""
 
 from fractions import Fraction
+from typing import Literal, NamedTuple
 
-from lemma.solver.algebra.arithmetic import is_fraction
-from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.conversion import CONVERTER, Converter
 from lemma.solver.algebra.derivation import Derivation
 from lemma.solver.algebra.real_sets import create_interval_node, create_set_statement, format_set
 from lemma.solver.errors import UnsupportedProblemError
@@ -30,6 +30,7 @@ from lemma.solver.syntax.nodes import (
     create_disjunction,
     create_relation,
     find_variables,
+    is_fraction,
 )
 from lemma.solver.syntax.numbers import (
     count_decimal_places,
@@ -43,6 +44,11 @@ from lemma.solver.verification.evaluation import REAL
 APPROXIMATION_PLACE_COUNT = 4
 MAX_STEP_COUNT = 60
 MAX_FORMULA_LENGTH = 1200
+
+
+class DecimalForm(NamedTuple):
+    operator: Literal["=", "~"]
+    value: Node
 
 
 def create_solution(outcome: Outcome) -> Solution:
@@ -79,8 +85,8 @@ def create_answer_node(answer: Answer) -> Node:
             quantity = Verbatim(format_latex(value) + latex, format_text(value) + text)
             if (decimal := find_decimal(value, includes_rationals=True)) is None:
                 return quantity
-            rounded = create_answer_node(ValueAnswer(decimal[1], unit=answer.unit))
-            return create_relation(quantity, rounded, decimal[0])
+            rounded = create_answer_node(ValueAnswer(decimal.value, unit=answer.unit))
+            return create_relation(quantity, rounded, decimal.operator)
         case ValueAnswer(value):
             return append_decimal([value], answer.shows_decimal)
         case AntiderivativeAnswer(value):
@@ -112,26 +118,26 @@ def append_decimal(sides: list[Node], includes_rationals: bool = False) -> Node:
     """Join `sides` with equals signs, and follow an irrational last side with its decimal."""
     operators, value = ["="] * (len(sides) - 1), sides[-1]
     if decimal := find_decimal(value, includes_rationals):
-        sides, operators = [*sides, decimal[1]], [*operators, decimal[0]]
+        sides, operators = [*sides, decimal.value], [*operators, decimal.operator]
     return Relation(tuple(sides), tuple(operators)) if operators else value
 
 
-def find_decimal(value: Node, includes_rationals: bool) -> tuple[str, Node] | None:
-    """Return "=" or "~" and the decimal of `value`, where that tells the reader something."""
+def find_decimal(value: Node, includes_rationals: bool) -> DecimalForm | None:
+    """Return the decimal of `value`, where that tells the reader something."""
     rational = get_rational(value)
     if rational is not None and not (includes_rationals and is_fraction(value)):
         return None
     if rational is not None and count_decimal_places(rational) is not None:
-        return "=", create_number(rational, prefers_decimal=True)
+        return DecimalForm("=", create_number(rational, prefers_decimal=True))
     if find_variables(value):
         return None
     number = REAL.evaluate_node(value)
     if number is None or number.imag or not 0.01 < abs(number) < 1e9:
         return None
-    if rational is None and Converter().to_sympy(value).is_Rational:
+    if rational is None and CONVERTER.to_sympy(value).is_Rational:
         return None  # A requested notation, such as a mixed number or a product of primes.
     rounded = round_half_up(Fraction(float(number.real)), APPROXIMATION_PLACE_COUNT)
-    return "~", create_number(rounded, prefers_decimal=True)
+    return DecimalForm("~", create_number(rounded, prefers_decimal=True))
 
 
 def create_exact_answer(answer: Answer) -> ExactAnswer:
@@ -140,7 +146,7 @@ def create_exact_answer(answer: Answer) -> ExactAnswer:
             return None
         case ValueAnswer(value, Form.EXACT_NOTATION | Form.ROUNDED):
             scale = 100 if contains_call(value, "percent") else 1
-            return str(Converter().to_sympy(value) * scale)
+            return str(CONVERTER.to_sympy(value) * scale)
         case ValueAnswer(value) | AntiderivativeAnswer(value):
             return format_sympy(value)
         case RootsAnswer(_, (root,), is_selection=True):

@@ -9,7 +9,7 @@ import pytest
 from lemma.solver.pool import SolverPool
 
 # Multiplying this out takes far more than the pool's time and memory.
-RUNAWAY_PROBLEM = "factor (a + b + c + d + x + y + z + 1)^60 + 1"
+OVERSIZED_PROBLEM = "factor (a + b + c + d + x + y + z + 1)^60 + 1"
 
 
 @pytest.fixture(scope="module")
@@ -50,14 +50,14 @@ def test_abstains_on_oversized_input(pool, text):
     assert pool.solve_problem(text) is None
 
 
-def test_answers_other_problems_during_and_after_a_runaway_task(pool):
+def test_answers_other_problems_during_and_after_a_task_over_its_limits(pool):
     with ThreadPoolExecutor() as threads:
-        runaway = threads.submit(pool.solve_problem, RUNAWAY_PROBLEM)
+        oversized = threads.submit(pool.solve_problem, OVERSIZED_PROBLEM)
         answers = set()
-        while not runaway.done():
+        while not oversized.done():
             answers.add(pool.solve_problem("6 * 7").answer_text)
 
-    assert runaway.result() is None
+    assert oversized.result() is None
     assert answers == {pool.solve_problem("6 * 7").answer_text} == {"42"}
 
 

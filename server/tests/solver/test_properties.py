@@ -47,8 +47,8 @@ def solve_text(text):
 
 
 def list_truth_values(statement, positions, evaluator=COMPLEX):
-    holds = compile_statement(statement, evaluator)
-    return [holds({"x": position}) for position in positions]
+    is_satisfied = compile_statement(statement, evaluator)
+    return [is_satisfied({"x": position}) for position in positions]
 
 
 def list_statements(outcome):

@@ -98,7 +98,7 @@ def test_abstains_on_notation_with_two_common_meanings(text):
     assert solve_problem(text) is None
 
 
-def test_does_not_take_the_numbers_of_equations_for_factors():
+def test_does_not_read_equation_labels_as_factors():
     assert solve_problem("(1) x + y = 4\n(2) x - y = 2").answer_text == "x = 3, y = 1"
 
 
@@ -169,7 +169,7 @@ def test_abstains_unless_the_whole_request_is_understood(text):
         "__import__('os').getpid()",
     ],
 )
-def test_does_not_take_other_text_for_a_problem(text):
+def test_abstains_on_text_that_is_not_a_problem(text):
     assert solve_problem(text) is None
 
 

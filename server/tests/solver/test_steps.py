@@ -9,7 +9,7 @@ def get_reasons(text):
     return " ".join(reason for reason, _ in get_steps(text))
 
 
-def test_undoes_a_linear_equation_one_operation_at_a_time():
+def test_solves_a_linear_equation_one_operation_at_a_time():
     assert get_steps("3x - 4 = 11") == [
         ("Add $4$ to both sides.", "3x = 15"),
         ("Divide both sides by $3$.", "x = 5"),

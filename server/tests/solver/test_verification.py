@@ -15,10 +15,10 @@ from lemma.solver.tasks import solve_problem
         ("factor x^2 - 1", "factorization.derive_factorization", "(x - 1)^2"),
         ("3x = 12", "equation.derive_solutions", "x = 3"),
         ("2x > 4", "inequality.derive_bounds", "x >= 2"),
-        ("derivative of x^3", "calculus.Differentiator.derive_derivative", "3x^3"),
-        ("integrate x", "calculus.Integrator.resolve_integrals", "x^2"),
-        ("integral of x from 0 to 2", "calculus.Integrator.resolve_integrals", "x^2"),
-        ("lim x->0 sin(x)/x", "calculus.LimitSolver.derive_steps", "0"),
+        ("derivative of x^3", "derivative.Differentiator.derive_derivative", "3x^3"),
+        ("integrate x", "integral.Integrator.resolve_integrals", "x^2"),
+        ("integral of x from 0 to 2", "integral.Integrator.resolve_integrals", "x^2"),
+        ("lim x->0 sin(x)/x", "limit.LimitSolver.derive_steps", "0"),
     ],
 )
 def test_abstains_when_a_method_gives_a_wrong_result(monkeypatch, problem, method, wrong_result):

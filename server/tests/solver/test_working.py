@@ -2,7 +2,7 @@ import pytest
 
 from lemma.solver.tasks import solve_problem
 
-GIVEN, FOLLOWS, FAILS = "given", "follows", "does_not_follow"
+GIVEN, FOLLOWS, DOES_NOT_FOLLOW = "given", "follows", "does_not_follow"
 
 
 def get_verdicts(text):
@@ -10,7 +10,7 @@ def get_verdicts(text):
 
 
 def test_marks_only_the_line_with_the_mistake():
-    assert get_verdicts("2(x − 3) = 10\n2x − 3 = 10\nx = 6.5") == [GIVEN, FAILS, FOLLOWS]
+    assert get_verdicts("2(x − 3) = 10\n2x − 3 = 10\nx = 6.5") == [GIVEN, DOES_NOT_FOLLOW, FOLLOWS]
 
 
 def test_answers_the_first_line():
@@ -59,7 +59,7 @@ def test_accepts_correct_working(text):
     ],
 )
 def test_marks_a_wrong_last_line(text):
-    assert get_verdicts(text) == [GIVEN, FOLLOWS, FAILS]
+    assert get_verdicts(text) == [GIVEN, FOLLOWS, DOES_NOT_FOLLOW]
 
 
 def test_allows_squaring_and_then_dropping_the_extraneous_root():
@@ -75,13 +75,13 @@ def test_allows_cases_on_separate_lines():
 
 
 def test_marks_an_inequality_whose_sign_was_not_reversed():
-    assert get_verdicts("-2x > 6\nx > -3") == [GIVEN, FAILS]
+    assert get_verdicts("-2x > 6\nx > -3") == [GIVEN, DOES_NOT_FOLLOW]
 
 
 def test_checks_working_on_a_system():
     text = "x + y = 10\nx - y = 4\n2x = 14\nx = 7\ny = 4"
 
-    assert get_verdicts(text) == [GIVEN, GIVEN, FOLLOWS, FOLLOWS, FAILS]
+    assert get_verdicts(text) == [GIVEN, GIVEN, FOLLOWS, FOLLOWS, DOES_NOT_FOLLOW]
 
 
 def test_solves_a_system_without_verdicts():
@@ -91,7 +91,7 @@ def test_solves_a_system_without_verdicts():
 
 
 def test_checks_a_single_numeric_claim_on_request():
-    assert get_verdicts("Is this right? 7 * 8 = 54") == [GIVEN, FAILS]
+    assert get_verdicts("Is this right? 7 * 8 = 54") == [GIVEN, DOES_NOT_FOLLOW]
 
 
 def test_abstains_on_a_numbered_list_of_separate_problems():

@@ -9,26 +9,22 @@ from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
     ONE,
     Node,
-    Number,
     Power,
     Product,
     Quotient,
     Sum,
     apply_sign,
     create_call,
+    is_fraction,
     split_sign,
 )
-from lemma.solver.syntax.numbers import create_number, get_integer, get_rational
+from lemma.solver.syntax.numbers import create_number, create_power, get_integer, get_rational
 
 
 def get_operands(node: Node) -> list[Fraction] | None:
     """Return the values of the children of `node` if all are rational literals."""
     values = [get_rational(child) for child in node.children]
     return None if None in values else [value for value in values if value is not None]
-
-
-def is_fraction(node: Node) -> bool:
-    return isinstance(split_sign(node)[1], Quotient)
 
 
 def create_fraction(numerator: int, denominator: int) -> Node:
@@ -65,9 +61,8 @@ def reduce_fraction(numerator: int, denominator: int, converter: Converter) -> l
 
 
 def add_numbers(node: Sum, values: list[Fraction], converter: Converter) -> list[Rewrite]:
-    is_subtracted = {split_sign(term)[0] < 0 for term in node.operands[1:]}
-    verb = "Add and subtract" if len(is_subtracted) > 1 else "Add"
-    verb = "Subtract" if is_subtracted == {True} else verb
+    signs = {split_sign(term)[0] for term in node.operands[1:]}
+    verb = "Add" if signs == {1} else "Subtract" if signs == {-1} else "Add and subtract"
     total = sum(values, Fraction(0))
     if not any(map(is_fraction, node.operands)):
         order = " from left to right" if len(values) > 2 else ""
@@ -110,10 +105,10 @@ def divide_numbers(node: Quotient, values: list[Fraction], converter: Converter)
 
 def invert_power(node: Power, exponent: Fraction, converter: Converter) -> Rewrite:
     """Rewrite a power whose `exponent` is negative."""
-    is_flipped = is_fraction(node.base)
-    base = converter.to_node(1 / converter.to_sympy(node.base)) if is_flipped else node.base
-    power = base if exponent == -1 else Power(base, create_number(-exponent))
-    reciprocal = power if is_flipped else Quotient(ONE, power)
+    inverts_base = is_fraction(node.base)
+    base = converter.to_node(1 / converter.to_sympy(node.base)) if inverts_base else node.base
+    power = create_power(base, -exponent)
+    reciprocal = power if inverts_base else Quotient(ONE, power)
     return Rewrite("A negative exponent means the reciprocal.", reciprocal)
 
 
@@ -124,8 +119,7 @@ def raise_number(node: Power, exponent: Fraction, converter: Converter) -> Rewri
     if exponent < 0:
         return invert_power(node, exponent, converter)
     if exponent.denominator > 1 and converter.root_notation != "exponents":
-        root: Node = create_call("root", node.base, Number(Fraction(exponent.denominator)))
-        if exponent.numerator > 1:
-            root = Power(root, create_number(exponent.numerator))
-        return Rewrite("The denominator of the exponent is the index of a root.", root)
+        root = create_call("root", node.base, create_number(exponent.denominator))
+        reason = "The denominator of the exponent is the index of a root."
+        return Rewrite(reason, create_power(root, exponent.numerator))
     return Rewrite("Work out the power.", converter.to_node(converter.to_sympy(node)))

@@ -10,6 +10,7 @@ import sympy
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
+    ANGLE_FUNCTIONS,
     ONE,
     Call,
     Constant,
@@ -24,6 +25,7 @@ from lemma.solver.syntax.nodes import (
     apply_sign,
     create_call,
     create_product,
+    get_base,
 )
 from lemma.solver.syntax.numbers import count_decimal_places, create_number
 
@@ -36,11 +38,11 @@ CONSTANTS = {"pi": sympy.pi, "e": sympy.E, "i": sympy.I, "oo": sympy.oo}
 CONSTANT_NAMES = {value: name for name, value in CONSTANTS.items()}
 # Left unevaluated, because SymPy would rewrite it as a quotient of natural logarithms.
 BASED_LOGARITHM = sympy.Function("based_logarithm", real=True)
-FUNCTIONS = {
-    name: getattr(sympy, name)
-    for name in ("sin", "cos", "tan", "sec", "csc", "cot", "asin", "acos", "atan", "factorial")
-} | {"sinh": sympy.sinh, "cosh": sympy.cosh, "tanh": sympy.tanh}
-FUNCTIONS |= {"abs": sympy.Abs, "ln": sympy.log, "log": BASED_LOGARITHM}
+FUNCTIONS = {name: getattr(sympy, name) for name in (*ANGLE_FUNCTIONS, "factorial")} | {
+    "abs": sympy.Abs,
+    "ln": sympy.log,
+    "log": BASED_LOGARITHM,
+}
 FUNCTION_NAMES = {function: name for name, function in FUNCTIONS.items()}
 
 
@@ -59,7 +61,7 @@ OPERATIONS = FUNCTIONS | {
     Sum: sympy.Add,
     Product: sympy.Mul,
     Negation: lambda value: -value,
-    Quotient: lambda top, bottom: top / bottom,
+    Quotient: lambda numerator, denominator: numerator / denominator,
     Power: compute_power,
     "root": lambda radicand, index: compute_power(radicand, 1 / index),
     "mixed": sympy.Add,
@@ -96,9 +98,10 @@ class Converter:
             return create_number(Fraction(expression.p, expression.q), self.prefers_decimal)
         if expression.is_Symbol:
             return Symbol(expression.name)
-        if expression in CONSTANT_NAMES or -expression == sympy.oo:
-            is_negative = expression not in CONSTANT_NAMES
-            return Negation(Constant("oo")) if is_negative else Constant(CONSTANT_NAMES[expression])
+        if expression in CONSTANT_NAMES:
+            return Constant(CONSTANT_NAMES[expression])
+        if expression == -sympy.oo:
+            return Negation(Constant("oo"))
         if expression.is_Add:
             return Sum(tuple(map(self.to_node, order_terms(expression))))
         if expression.func is sympy.exp:
@@ -111,27 +114,29 @@ class Converter:
 
     def to_fraction_node(self, expression: Expression) -> Node:
         """Write a sum over one denominator, as in (3 + √5)/2, unless a term would reduce."""
-        top, bottom = sympy.fraction(sympy.together(expression))
-        if expression.is_number and top.is_Add and bottom.is_Integer:
+        numerator, denominator = sympy.fraction(sympy.together(expression))
+        if expression.is_number and numerator.is_Add and denominator.is_Integer:
             terms = sympy.Add.make_args(sympy.expand(expression, log=False))
-            if any(term.as_coeff_Mul()[0].q != bottom for term in terms):
+            if any(term.as_coeff_Mul()[0].q != denominator for term in terms):
                 return self.to_node(sympy.Add(*terms))
-        top = sympy.expand(top, log=False)
-        if bottom == 1 or not top.is_Add or expression.has(sympy.I):
+        numerator = sympy.expand(numerator, log=False)
+        if denominator == 1 or not numerator.is_Add or expression.has(sympy.I):
             return self.to_node(
-                sympy.expand(expression, log=False) if bottom.is_number else top / bottom
+                sympy.expand(expression, log=False)
+                if denominator.is_number
+                else numerator / denominator
             )
-        if bottom.could_extract_minus_sign() or bottom.is_negative:
-            top, bottom = -top, -bottom
-        return Quotient(self.to_node(top), self.to_node(bottom))
+        if denominator.could_extract_minus_sign() or denominator.is_negative:
+            numerator, denominator = -numerator, -denominator
+        return Quotient(self.to_node(numerator), self.to_node(denominator))
 
     def format_inline(self, expression: Expression) -> str:
         return format_inline(self.to_node(expression))
 
     def convert_term(self, expression: Expression) -> Node:
         coefficient = sympy.S.One
-        top: list[Node] = []
-        bottom: list[Node] = []
+        factors: list[Node] = []
+        divisors: list[Node] = []
         radicands: dict[int, list[Expression]] = defaultdict(list)
         for factor in sympy.Mul.make_args(expression):
             base, exponent = factor.args if factor.is_Pow else (factor, sympy.S.One)
@@ -147,12 +152,12 @@ class Converter:
             if exponent != 0:
                 is_divisor = sympy.S(exponent).is_Rational and exponent < 0
                 power = self.convert_power(base, sympy.S(-exponent if is_divisor else exponent))
-                (bottom if is_divisor else top).append(power)
-        top += [
+                (divisors if is_divisor else factors).append(power)
+        factors += [
             create_call("root", self.to_node(sympy.Mul(*parts)), create_number(index))
             for index, parts in sorted(radicands.items())
         ]
-        return self.join_term(Fraction(coefficient.p, coefficient.q), top, bottom)
+        return self.join_term(Fraction(coefficient.p, coefficient.q), factors, divisors)
 
     def convert_power(self, base: Expression, exponent: Expression) -> Node:
         if exponent == 1:
@@ -161,20 +166,23 @@ class Converter:
             return create_call("root", self.to_node(base), create_number(exponent.q))
         return Power(self.to_node(base), self.to_node(exponent))
 
-    def join_term(self, coefficient: Fraction, top: list[Node], bottom: list[Node]) -> Node:
+    def join_term(self, coefficient: Fraction, factors: list[Node], divisors: list[Node]) -> Node:
         size, divisor = abs(coefficient), Fraction(1)
         if not self.prefers_decimal or count_decimal_places(size) is None:
             size, divisor = Fraction(size.numerator), Fraction(size.denominator)
-        numerator = create_product([Number(size), *sorted(top, key=get_factor_rank)])
-        denominator = create_product([Number(divisor), *sorted(bottom, key=get_factor_rank)])
+        numerator = create_product([Number(size), *sorted(factors, key=get_factor_rank)])
+        denominator = create_product([Number(divisor), *sorted(divisors, key=get_factor_rank)])
         term = numerator if denominator == ONE else Quotient(numerator, denominator)
         return apply_sign(-1 if coefficient < 0 else 1, term)
+
+
+CONVERTER = Converter()  # Real variables, and fractions rather than decimals.
 
 
 def get_factor_rank(node: Node) -> tuple[int, str]:
     """Order factors as in 2πx²y(x + 1)√3·eˣ·sin x, with the imaginary unit last."""
     is_exponential = isinstance(node, Power) and isinstance(node.base, Number | Constant)
-    base = node.base if isinstance(node, Power) else node
+    base = get_base(node)
     if isinstance(base, Constant) and base.name != "e":
         return (0 if base.name == "pi" else 6), ""
     if isinstance(base, Symbol):

@@ -8,7 +8,7 @@ from lemma.solver.syntax.nodes import Node
 
 @dataclass(frozen=True)
 class Rewrite:
-    """One operation and its result. Without a `reason` it only tidies the previous result."""
+    """One operation and its result. Without a `reason` it replaces the previous step's result."""
 
     reason: str
     result: Node
@@ -56,10 +56,10 @@ def merge_chains(parent: Node, chains: Sequence[list[Rewrite]]) -> list[Rewrite]
     """
     children, pending = list(parent.children), [list(chain) for chain in chains]
     rewrites = []
-    for leader in sorted(pending, key=len, reverse=True):
-        while leader:
-            is_tidying = any(chain and not chain[0].reason for chain in pending)
-            reason = "" if is_tidying else leader[0].reason
+    for longest in sorted(pending, key=len, reverse=True):
+        while longest:
+            has_silent_rewrite = any(chain and not chain[0].reason for chain in pending)
+            reason = "" if has_silent_rewrite else longest[0].reason
             for index, chain in enumerate(pending):
                 if chain and chain[0].reason == reason:
                     children[index] = chain.pop(0).result

@@ -2,7 +2,7 @@
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.conversion import CONVERTER, Expression
 from lemma.solver.algebra.derivation import Derivation, Rewrite
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
@@ -21,34 +21,31 @@ from lemma.solver.syntax.nodes import (
     get_terms,
     split_sign,
 )
-from lemma.solver.syntax.numbers import create_number
+from lemma.solver.syntax.numbers import create_number, create_power
 
-CONVERTER = Converter()
 DIFFERENCE_OF_SQUARES = "Use the difference of squares, $a^2 - b^2 = (a - b)(a + b)$."
+Factors = list[tuple[Expression, int]]  # Irreducible polynomials with their multiplicities.
 
 
 def create_factored_node(expression: Expression) -> Node:
     """Write a rational function as a quotient of irreducible factors."""
-    top, bottom = sympy.fraction(sympy.cancel(expression))
-    (top_content, top_factors), (bottom_content, bottom_factors) = map(
-        sympy.factor_list, (top, bottom)
-    )
-    content = top_content / bottom_content
-    numerator = join_factors(abs(content.p), top_factors)
-    denominator = join_factors(content.q, bottom_factors)
+    parts = sympy.fraction(sympy.cancel(expression))
+    numerator_content, numerator_factors = sympy.factor_list(parts[0])
+    denominator_content, denominator_factors = sympy.factor_list(parts[1])
+    content = numerator_content / denominator_content
+    numerator = create_factor_product(abs(content.p), numerator_factors)
+    denominator = create_factor_product(content.q, denominator_factors)
     result = numerator if denominator == ONE else Quotient(numerator, denominator)
     return apply_sign(-1 if content < 0 else 1, result)
 
 
-def join_factors(content: int, factors: list[tuple[Expression, int]]) -> Node:
+def create_factor_product(content: int, factors: Factors) -> Node:
     def get_rank(factor: tuple[Expression, int]) -> tuple[bool, int, Expression, str]:
         constant = factor[0].as_coeff_Add()[0]
         return factor[0].is_Add, sympy.total_degree(factor[0]), -constant, str(factor[0])
 
     powers = (
-        CONVERTER.to_node(base)
-        if count == 1
-        else Power(CONVERTER.to_node(base), create_number(count))
+        create_power(CONVERTER.to_node(base), count)
         for base, count in sorted(factors, key=get_rank)
     )
     return create_product([create_number(content), *powers])
@@ -63,8 +60,8 @@ def derive_factorization(node: Node) -> list[Rewrite]:
     sign, common_node = split_sign(CONVERTER.to_node(common))
 
     def restore_common_factor(rest: Node) -> Node:
-        has_one_factor = common_node == ONE and sign > 0
-        return rest if has_one_factor else apply_sign(sign, create_product([common_node, rest]))
+        is_one = common_node == ONE and sign > 0
+        return rest if is_one else apply_sign(sign, create_product([common_node, rest]))
 
     if common != 1 and polynomial.is_Add:
         reason = f"Take out the common factor {CONVERTER.format_inline(common)}."
@@ -86,9 +83,14 @@ def factor_primitive(polynomial: Expression) -> list[Rewrite]:
     factors = sympy.factor_list(polynomial)[1]
     if sum(count for _, count in factors) < 2:
         return []
-    complete = join_factors(1, factors)
-    rules = (factor_binomial, factor_trinomial, factor_by_grouping, factor_by_root, factor_squares)
-    rewrites = next(filter(None, (rule(polynomial, factors) for rule in rules)), [])
+    complete = create_factor_product(1, factors)
+    rewrites = (
+        factor_binomial(polynomial)
+        or factor_trinomial(polynomial)
+        or factor_by_grouping(polynomial)
+        or factor_by_root(polynomial, factors)
+        or factor_squares(factors)
+    )
     if not rewrites:
         return [Rewrite("Group the terms and factor.", complete)]
     derivation = Derivation(rewrites[-1].result, rewrites)
@@ -117,7 +119,7 @@ def multiply_polynomials(*factors: Expression) -> Node:
     return Product(tuple(CONVERTER.to_node(sympy.expand(factor)) for factor in factors))
 
 
-def factor_binomial(polynomial: Expression, _: object) -> list[Rewrite]:
+def factor_binomial(polynomial: Expression) -> list[Rewrite]:
     terms = sympy.Poly(polynomial).as_expr().as_ordered_terms()
     if len(terms) != 2:
         return []
@@ -135,7 +137,7 @@ def factor_binomial(polynomial: Expression, _: object) -> list[Rewrite]:
     return [Rewrite(reason, multiply_polynomials(a + b, a**2 - a * b + b**2))]
 
 
-def factor_trinomial(polynomial: Expression, _: object) -> list[Rewrite]:
+def factor_trinomial(polynomial: Expression) -> list[Rewrite]:
     terms = polynomial.as_ordered_terms()
     if len(terms) != 3:
         return []
@@ -149,7 +151,7 @@ def factor_trinomial(polynomial: Expression, _: object) -> list[Rewrite]:
     if root == 0:
         sign = "+" if b > 0 else "-"
         reason = f"This is a perfect square, $a^2 {sign} 2ab + b^2 = (a {sign} b)^2$."
-        return [Rewrite(reason, join_factors(1, [(left, 2)]))]
+        return [Rewrite(reason, create_factor_product(1, [(left, 2)]))]
     numbers = f"The numbers ${p}$ and ${q}$ have product ${a * c}$ and sum ${b}$."
     if a == 1:
         return [Rewrite(f"{numbers} Use them to factor.", multiply_polynomials(left, right))]
@@ -158,7 +160,7 @@ def factor_trinomial(polynomial: Expression, _: object) -> list[Rewrite]:
     return [Rewrite(reason, Sum(tuple(map(CONVERTER.to_node, split)))), *factor_pairs(split)]
 
 
-def factor_by_grouping(polynomial: Expression, _: object) -> list[Rewrite]:
+def factor_by_grouping(polynomial: Expression) -> list[Rewrite]:
     terms = polynomial.as_ordered_terms()
     if len(terms) != 4:
         return []
@@ -182,7 +184,7 @@ def factor_pairs(terms: list[Expression]) -> list[Rewrite]:
     ]
 
 
-def factor_squares(_: Expression, factors: list[tuple[Expression, int]]) -> list[Rewrite]:
+def factor_squares(factors: Factors) -> list[Rewrite]:
     """Factor a perfect square trinomial minus a square, such as x² + 2x + 1 - y²."""
     if [count for _, count in factors] != [1, 1]:
         return []
@@ -215,7 +217,7 @@ def factor_shared_bracket(node: Node) -> list[Rewrite]:
     return derivation.rewrites
 
 
-def factor_by_root(polynomial: Expression, factors: list[tuple[Expression, int]]) -> list[Rewrite]:
+def factor_by_root(polynomial: Expression, factors: Factors) -> list[Rewrite]:
     linear = [base for base, _ in factors if sympy.total_degree(base) == 1]
     if len(polynomial.free_symbols) > 1 or not linear:
         return []

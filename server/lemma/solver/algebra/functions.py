@@ -4,7 +4,7 @@ from fractions import Fraction
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.conversion import CONVERTER, Converter, Expression
 from lemma.solver.algebra.derivation import Rewrite
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
@@ -13,10 +13,9 @@ from lemma.solver.syntax.nodes import (
     Node,
     Power,
     Product,
-    Quotient,
     create_call,
     is_call,
-    split_sign,
+    is_fraction,
     walk_tree,
 )
 from lemma.solver.syntax.numbers import create_number, get_integer, get_rational
@@ -50,7 +49,7 @@ def evaluate_call(node: Call, converter: Converter) -> list[Rewrite]:
         return [Rewrite("Percent means hundredths, so divide by $100$.", rate)]
     if node.name == "mixed":
         return [
-            Rewrite("Write the mixed number as an improper fraction.", Converter().to_node(value))
+            Rewrite("Write the mixed number as an improper fraction.", CONVERTER.to_node(value))
         ]
     if node.name == "factorial" and value.is_Integer:
         return evaluate_factorial(node, converter.to_node(value))
@@ -80,7 +79,7 @@ def evaluate_logarithm(node: Call, converter: Converter) -> list[Rewrite]:
     exponent = find_rational_logarithm(*map(converter.to_sympy, (node.operands[0], base)))
     if exponent is None:
         return []
-    result = Converter().to_node(exponent)
+    result = CONVERTER.to_node(exponent)
     rewrites = [Rewrite("The logarithm of a power of its base is the exponent.", result)]
     if (power := Power(base, result)) != node.operands[0]:
         reason = f"Write {format_inline(node.operands[0])} as a power of {format_inline(base)}."
@@ -111,14 +110,13 @@ def evaluate_root(node: Call, converter: Converter) -> list[Rewrite]:
     remaining = [part for part in walk_tree(result) if is_call(part, "root")]
     if not remaining:
         check = Power(result, node.operands[1])
-        has_check = get_rational(result) is not None
-        explanation = f": {format_inline(check)} is {format_inline(node.operands[0])}" * has_check
-        return [Rewrite(f"Take the root{explanation}.", result)]
+        reason = f"Take the root: {format_inline(check)} is {format_inline(node.operands[0])}."
+        return [Rewrite("Take the root." if get_rational(result) is None else reason, result)]
     if len(remaining) > 1 or remaining[0].children[1] != node.operands[1]:
         return [Rewrite("Simplify the root.", result)]
     rest = remaining[0].children[0]
     perfect_power = converter.to_node(radicand / converter.to_sympy(rest))
-    if isinstance(split_sign(perfect_power)[1], Quotient) or radicand.is_Add:
+    if is_fraction(perfect_power) or radicand.is_Add:
         return [Rewrite("Simplify the root.", result)]
     split = node.with_children([Product((perfect_power, rest)), node.operands[1]])
     return [

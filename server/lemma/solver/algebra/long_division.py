@@ -2,8 +2,8 @@
 
 import sympy
 
+from lemma.solver.algebra.conversion import CONVERTER
 from lemma.solver.algebra.derivation import Rewrite
-from lemma.solver.algebra.factoring import CONVERTER
 from lemma.solver.algebra.rational_expressions import has_division
 from lemma.solver.syntax.nodes import Node, Quotient, apply_sign, create_sum, find_variables
 
@@ -34,5 +34,6 @@ def derive_long_division(node: Node) -> list[Rewrite]:
             f"{CONVERTER.format_inline(divisor_leading)} to get {CONVERTER.format_inline(term)}, "
             f"then subtract {CONVERTER.format_inline(product)}."
         )
-        rewrites.append(Rewrite(reason, create_sum(quotient_terms + [rest] * (remainder != 0))))
+        terms = quotient_terms if remainder == 0 else [*quotient_terms, rest]
+        rewrites.append(Rewrite(reason, create_sum(terms)))
     return rewrites

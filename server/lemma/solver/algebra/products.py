@@ -9,7 +9,6 @@ from lemma.solver.algebra.derivation import Rewrite
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
-    ONE,
     TWO,
     Constant,
     Negation,
@@ -23,7 +22,7 @@ from lemma.solver.syntax.nodes import (
     get_terms,
     split_sign,
 )
-from lemma.solver.syntax.numbers import create_number, get_integer
+from lemma.solver.syntax.numbers import create_number, create_power, get_integer
 
 MAX_EXPANDED_EXPONENT = 12
 
@@ -76,14 +75,12 @@ def expand_power(node: Power, converter: Converter) -> list[Rewrite]:
 
 
 def create_binomial_terms(first: Node, second: Node, exponent: int) -> Node:
-    def create_power(base: Node, count: int) -> Node:
-        return ONE if count == 0 else base if count == 1 else Power(base, create_number(count))
-
     terms = []
     for index in range(exponent + 1):
         coefficient = create_number(math.comb(exponent, index))
-        factors = (coefficient, create_power(first, exponent - index), create_power(second, index))
-        terms.append(create_product(factors))
+        counts = ((first, exponent - index), (second, index))
+        powers = (create_power(base, count) for base, count in counts if count > 0)
+        terms.append(create_product([coefficient, *powers]))
     return create_sum(terms)
 
 
@@ -93,10 +90,10 @@ def square_binomial(first: Node, second: Node, converter: Converter) -> list[Rew
     middle = Product((TWO, first, second))
     terms = (Power(first, TWO), middle if sign > 0 else Negation(middle), Power(second, TWO))
     values = [converter.to_node(converter.to_sympy(term)) for term in terms]
-    has_imaginary_unit = contains_node(middle, Constant("i"))
+    reason = "Simplify each term."
+    if contains_node(middle, Constant("i")):
+        reason += " Use $i^2 = -1$."
     return [
         Rewrite(f"Use $(a {operator} b)^2 = a^2 {operator} 2ab + b^2$.", Sum(terms)),
-        Rewrite(
-            "Simplify each term." + " Use $i^2 = -1$." * has_imaginary_unit, create_sum(values)
-        ),
+        Rewrite(reason, create_sum(values)),
     ]

@@ -20,23 +20,23 @@ def get_square_roots(term: Expression) -> Expression:
     return sympy.Mul(*(sympy.I if f == sympy.I else sympy.sqrt(f.base) for f in factors))
 
 
-def divides_under_root(top: Expression, bottom: Expression) -> bool:
+def divides_under_root(numerator: Expression, denominator: Expression) -> bool:
     """Return whether the roots cancel as in √10/√2, which needs no rationalizing."""
-    ratio = (get_square_roots(top) / get_square_roots(bottom)) ** 2
-    return has_square_root(top) and sympy.denom(ratio) == 1
+    ratio = (get_square_roots(numerator) / get_square_roots(denominator)) ** 2
+    return has_square_root(numerator) and sympy.denom(ratio) == 1
 
 
 def rationalize_denominator(node: Quotient, converter: Converter) -> Rewrite | None:
     """Return the step that multiplies away a square root or i in the denominator, if any."""
-    top, bottom = map(converter.to_sympy, node.children)
-    if converter.root_notation != "radicals" and not bottom.is_number:
+    numerator, denominator = map(converter.to_sympy, node.children)
+    if converter.root_notation != "radicals" and not denominator.is_number:
         return None
     terms = node.denominator.children if isinstance(node.denominator, Sum) else ()
-    if len(terms) == 2 and any(map(has_square_root, sympy.Add.make_args(bottom))):
+    if len(terms) == 2 and any(map(has_square_root, sympy.Add.make_args(denominator))):
         multiplier = create_sum([terms[0], apply_sign(-1, terms[1])])
         name = f"the conjugate {format_inline(multiplier)}"
-    elif has_square_root(bottom) and not divides_under_root(top, bottom):
-        multiplier = converter.to_node(get_square_roots(bottom))
+    elif has_square_root(denominator) and not divides_under_root(numerator, denominator):
+        multiplier = converter.to_node(get_square_roots(denominator))
         name = format_inline(multiplier)
     else:
         return None
@@ -46,17 +46,22 @@ def rationalize_denominator(node: Quotient, converter: Converter) -> Rewrite | N
     return Rewrite(f"Multiply the numerator and the denominator by {name}.", result)
 
 
-def divide_expressions(node: Quotient, converter: Converter, splits: bool) -> list[Rewrite]:
-    top, bottom = map(converter.to_sympy, node.children)
-    if not bottom.is_Add:
-        terms = [converter.to_sympy(term) / bottom for term in node.numerator.children]
+def divide_expressions(
+    node: Quotient, converter: Converter, splits_fractions: bool
+) -> list[Rewrite]:
+    numerator, denominator = map(converter.to_sympy, node.children)
+    if not denominator.is_Add:
+        terms = [converter.to_sympy(term) / denominator for term in node.numerator.children]
         is_exact = all(sympy.fraction(term)[1] == 1 for term in terms)
-        if splits or is_exact or top.has(sympy.I):
+        if splits_fractions or is_exact or numerator.has(sympy.I):
             reason = f"Divide each term by {format_inline(node.denominator)}."
             return [Rewrite(reason, create_sum(map(converter.to_node, terms)))]
-    reduced = sympy.factor(top / bottom) if bottom.is_Add else sympy.expand(top / bottom)
+    quotient = numerator / denominator
+    reduced = sympy.factor(quotient) if denominator.is_Add else sympy.expand(quotient)
     result = converter.to_fraction_node(reduced)
-    is_unchanged = isinstance(result, Quotient) and converter.to_sympy(result.denominator) == bottom
+    is_unchanged = (
+        isinstance(result, Quotient) and converter.to_sympy(result.denominator) == denominator
+    )
     reason = (
         "Divide each term, and reduce." if isinstance(result, Sum) else "Cancel common factors."
     )

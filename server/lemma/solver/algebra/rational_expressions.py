@@ -1,10 +1,12 @@
 """Steps that add, multiply, divide and reduce algebraic fractions."""
 
+import math
+
 import sympy
 
-from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.conversion import CONVERTER, Converter, Expression
 from lemma.solver.algebra.derivation import Derivation, Rewrite
-from lemma.solver.algebra.factoring import CONVERTER, create_factored_node
+from lemma.solver.algebra.factoring import create_factored_node
 from lemma.solver.algebra.simplifier import Simplifier
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
@@ -16,8 +18,11 @@ from lemma.solver.syntax.nodes import (
     Quotient,
     Sum,
     apply_sign,
+    contains_type,
     create_product,
     find_variables,
+    get_base,
+    get_factors,
     get_terms,
     split_sign,
     walk_tree,
@@ -37,6 +42,12 @@ def has_division(node: Node) -> bool:
     return any(map(is_division, walk_tree(node)))
 
 
+def list_divisors(node: Node) -> list[Node]:
+    """Return the denominators in `node`, and the bases of its negative powers."""
+    divisions = filter(is_division, walk_tree(node))
+    return [n.denominator if isinstance(n, Quotient) else get_base(n) for n in divisions]
+
+
 def is_simple_fraction(node: Node) -> bool:
     """Return whether `node` is a polynomial or a quotient of two."""
     node = split_sign(node)[1]
@@ -47,11 +58,9 @@ def is_simple_fraction(node: Node) -> bool:
 def split_fraction(node: Node) -> tuple[int, Node, Node]:
     """Return the sign, numerator and denominator of a simple fraction."""
     sign, node = split_sign(node)
-    return (
-        (sign, node.numerator, node.denominator)
-        if isinstance(node, Quotient)
-        else (sign, node, ONE)
-    )
+    if isinstance(node, Quotient):
+        return sign, node.numerator, node.denominator
+    return sign, node, ONE
 
 
 def factor_polynomial(node: Node) -> Node:
@@ -93,42 +102,44 @@ def derive_operand(node: Node) -> list[Rewrite]:
 
 def create_reduced_node(value: Expression) -> Node:
     """Write `value` in factored form, except over a monomial if the expanded form is shorter."""
-    top, bottom = sympy.cancel(value).as_numer_denom()
-    if bottom == 1:
-        return CONVERTER.to_node(top)
-    forms = [create_factored_node(top / bottom)]
-    if top.is_Add and not bottom.is_Add:
-        forms.append(Quotient(CONVERTER.to_node(top), CONVERTER.to_node(bottom)))
+    numerator, denominator = sympy.cancel(value).as_numer_denom()
+    if denominator == 1:
+        return CONVERTER.to_node(numerator)
+    forms = [create_factored_node(numerator / denominator)]
+    if numerator.is_Add and not denominator.is_Add:
+        forms.append(Quotient(CONVERTER.to_node(numerator), CONVERTER.to_node(denominator)))
     return min(forms, key=lambda form: sum(not node.children for node in walk_tree(form)))
 
 
-def map_fraction_parts(node: Node, includes_numerator: bool = True) -> Node:
-    sign, top, bottom = split_fraction(node)
-    top = factor_polynomial(top) if includes_numerator else top
-    return apply_sign(sign, top if bottom == ONE else Quotient(top, factor_polynomial(bottom)))
+def factor_fraction(node: Node, includes_numerator: bool = True) -> Node:
+    sign, numerator, denominator = split_fraction(node)
+    numerator = factor_polynomial(numerator) if includes_numerator else numerator
+    if denominator == ONE:
+        return apply_sign(sign, numerator)
+    return apply_sign(sign, Quotient(numerator, factor_polynomial(denominator)))
 
 
 def multiply_fractions(derivation: Derivation) -> None:
     node = derivation.current
     if isinstance(node, Quotient) and not is_simple_fraction(node):
-        sign, top, bottom = split_fraction(node.denominator)
-        node = Product((node.numerator, apply_sign(sign, Quotient(bottom, top))))
+        sign, numerator, denominator = split_fraction(node.denominator)
+        node = Product((node.numerator, apply_sign(sign, Quotient(denominator, numerator))))
         derivation.add_step("To divide, multiply by the reciprocal.", node)
     if isinstance(node, Product):
-        factored = node.with_children([map_fraction_parts(factor) for factor in node.operands])
+        factored = node.with_children([factor_fraction(factor) for factor in node.operands])
         derivation.add_change("Factor the numerators and the denominators.", factored)
-        signs, tops, bottoms = zip(*map(split_fraction, factored.children), strict=True)
-        product = Quotient(create_product(tops), create_product(bottoms))
+        signs, numerators, denominators = zip(*map(split_fraction, factored.children), strict=True)
+        product = Quotient(create_product(numerators), create_product(denominators))
         reason = "Multiply the numerators, and multiply the denominators."
-        derivation.add_step(reason, apply_sign((-1) ** signs.count(-1), product))
+        derivation.add_step(reason, apply_sign(math.prod(signs), product))
     else:
-        derivation.add_change("Factor the numerator and the denominator.", map_fraction_parts(node))
+        derivation.add_change("Factor the numerator and the denominator.", factor_fraction(node))
     cancel_factors(derivation)
 
 
 def cancel_factors(derivation: Derivation) -> None:
-    _, top, bottom = split_fraction(derivation.current)
-    common = sympy.gcd(CONVERTER.to_sympy(top), CONVERTER.to_sympy(bottom))
+    _, numerator, denominator = split_fraction(derivation.current)
+    common = sympy.gcd(CONVERTER.to_sympy(numerator), CONVERTER.to_sympy(denominator))
     if common != 1:
         reason = f"Cancel the common factor {format_inline(create_factored_node(common))}."
         derivation.add_step(reason, create_reduced_node(CONVERTER.to_sympy(derivation.current)))
@@ -139,7 +150,7 @@ def add_fractions(derivation: Derivation) -> None:
     denominators = [CONVERTER.to_sympy(split_fraction(term)[2]) for term in terms]
     common_node = split_fraction(terms[0])[2]
     if len(set(denominators)) > 1:
-        factored = Sum(tuple(map_fraction_parts(term, includes_numerator=False) for term in terms))
+        factored = Sum(tuple(factor_fraction(term, includes_numerator=False) for term in terms))
         derivation.add_change("Factor the denominators.", factored)
         common = sympy.lcm_list(denominators)
         common_node = split_sign(create_factored_node(common))[1]
@@ -148,24 +159,26 @@ def add_fractions(derivation: Derivation) -> None:
         derivation.add_step(reason, Sum(terms))
     numerator = Sum(tuple(apply_sign(*split_fraction(term)[:2]) for term in terms))
     derivation.add_step("Combine the numerators.", Quotient(numerator, common_node))
-    derivation.add_steps(SIMPLIFIER.derive_steps(numerator), lambda top: Quotient(top, common_node))
+    derivation.add_steps(
+        SIMPLIFIER.derive_steps(numerator), lambda node: Quotient(node, common_node)
+    )
     if derivation.current != create_reduced_node(CONVERTER.to_sympy(derivation.current)):
-        derivation.add_change("Factor.", map_fraction_parts(derivation.current))
+        derivation.add_change("Factor.", factor_fraction(derivation.current))
     cancel_factors(derivation)
 
 
-def extend_fraction(term: Node, denominator: Node) -> Node:
-    sign, top, bottom = split_fraction(term)
-    ratio = CONVERTER.to_sympy(denominator) / CONVERTER.to_sympy(bottom)
+def extend_fraction(term: Node, common: Node) -> Node:
+    sign, numerator, denominator = split_fraction(term)
+    ratio = CONVERTER.to_sympy(common) / CONVERTER.to_sympy(denominator)
     ratio_sign, multiplier = split_sign(create_factored_node(ratio))
-    return apply_sign(sign * ratio_sign, Quotient(multiply_numerator(top, multiplier), denominator))
+    extended = Quotient(multiply_numerator(numerator, multiplier), common)
+    return apply_sign(sign * ratio_sign, extended)
 
 
 def multiply_numerator(numerator: Node, multiplier: Node, converter: Converter = CONVERTER) -> Node:
     """Write the product with its monomial part first, as in 3x(x + 1)."""
-    factors = create_product([numerator, multiplier])
-    parts = factors.operands if isinstance(factors, Product) else (factors,)
-    brackets = [p for p in parts if any(isinstance(n, Sum) for n in walk_tree(p))]
+    parts = get_factors(create_product([numerator, multiplier]))
+    brackets = [p for p in parts if contains_type(p, Sum)]
     monomial = sympy.Mul(*(CONVERTER.to_sympy(p) for p in parts if p not in brackets))
     sign, monomial_node = split_sign(converter.to_node(monomial))
     return apply_sign(sign, create_product([monomial_node, *brackets]))

@@ -2,7 +2,7 @@
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.conversion import CONVERTER, Converter, Expression
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.latex import format_latex
 from lemma.solver.syntax.nodes import (
@@ -39,7 +39,7 @@ def create_set(statement: Node, variable: Symbol) -> Expression:
         bound, operator = statement.left, REVERSED_OPERATORS.get(operator, operator)
     if variable not in statement.operands or find_variables(bound) or operator == "~":
         raise UnsupportedProblemError(f"relation {statement} is not solved for {variable}")
-    value = Converter().to_sympy(bound)
+    value = CONVERTER.to_sympy(bound)
     if operator in ("=", "!="):
         return sympy.FiniteSet(value) if operator == "=" else REAL_LINE - sympy.FiniteSet(value)
     if operator.startswith("<"):

@@ -34,6 +34,7 @@ from lemma.solver.syntax.nodes import (
     get_factors,
     get_terms,
     is_call,
+    is_fraction,
     split_sign,
     walk_tree,
 )
@@ -50,10 +51,7 @@ class Simplifier:
 
     def derive_steps(self, node: Node) -> list[Rewrite]:
         derivation = Derivation(absorb_sign(node))
-        keeps_children = is_call(node, "mixed", "degrees") or arithmetic.get_shared_denominator(
-            node
-        )
-        if not keeps_children:
+        if not (is_call(node, "mixed", "degrees") or arithmetic.get_shared_denominator(node)):
             derivation.derive_children(replace(self, splits_fractions=True).derive_steps)
         derivation.apply_deriver(self.apply_operation)
         is_unchanged = derivation.current == node and not any(r.reason for r in derivation.rewrites)
@@ -83,7 +81,7 @@ class Simplifier:
                 return self.apply_function(node)
         return []
 
-    def continue_from(self, rewrite: Rewrite) -> list[Rewrite]:
+    def continue_derivation(self, rewrite: Rewrite) -> list[Rewrite]:
         return [rewrite, *self.derive_steps(rewrite.result)]
 
     def add_terms(self, node: Sum) -> list[Rewrite]:
@@ -92,7 +90,7 @@ class Simplifier:
         if any(isinstance(term, Sum) and term.is_bracketed for term in node.operands):
             derivation.add_step("Remove the brackets.", node.with_children(terms))
         total = sympy.Add(*map(self.converter.to_sympy, terms))
-        if any(isinstance(split_sign(term)[1], Quotient) for term in terms):
+        if any(map(is_fraction, terms)):
             total = sympy.expand_mul(total, deep=False)
         reason = "Combine like terms." if len(sympy.Add.make_args(total)) < len(terms) else ""
         if reason and contains_node(node, IMAGINARY_UNIT):
@@ -104,7 +102,7 @@ class Simplifier:
     def multiply_factors(self, node: Product) -> list[Rewrite]:
         if any(isinstance(factor, Sum) for factor in node.operands):
             rewrite = distribute_product(node, self.converter)
-            return self.continue_from(rewrite)
+            return self.continue_derivation(rewrite)
         reason = "Multiply."
         bases = Counter(n for factor in node.operands for n in set(find_bases(factor)))
         if bases[IMAGINARY_UNIT] > 1:
@@ -130,7 +128,7 @@ class Simplifier:
         reason = "Cancel common factors." if find_variables(node.denominator) else "Divide."
         if set(find_variables(node.numerator)) & set(find_variables(node.denominator)):
             reason = "Divide, subtracting the exponents of equal bases."
-        if any(isinstance(split_sign(part)[1], Quotient) for part in node.children):
+        if any(map(is_fraction, node.children)):
             reason = "Multiply by the reciprocal of the divisor."
         return self.rewrite_term(node, reason)
 
@@ -141,7 +139,7 @@ class Simplifier:
             if rewrite.result == node:
                 return []
             is_final = exponent >= 0 and self.converter.root_notation == "exponents"
-            return [rewrite] if is_final else self.continue_from(rewrite)
+            return [rewrite] if is_final else self.continue_derivation(rewrite)
         if is_call(node.exponent, "ln", "log") and get_logarithm_base(node.exponent) == node.base:
             return [
                 Rewrite("A power undoes the logarithm with its base.", node.exponent.children[0])
@@ -152,7 +150,7 @@ class Simplifier:
         is_compound = isinstance(split_sign(node.base)[1], Product | Quotient)
         is_numeric_sum = isinstance(node.base, Sum) and not find_variables(node)
         if exponent is not None and exponent < 0 and (is_compound or is_numeric_sum):
-            return self.continue_from(arithmetic.invert_power(node, exponent, self.converter))
+            return self.continue_derivation(arithmetic.invert_power(node, exponent, self.converter))
         return self.rewrite_term(node, describe_power(node), is_always_step=True)
 
     def apply_function(self, node: Call) -> list[Rewrite]:
@@ -161,7 +159,7 @@ class Simplifier:
         if splits_root and node == create_call("root", radicand, TWO):
             roots = [create_call("root", part, TWO) for part in radicand.children]
             reason = "Take the root of the numerator and of the denominator."
-            return self.continue_from(Rewrite(reason, radicand.with_children(roots)))
+            return self.continue_derivation(Rewrite(reason, radicand.with_children(roots)))
         return evaluate_call(node, self.converter)
 
     def rewrite_term(self, node: Node, reason: str, is_always_step: bool = False) -> list[Rewrite]:

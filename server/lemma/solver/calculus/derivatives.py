@@ -66,13 +66,12 @@ class Differentiator:
             return Rewrite("The derivative of a constant is $0$.", ZERO)
         if body == self.variable:
             return Rewrite(f"The derivative of {format_inline(body)} is $1$.", ONE)
-        if all(
-            self.is_power_term(term) for term in sympy.Add.make_args(value)
-        ) and self.is_written_out(body):
+        if all(map(self.is_power_term, sympy.Add.make_args(value))) and self.is_expanded(body):
             reason = POWER_RULE
             if value.is_Add:
                 reason = f"Differentiate term by term. {POWER_RULE}"
-                reason += " A constant gives $0$." * (value.as_independent(self.symbol)[0] != 0)
+                if value.as_independent(self.symbol)[0] != 0:
+                    reason += " A constant gives $0$."
             derivative = sympy.powsimp(value.diff(self.symbol), combine="exp")
             return Rewrite(reason, self.converter.to_node(derivative))
         match body:
@@ -92,10 +91,10 @@ class Differentiator:
         base, exponent = term.as_independent(self.symbol, as_Add=False)[1].as_base_exp()
         return base in (self.symbol, 1) and not exponent.has(self.symbol)
 
-    def is_written_out(self, body: Node) -> bool:
-        """Return whether no term of `body` hides a sum that holds the variable."""
+    def is_expanded(self, body: Node) -> bool:
+        """Return whether no part of `body` is a sum that holds the variable."""
         is_nested = any(isinstance(c, Sum) and self.has_variable(c) for c in body.children)
-        return not is_nested and all(map(self.is_written_out, body.children))
+        return not is_nested and all(map(self.is_expanded, body.children))
 
     def apply_product_rule(self, body: Product) -> Rewrite:
         constants = [factor for factor in body.operands if not self.has_variable(factor)]
@@ -111,16 +110,16 @@ class Differentiator:
         return Rewrite("Use the product rule, $(uv)' = u'v + uv'$.", Sum(terms))
 
     def apply_quotient_rule(self, body: Quotient) -> Rewrite:
-        top, bottom = body.numerator, body.denominator
-        if not self.has_variable(bottom):
-            product = Product((Quotient(ONE, bottom), self.create_derivative(top)))
+        numerator, denominator = body.numerator, body.denominator
+        if not self.has_variable(denominator):
+            product = Product((Quotient(ONE, denominator), self.create_derivative(numerator)))
             return Rewrite("A constant factor stays in front.", product)
         terms = (
-            Product((self.create_derivative(top), bottom)),
-            Negation(Product((top, self.create_derivative(bottom)))),
+            Product((self.create_derivative(numerator), denominator)),
+            Negation(Product((numerator, self.create_derivative(denominator)))),
         )
         reason = r"Use the quotient rule, $\left(\frac{u}{v}\right)' = \frac{u'v - uv'}{v^2}$."
-        return Rewrite(reason, Quotient(Sum(terms), Power(bottom, TWO)))
+        return Rewrite(reason, Quotient(Sum(terms), Power(denominator, TWO)))
 
     def apply_chain_rule(self, body: Node) -> Rewrite:
         inner_parts = [child for child in body.children if self.has_variable(child)]

@@ -32,7 +32,9 @@ def find_standard_integral(integrand: Expression, x: Expression) -> Expression |
     base, exponent = integrand.as_base_exp()
     if exponent == x and not base.has(x):
         return integrand / sympy.log(base)
-    return integrate_quadratic_power(base, exponent, x) or integrate_damped_wave(integrand, x)
+    return integrate_quadratic_power(base, exponent, x) or integrate_exponential_sinusoid(
+        integrand, x
+    )
 
 
 def take_positive_root(value: Expression) -> Expression:
@@ -49,50 +51,50 @@ def integrate_quadratic_power(
     a, b, c = sympy.Poly(base, x).all_coeffs()
     shifted, rest = x + b / (2 * a), c - b**2 / (4 * a)
     a_sign, rest_sign = (-1 if part.could_extract_minus_sign() else 1 for part in (a, rest))
-    slope, radius = take_positive_root(a * a_sign), take_positive_root(rest * rest_sign)
+    scale, radius = take_positive_root(a * a_sign), take_positive_root(rest * rest_sign)
     if radius == 0 or (a_sign < 0 and rest_sign < 0):
         return None
-    ratio = sympy.together(slope * shifted / radius)
+    ratio = sympy.together(scale * shifted / radius)
     if exponent == -1:
         if a_sign == rest_sign:
-            return sympy.atan(ratio) / (slope * radius)
-        quotient = (slope * shifted - radius) / (slope * shifted + radius)
-        return a_sign * sympy.log(sympy.Abs(quotient, evaluate=False)) / (2 * slope * radius)
-    logarithm = sympy.log(sympy.Abs(slope * shifted + sympy.sqrt(base), evaluate=False))
-    reciprocal_integral = (sympy.asin(ratio) if a_sign < 0 else logarithm) / slope
+            return sympy.atan(ratio) / (scale * radius)
+        quotient = (scale * shifted - radius) / (scale * shifted + radius)
+        return a_sign * sympy.log(sympy.Abs(quotient, evaluate=False)) / (2 * scale * radius)
+    logarithm = sympy.log(sympy.Abs(scale * shifted + sympy.sqrt(base), evaluate=False))
+    reciprocal_integral = (sympy.asin(ratio) if a_sign < 0 else logarithm) / scale
     if exponent == sympy.S.Half:
         return shifted * sympy.sqrt(base) / 2 + rest * reciprocal_integral / 2
     return reciprocal_integral if exponent == -sympy.S.Half else None
 
 
-def integrate_damped_wave(integrand: Expression, x: Expression) -> Expression | None:
+def integrate_exponential_sinusoid(integrand: Expression, x: Expression) -> Expression | None:
     """Integrate e^(ax) sin(bx) or e^(ax) cos(bx)."""
     factors = {factor.func: factor for factor in sympy.Mul.make_args(integrand)}
-    wave = factors.get(sympy.sin, factors.get(sympy.cos))
-    if wave is None or sympy.exp not in factors or len(integrand.args) != 2:
+    sinusoid = factors.get(sympy.sin, factors.get(sympy.cos))
+    if sinusoid is None or sympy.exp not in factors or len(integrand.args) != 2:
         return None
-    growth = factors[sympy.exp]
-    a, b = growth.args[0].diff(x), wave.args[0].diff(x)
+    exponential = factors[sympy.exp]
+    a, b = exponential.args[0].diff(x), sinusoid.args[0].diff(x)
     if a.has(x) or b.has(x):
         return None
-    return growth * (a * wave - wave.diff(x)) / (a**2 + b**2)
+    return exponential * (a * sinusoid - sinusoid.diff(x)) / (a**2 + b**2)
 
 
 def rewrite_rational_function(
     integrand: Expression, x: Expression
 ) -> tuple[str, Expression] | None:
-    top, bottom = sympy.fraction(sympy.together(integrand))
-    if not integrand.is_rational_function(x) or not bottom.has(x):
+    numerator, denominator = sympy.fraction(sympy.together(integrand))
+    if not integrand.is_rational_function(x) or not denominator.has(x):
         return None
     parts = sympy.apart(integrand, x)
     if len(sympy.Add.make_args(parts)) > 1:
-        is_improper = sympy.degree(top, x) >= sympy.degree(bottom, x)
+        is_improper = sympy.degree(numerator, x) >= sympy.degree(denominator, x)
         return f"{'Divide, and split' if is_improper else 'Split'} into partial fractions.", parts
-    if sympy.degree(bottom, x) == 2 and sympy.degree(top, x) == 1:
-        slope, rest = sympy.div(top, bottom.diff(x), x)
+    if sympy.degree(denominator, x) == 2 and sympy.degree(numerator, x) == 1:
+        slope, rest = sympy.div(numerator, denominator.diff(x), x)
         if rest != 0:
             reason = "Split off a multiple of the derivative of the denominator."
-            return reason, slope * (bottom.diff(x) / bottom) + rest / bottom
+            return reason, slope * (denominator.diff(x) / denominator) + rest / denominator
     return (
         ("Cancel common factors.", parts)
         if sympy.count_ops(parts) < sympy.count_ops(integrand)
@@ -105,8 +107,10 @@ def rewrite_trigonometric(integrand: Expression, x: Expression) -> tuple[str, Ex
     base, exponent = factors[0]
     if len(factors) == 1 and base.func is sympy.tan and exponent == 2:
         return r"Use $\tan^2 u = \sec^2 u - 1$.", sympy.sec(base.args[0]) ** 2 - 1
-    are_waves = all(b.func in (sympy.sin, sympy.cos) and e.is_Integer and e > 0 for b, e in factors)
-    if not are_waves or not all(b.args[0].diff(x).is_constant(x) for b, _ in factors):
+    are_sinusoids = all(
+        b.func in (sympy.sin, sympy.cos) and e.is_Integer and e > 0 for b, e in factors
+    )
+    if not are_sinusoids or not all(b.args[0].diff(x).is_constant(x) for b, _ in factors):
         return None
     reason = "Use the power-reduction and product-to-sum identities."
     if len(factors) == 1 and exponent == 2:

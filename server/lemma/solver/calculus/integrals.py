@@ -77,7 +77,7 @@ class Integrator:
             if base != x or exponent.has(x) or exponent == -1:
                 return []
             terms.append(constant * x ** (exponent + 1) / (exponent + 1))
-        reason = "Integrate term by term. " * (len(terms) > 1) + POWER_RULE
+        reason = f"Integrate term by term. {POWER_RULE}" if len(terms) > 1 else POWER_RULE
         if not integrand.has(x):
             reason = f"A constant integrates to itself times {self.converter.format_inline(x)}."
         return [Rewrite(reason, self.converter.to_node(sympy.Add(*terms)))]
@@ -138,8 +138,9 @@ class Integrator:
     def apply_identity(self, integrand: Expression, x: Expression) -> list[Rewrite]:
         rewrite = rewrite_rational_function(integrand, x) or rewrite_trigonometric(integrand, x)
         expanded = sympy.expand(integrand, power_exp=False, log=False)
-        has_exponential = integrand.has(sympy.exp, sympy.sin, sympy.cos, sympy.log)
-        if not rewrite and expanded.is_Add and not (has_exponential and find_parts(integrand, x)):
+        is_transcendental = integrand.has(sympy.exp, sympy.sin, sympy.cos, sympy.log)
+        prefers_parts = is_transcendental and find_factor_to_differentiate(integrand, x)
+        if not rewrite and expanded.is_Add and not prefers_parts:
             rewrite = "Multiply out.", expanded
         if not rewrite:
             return []
@@ -147,7 +148,7 @@ class Integrator:
         return [Rewrite(rewrite[0], integral)]
 
     def apply_parts(self, integrand: Expression, x: Expression) -> list[Rewrite]:
-        u = find_parts(integrand, x)
+        u = find_factor_to_differentiate(integrand, x)
         if u is None:
             return []
         dv = integrand / u
@@ -194,8 +195,8 @@ def is_root_argument(inner: Expression, integrand: Expression) -> bool:
     return any(not power.exp.is_Integer or power.exp > 3 for power in powers)
 
 
-def find_parts(integrand: Expression, x: Expression) -> Expression | None:
-    """Return the factor to differentiate: a logarithm or inverse function, else a polynomial."""
+def find_factor_to_differentiate(integrand: Expression, x: Expression) -> Expression | None:
+    """Choose u for integration by parts: a logarithm or inverse function, else a polynomial."""
     factors = sympy.Mul.make_args(integrand)
     for factor in factors:
         base, exponent = factor.as_base_exp()

@@ -23,7 +23,7 @@ from lemma.solver.syntax.nodes import (
     create_sum,
     find_variables,
     is_call,
-    split_sign,
+    is_fraction,
     substitute_values,
     transform_tree,
 )
@@ -35,6 +35,8 @@ MAX_RULE_COUNT = 5
 
 @dataclass
 class LimitSolver:
+    """Each rule is a method that adds its steps and returns whether it applied."""
+
     limit: Call
     converter: Converter
 
@@ -48,8 +50,17 @@ class LimitSolver:
     def value(self) -> Expression:
         return self.converter.to_sympy(self.body)
 
+    def split_fraction(self) -> tuple[Expression, Expression]:
+        numerator, denominator = sympy.fraction(sympy.together(self.value))
+        return numerator, denominator
+
     def derive_steps(self) -> list[Rewrite]:
-        rules = (self.remove_bars, self.cancel_factors, self.rationalize, self.apply_lhopital)
+        rules = (
+            self.remove_absolute_values,
+            self.cancel_factors,
+            self.rationalize_radical,
+            self.apply_lhopital,
+        )
         for _ in range(MAX_RULE_COUNT):
             if self.substitute_point() or self.compare_leading_terms():
                 return self.derivation.rewrites
@@ -58,12 +69,11 @@ class LimitSolver:
         self.describe_behavior()
         return self.derivation.rewrites
 
-    def rewrite_body(self, reason: str, body: Node) -> bool:
+    def rewrite_body(self, reason: str, body: Node) -> None:
         self.body = body
         self.derivation.add_step(
             reason, self.limit.with_children([body, self.variable, self.target])
         )
-        return True
 
     def compute_limit(self, value: Expression, side: int) -> Expression:
         try:
@@ -95,12 +105,13 @@ class LimitSolver:
     def compare_leading_terms(self) -> bool:
         if self.point.is_finite or not self.value.is_rational_function(self.symbol):
             return False
-        top, bottom = (sympy.LT(p, self.symbol) for p in sympy.fraction(sympy.together(self.value)))
-        leading = self.converter.to_node(top)
-        leading = leading if bottom == 1 else Quotient(leading, self.converter.to_node(bottom))
+        numerator, denominator = (sympy.LT(part, self.symbol) for part in self.split_fraction())
+        leading = self.converter.to_node(numerator)
+        if denominator != 1:
+            leading = Quotient(leading, self.converter.to_node(denominator))
         if leading != self.body:
             self.rewrite_body("Far from zero, only the highest powers matter.", leading)
-        result = self.compute_limit(top / bottom, 1)
+        result = self.compute_limit(numerator / denominator, 1)
         reason = "The powers cancel, which leaves the ratio of the coefficients."
         if result == 0:
             reason = "The denominator grows faster than the numerator."
@@ -109,7 +120,7 @@ class LimitSolver:
         self.derivation.add_step(reason, self.converter.to_node(result))
         return True
 
-    def remove_bars(self) -> bool:
+    def remove_absolute_values(self) -> bool:
         if len(self.sides) > 1 or not contains_call(self.body, "abs") or self.point.is_infinite:
             return False
         nearby = self.point + sympy.Rational(self.sides[0], 10**9)
@@ -121,17 +132,20 @@ class LimitSolver:
             return apply_sign(-1 if content.is_negative else 1, node.children[0])
 
         reason = "On this side the expression in the bars keeps one sign, so remove the bars."
-        return self.rewrite_body(reason, transform_tree(self.body, remove_absolute_value))
+        self.rewrite_body(reason, transform_tree(self.body, remove_absolute_value))
+        return True
 
     def is_indeterminate(self) -> bool:
-        parts = sympy.fraction(sympy.together(self.value))
-        top, bottom = (
+        parts = self.split_fraction()
+        numerator, denominator = (
             part.subs(self.symbol, self.point)
             if self.point.is_finite
             else self.compute_limit(part, 1)
             for part in parts
         )
-        return bool(top == bottom == 0 or (top.is_infinite and bottom.is_infinite))
+        return bool(
+            numerator == denominator == 0 or (numerator.is_infinite and denominator.is_infinite)
+        )
 
     def cancel_factors(self) -> bool:
         if contains_call(self.body, "root", "abs") or not self.value.is_rational_function():
@@ -141,9 +155,10 @@ class LimitSolver:
             self.rewrite_body(rewrite.reason, rewrite.result)
         return bool(rewrites)
 
-    def rationalize(self) -> bool:
-        top, bottom = sympy.fraction(sympy.together(self.value))
-        sums = (f for part in (top, bottom) for f in sympy.Mul.make_args(part) if f.is_Add)
+    def rationalize_radical(self) -> bool:
+        numerator, denominator = self.split_fraction()
+        factors = (*sympy.Mul.make_args(numerator), *sympy.Mul.make_args(denominator))
+        sums = (factor for factor in factors if factor.is_Add)
         radical = next((f for f in sums if any(map(has_square_root, f.args))), None)
         if radical is None or len(radical.args) != 2 or self.point.is_infinite:
             return False
@@ -151,33 +166,37 @@ class LimitSolver:
             return False
         first, second = sorted(radical.args, key=lambda term: term.could_extract_minus_sign())
         conjugate = create_sum(map(self.converter.to_node, (first, -second)))
-        is_in_top = top.has(radical)
-        parts = [self.converter.to_node(top), self.converter.to_node(bottom)]
+        is_in_numerator = numerator.has(radical)
+        parts = [self.converter.to_node(numerator), self.converter.to_node(denominator)]
         self.rewrite_body(
             r"Substituting gives $\frac{0}{0}$. Multiply the numerator and the denominator by the "
             f"conjugate {format_inline(conjugate)}.",
             Quotient(Product((parts[0], conjugate)), Product((parts[1], conjugate))),
         )
-        exponent = 1 if is_in_top else -1
-        rest = top / bottom / radical**exponent * sympy.expand(first**2 - second**2) ** exponent
+        exponent = 1 if is_in_numerator else -1
+        conjugate_product = sympy.expand(first**2 - second**2)
+        rest = numerator / denominator / radical**exponent * conjugate_product**exponent
         result = sympy.factor(rest) / (first - second) ** exponent
         reason = "The roots square out. Cancel the common factor."
-        return self.rewrite_body(reason, self.converter.to_node(result))
+        self.rewrite_body(reason, self.converter.to_node(result))
+        return True
 
     def apply_lhopital(self) -> bool:
-        top, bottom = sympy.fraction(sympy.together(self.value))
+        numerator, denominator = self.split_fraction()
         is_circular = self.point.is_infinite and contains_call(self.body, "root")
-        if contains_call(self.body, "abs") or is_circular or not bottom.has(self.symbol):
+        if contains_call(self.body, "abs") or is_circular or not denominator.has(self.symbol):
             return False
         if not self.is_indeterminate():
             return False
-        slopes = [self.converter.to_node(part.diff(self.symbol)) for part in (top, bottom)]
+        derivatives = [
+            self.converter.to_node(part.diff(self.symbol)) for part in (numerator, denominator)
+        ]
         reason = (
             r"This has the form $\frac{0}{0}$ or $\frac{\infty}{\infty}$. By L'Hôpital's rule, "
             "differentiate the numerator and the denominator."
         )
-        self.rewrite_body(reason, Quotient(slopes[0], slopes[1]))
-        if any(isinstance(split_sign(slope)[1], Quotient) for slope in slopes):
+        self.rewrite_body(reason, Quotient(derivatives[0], derivatives[1]))
+        if any(map(is_fraction, derivatives)):
             self.rewrite_body("Simplify.", self.converter.to_node(self.value))
         return True
 

@@ -2,7 +2,7 @@
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.conversion import CONVERTER, Converter, Expression
 from lemma.solver.algebra.derivation import Derivation
 from lemma.solver.syntax.nodes import (
     Constant,
@@ -42,7 +42,7 @@ def merge_odd_root(node: Node) -> Node:
     if is_call(node, "root") and isinstance(power := node.children[0], Power):
         exponent, index = get_rational(power.exponent), get_rational(node.children[1])
         if exponent and index and (index % 2 or exponent.numerator % 2):
-            return Power(power.base, Converter().to_node(sympy.Rational(exponent / index)))
+            return Power(power.base, CONVERTER.to_node(sympy.Rational(exponent / index)))
     return node
 
 
@@ -55,10 +55,12 @@ def simplify_result(value: Expression) -> Expression:
     forms = [value, sympy.factor_terms(value)]
     has_sum_divisor = any(p.base.is_Add and p.exp.is_negative for p in value.atoms(sympy.Pow))
     if has_sum_divisor:
-        top, bottom = sympy.fraction(sympy.together(value))
+        numerator, denominator = sympy.fraction(sympy.together(value))
         is_rational = value.is_rational_function()
         forms.append(
-            sympy.factor(value) if is_rational else sympy.factor_terms(top.expand()) / bottom
+            sympy.factor(value)
+            if is_rational
+            else sympy.factor_terms(numerator.expand()) / denominator
         )
     else:
         forms.append(sympy.expand_mul(value))

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from lemma.solver.algebra.derivation import Rewrite
+from lemma.solver.equations.absolute_value import solve_absolute_value
 from lemma.solver.equations.context import Context
 from lemma.solver.equations.exponential import solve_exponential
 from lemma.solver.equations.kernels import (
@@ -13,7 +14,7 @@ from lemma.solver.equations.kernels import (
 )
 from lemma.solver.equations.logarithmic import solve_logarithmic
 from lemma.solver.equations.polynomial import solve_polynomial
-from lemma.solver.equations.radical import solve_absolute_value, solve_radical
+from lemma.solver.equations.radical import solve_radical
 from lemma.solver.equations.rational import find_denominators, solve_rational
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.nodes import Call, Node, Relation
@@ -32,11 +33,15 @@ def classify_kernel(kernel: Node, context: Context) -> str:
     return "exponential" if context.has_variable(kernel.children[1]) else "root"
 
 
+def is_polynomial(relation: Node, context: Context) -> bool:
+    return not find_kernels(relation, context) and not find_denominators(relation, context)
+
+
 def derive_solutions(equation: Relation, context: Context) -> list[Rewrite]:
     """Return steps that end in `x = a or x = b ...`. No step loses a solution; some add one."""
-    kernels = find_kernels(equation, context)
-    if not kernels and not find_denominators(equation, context):
+    if is_polynomial(equation, context):
         return solve_polynomial(equation, context)
+    kernels = find_kernels(equation, context)
     context = replace(context, allows_complex=False)
     if not kernels:
         return solve_rational(equation, context)

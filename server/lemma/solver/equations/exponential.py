@@ -71,8 +71,8 @@ def collect_powers(side: Node, context: Context) -> Powers:
     elif isinstance(side, Product):
         return [pair for factor in side.operands for pair in collect_powers(factor, context)]
     elif isinstance(side, Quotient):
-        top, bottom = (collect_powers(part, context) for part in side.children)
-        return top + [(base, -exponent) for base, exponent in bottom]
+        numerator, denominator = (collect_powers(part, context) for part in side.children)
+        return numerator + [(base, -exponent) for base, exponent in denominator]
     elif isinstance(side, Power):
         outer = converter.to_sympy(side.exponent)
         return [(base, inner * outer) for base, inner in collect_powers(side.base, context)]

@@ -43,7 +43,7 @@ class Placeholders:
     def __init__(self, kernels: list[Node]) -> None:
         self.symbols = {
             kernel: Symbol(chr(FIRST_PLACEHOLDER_CODE + index))
-            for index, kernel in enumerate(kernels)
+            for index, kernel in enumerate(dict.fromkeys(kernels))
         }
 
     def hide_kernels(self, node: Node) -> Node:
@@ -64,7 +64,7 @@ class Placeholders:
 
 def get_kernel_coefficient(relation: Relation, kernel: Node, context: Context) -> Expression:
     """Return the derivative of left - right by `kernel`, which is a number if it is linear."""
-    placeholders = Placeholders(list(dict.fromkeys([kernel, *find_kernels(relation, context)])))
+    placeholders = Placeholders([kernel, *find_kernels(relation, context)])
     left, right = (
         context.converter.to_sympy(placeholders.hide_kernels(side))
         for side in (relation.left, relation.right)
@@ -78,7 +78,7 @@ def isolate_kernel(derivation: RelationDerivation, kernel: Node, context: Contex
     coefficient = get_kernel_coefficient(relation, kernel, context)
     if coefficient == 0 or not coefficient.is_number:
         raise UnsupportedProblemError(f"relation {relation} is not linear in kernel {kernel}")
-    placeholders = Placeholders(list(dict.fromkeys([kernel, *find_kernels(relation, context)])))
+    placeholders = Placeholders([kernel, *find_kernels(relation, context)])
     hidden = placeholders.hide_kernels(relation)
     assert isinstance(hidden, Relation)
     rewrites = solve_linear(hidden, replace(context, variable=placeholders.symbols[kernel]))

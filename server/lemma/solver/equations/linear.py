@@ -24,6 +24,7 @@ from lemma.solver.syntax.nodes import (
     create_sum,
     get_factors,
     get_terms,
+    is_fraction,
     split_sign,
 )
 from lemma.solver.syntax.numbers import get_rational
@@ -152,7 +153,7 @@ def divide_sides(derivation: RelationDerivation, context: Context, divisor: Expr
         )
 
     result, sides = map_sides(derivation, context, divide_side), describe_sides(relation)
-    if isinstance(split_sign(converter.to_node(divisor))[1], Quotient):
+    if is_fraction(converter.to_node(divisor)):
         reason = f"Multiply {sides} by {converter.format_inline(1 / divisor)}"
     else:
         reason = f"Divide {sides} by {converter.format_inline(divisor)}"

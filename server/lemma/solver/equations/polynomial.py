@@ -2,7 +2,7 @@
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter, Expression, compute_power
+from lemma.solver.algebra.conversion import CONVERTER, Expression, compute_power
 from lemma.solver.algebra.derivation import Rewrite
 from lemma.solver.algebra.factoring import derive_factorization
 from lemma.solver.equations.context import Context, RelationDerivation
@@ -26,6 +26,7 @@ from lemma.solver.syntax.nodes import (
     create_disjunction,
     create_relation,
     find_variables,
+    get_base,
     get_factors,
     replace_nodes,
     split_sign,
@@ -105,7 +106,7 @@ def write_standard_form(derivation: RelationDerivation, context: Context) -> Non
     left = derivation.get_sides(context)[0]
     content = left.as_content_primitive()[0] * sympy.sign(sympy.LC(left, context.symbol))
     divide_sides(derivation, context, content)
-    ordered = Converter().to_node(derivation.get_sides(context)[0])
+    ordered = CONVERTER.to_node(derivation.get_sides(context)[0])
     reason = "Write the terms in order of degree."
     derivation.add_change(reason, derivation.relation.with_children([ordered, ZERO]))
 
@@ -116,8 +117,7 @@ def find_variable_factors(node: Node, context: Context) -> list[Node]:
 
 
 def split_factors(derivation: RelationDerivation, context: Context) -> list[Rewrite]:
-    factors = find_variable_factors(derivation.relation.left, context)
-    bases = [factor.base if isinstance(factor, Power) else factor for factor in factors]
+    bases = list(map(get_base, find_variable_factors(derivation.relation.left, context)))
     reason = "A product is zero only if a factor is zero. Set each factor to zero."
     if len(bases) == 1:
         reason = "A power is zero only if its base is zero."

@@ -53,7 +53,9 @@ def apply_quadratic_formula(derivation: RelationDerivation, context: Context) ->
         derivation.add_step("A negative number has no real square root.", NO_SOLUTION)
         return derivation.rewrites
     offset = sympy.sqrt(discriminant)
-    reason = "Simplify the root." + r" Use $\sqrt{-1} = i$." * bool(discriminant.is_negative)
+    reason = "Simplify the root."
+    if discriminant.is_negative:
+        reason += r" Use $\sqrt{-1} = i$."
     derivation.add_change(reason, create_formula(converter.to_node(offset), denominator))
     roots = (converter.to_fraction_node((-b + sign * offset) / (2 * a)) for sign in (-1, 1))
     reason = "Simplify." if offset == 0 else "Write the two solutions separately, and simplify."

@@ -1,4 +1,4 @@
-"""Steps for equations with roots, fractional exponents or absolute values."""
+"""Steps for equations with roots or fractional exponents."""
 
 import math
 from fractions import Fraction
@@ -18,18 +18,15 @@ from lemma.solver.equations.kernels import (
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.nodes import (
     NO_SOLUTION,
-    ZERO,
-    Negation,
     Node,
     Power,
     Product,
     Relation,
     create_call,
-    create_disjunction,
     create_relation,
     is_call,
 )
-from lemma.solver.syntax.numbers import create_number, get_rational
+from lemma.solver.syntax.numbers import create_number, create_power, get_rational
 
 POWER_VERBS = {2: "Square both sides.", 3: "Cube both sides."}
 
@@ -40,10 +37,6 @@ def get_exponent(kernel: Node) -> Fraction:
     if not value:
         raise UnsupportedProblemError(f"kernel {kernel} has no rational exponent")
     return 1 / value if is_call(kernel, "root") else value
-
-
-def create_power(base: Node, exponent: Fraction | int) -> Node:
-    return base if exponent == 1 else Power(base, create_number(exponent))
 
 
 def solve_radical(relation: Relation, kernels: list[Node], context: Context) -> list[Rewrite]:
@@ -89,9 +82,8 @@ def expand_radicals(power: Node, kernels: list[Node], context: Context) -> Node:
         root_power = converter.to_sympy(placeholder) ** exponent.denominator
         expanded = sympy.expand(expanded.subs(root_power, radicand**exponent.numerator))
     result = placeholders.restore_kernels(converter.to_node(expanded))
-    if len(find_kernels(result, context)) > 1 or any(
-        get_exponent(k).denominator > 2 for k in find_kernels(result, context)
-    ):
+    remaining = find_kernels(result, context)
+    if len(remaining) > 1 or any(get_exponent(kernel).denominator > 2 for kernel in remaining):
         raise UnsupportedProblemError("raising both sides to a power does not remove the roots")
     return result
 
@@ -103,24 +95,3 @@ def substitute_root(relation: Relation, kernels: list[Node], context: Context) -
     replacements[base] = create_power(substitute, index)
     root = create_call("root", base, create_number(index))
     return solve_by_substitution(relation, root, replacements, context)
-
-
-def solve_absolute_value(
-    relation: Relation, kernels: list[Node], context: Context
-) -> list[Rewrite]:
-    derivation = RelationDerivation(relation)
-    rest = isolate_kernel(derivation, kernels[0], context)
-    content = kernels[0].children[0]
-    if context.converter.to_sympy(rest).is_negative:
-        reason = "An absolute value is never negative, so there is no solution."
-        derivation.add_step(reason, NO_SOLUTION)
-    elif rest == ZERO:
-        derivation.add_step(
-            "Only zero has the absolute value zero.", create_relation(content, ZERO)
-        )
-    else:
-        rest = rest.children[0] if is_call(rest, "abs") else rest
-        cases = [create_relation(content, rest), create_relation(content, Negation(rest))]
-        reason = "The expression inside the bars is positive or negative. Write both cases."
-        derivation.add_step(reason, create_disjunction(cases))
-    return derivation.solve_cases(context)

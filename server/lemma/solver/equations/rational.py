@@ -3,12 +3,12 @@
 import sympy
 
 from lemma.solver.algebra.conversion import Expression
-from lemma.solver.algebra.derivation import Rewrite
+from lemma.solver.algebra.derivation import Derivation, Rewrite
 from lemma.solver.algebra.factoring import create_factored_node
 from lemma.solver.algebra.rational_expressions import (
     derive_operand,
-    is_division,
-    map_fraction_parts,
+    factor_fraction,
+    list_divisors,
     multiply_numerator,
     split_fraction,
 )
@@ -16,23 +16,19 @@ from lemma.solver.equations.context import Context, RelationDerivation
 from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
     Node,
-    Quotient,
     Relation,
     apply_sign,
     create_relation,
     create_sum,
     get_terms,
     split_sign,
-    walk_tree,
 )
 from lemma.solver.syntax.numbers import contains_decimal
 
 
 def find_denominators(node: Node, context: Context) -> list[Node]:
     """Return the denominators that hold the variable, counting bases of negative powers."""
-    divisions = filter(is_division, walk_tree(node))
-    denominators = (n.denominator if isinstance(n, Quotient) else n.children[0] for n in divisions)
-    return [denominator for denominator in denominators if context.has_variable(denominator)]
+    return list(filter(context.has_variable, list_divisors(node)))
 
 
 def find_excluded_values(node: Node, context: Context) -> list[Expression]:
@@ -50,7 +46,7 @@ def solve_rational(relation: Relation, context: Context) -> list[Rewrite]:
     sides = [get_terms(side) for side in derivation.relation.operands]
     if not contains_decimal(relation):
         factored = [
-            create_sum(map_fraction_parts(term, includes_numerator=False) for term in side)
+            create_sum(factor_fraction(term, includes_numerator=False) for term in side)
             for side in sides
         ]
         derivation.add_change("Factor the denominators.", relation.with_children(factored))
@@ -73,15 +69,15 @@ def derive_terms(side: Node) -> list[Rewrite]:
     """Write each term of `side` as a simple fraction."""
     if len(get_terms(side)) == 1:
         return derive_operand(side)
-    derivation = RelationDerivation(side)
+    derivation = Derivation(side)
     derivation.derive_children(derive_operand)
     return derivation.rewrites
 
 
 def multiply_term(term: Node, multiplier: Node, context: Context) -> Node:
-    sign, top, bottom = split_fraction(term)
+    sign, numerator, denominator = split_fraction(term)
     ratio = sympy.cancel(
-        context.converter.to_sympy(multiplier) / context.converter.to_sympy(bottom)
+        context.converter.to_sympy(multiplier) / context.converter.to_sympy(denominator)
     )
     ratio_sign, rest = split_sign(create_factored_node(ratio))
-    return apply_sign(sign * ratio_sign, multiply_numerator(top, rest, context.converter))
+    return apply_sign(sign * ratio_sign, multiply_numerator(numerator, rest, context.converter))

@@ -62,7 +62,11 @@ class SystemDerivation:
         if len(equations) > 1 or len(differences[0].free_symbols) != 1:
             raise UnsupportedProblemError("the system has infinitely many solutions")
         variable = Symbol(differences[0].free_symbols.pop().name)
-        values: dict[Node, Node] = {variable: self.isolate_variable(equations[0], variable).right}
+        return self.substitute_back([*pivots, (variable, equations[0])])
+
+    def substitute_back(self, pivots: list[tuple[Symbol, Relation]]) -> dict[str, Node]:
+        """Solve each pivot equation for its variable, from the last to the first."""
+        values: dict[Node, Node] = {}
         for variable, pivot in reversed(pivots):
             known = [
                 create_relation(*item) for item in values.items() if contains_node(pivot, item[0])
@@ -105,8 +109,8 @@ class SystemDerivation:
             is_used = any(contains_node(other, variable) for other in others)
             action = f"Substitute {format_inline(solved)} into" if is_used else "Go on with"
             others = [substitute_into_equation(other, {variable: solved.right}) for other in others]
-            reason = f"{action} the other equation"
-            self.derivation.add_step(reason + "s" * (len(others) > 1) + ".", join_equations(others))
+            noun = "equations" if len(others) > 1 else "equation"
+            self.derivation.add_step(f"{action} the other {noun}.", join_equations(others))
             return variable, solved, others
         standard = [self.write_standard_form(equation) for equation in equations]
         if standard != equations:
@@ -142,9 +146,8 @@ class SystemDerivation:
 
     def write_standard_form(self, equation: Relation) -> Relation:
         difference = get_difference(equation, self.context)
-        constant, variable_part = (
-            difference * difference.as_content_primitive()[0].q
-        ).as_coeff_Add()
+        common_denominator = difference.as_content_primitive()[0].q
+        constant, variable_part = (difference * common_denominator).as_coeff_Add()
         return self.context.create_equation(variable_part, -constant)
 
     def eliminate_symbol(self, pivot: Relation, other: Relation, symbol: Expression) -> Relation:

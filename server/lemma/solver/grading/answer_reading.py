@@ -5,9 +5,11 @@ from fractions import Fraction
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.grading.connectives import replace_connectives
-from lemma.solver.reading.normalization import normalize_numbers, normalize_text
+from lemma.solver.reading.normalization import expand_plus_minus, normalize_numbers, normalize_text
 from lemma.solver.reading.segmentation import read_formula
 from lemma.solver.syntax.nodes import (
+    ALL_NUMBERS,
+    NO_SOLUTION,
     Conjunction,
     Constant,
     Disjunction,
@@ -19,17 +21,17 @@ from lemma.solver.syntax.nodes import (
 )
 from lemma.solver.verification.evaluation import REAL
 
-NO_SOLUTION = re.compile(
+NO_SOLUTION_PHRASE = re.compile(
     r"(?i)(?:[a-z] ?[∈=] ?)?(?:∅|ø|\{ ?\})|none|empty set"
     r"|(?:there (?:is|are) |the \w+ has )?no (?:real )?(?:solution|root)s?"
     r"|contradiction"
     r"|keine lösung|sin solución|no (?:hay|tiene) solución|(?:pas de|aucune) solution|sem solução"
     r"|nessuna soluzione|нет решений|无解|解なし"
 )
-ALL_NUMBERS = re.compile(
+ALL_NUMBERS_PHRASE = re.compile(
     r"(?i)(?:[a-z] ?∈ ?)?R|(?:all|any|every) (?:real )?(?:numbers?|values?(?: of [a-z])?)|all reals"
 )
-LEAD_IN = re.compile(
+ANSWER_PREFIX = re.compile(
     r"(?i)^(?:(?:so|thus|therefore),? )?"
     r"(?:the (?:final )?(?:answer|result|solution set|solutions?|roots?) (?:is|are):? )?"
 )
@@ -38,6 +40,8 @@ CONSTANT_NOTE = re.compile(
 )
 APPROXIMATION = re.compile(r"(.*?[^\s(])\s*\(?\s*~([^=~()]*)\)?")
 INTERVAL = re.compile(r"([(\[\]])(.+)[,;](.+)([)\]\[])|\{(.+)\}")
+# Replaces the comma of 0,5 or 1,250 while a list is split at its other commas.
+NUMBER_COMMA = "\0"
 
 
 def normalize_answer(text: str) -> str:
@@ -45,7 +49,7 @@ def normalize_answer(text: str) -> str:
     text = re.sub(r"(?<=\d)(?:\\,|\\ )(?=\d{3})", "", text)
     text = normalize_text(text.replace("&", " "))
     text = re.sub(r"^[\s*]+|[\s*.✅✓✔]+$", "", text)
-    text = CONSTANT_NOTE.sub("", LEAD_IN.sub("", re.sub(r" (?=,)", "", text)))
+    text = CONSTANT_NOTE.sub("", ANSWER_PREFIX.sub("", re.sub(r" (?=,)", "", text)))
     text = re.sub(
         r"\((?:about|approx(?:imately|\.)?) ", "(~", re.sub(r"^([a-z]) is ", r"\1 = ", text)
     )
@@ -99,20 +103,20 @@ def read_items(text: str, variables: list[str], splits_commas: bool) -> list[Nod
     """Read a list such as "x = 1 or x = 4", "{1, 4}" or "x = 2 ± √3"."""
     text = re.sub(r"^(?:[A-Za-z] ?[∈=] ?)?\{(.*)\}$", r"\1", text, flags=re.DOTALL)
     if not splits_commas:
-        text = re.sub(r"(?<=\d),(?=\d)", "\0", text)
+        text = re.sub(r"(?<=\d),(?=\d)", NUMBER_COMMA, text)
     text = replace_connectives(text, variables)
     text = re.sub(r"(=[^=]*[\d)]) +(?=[a-z] ?=)", r"\1; ", text)  # "x = 1 \\quad x = 4"
     parts = split_top_level(text, ",;&∨\n")
-    signed = [part.replace("±", sign) for part in parts for sign in ("+-" if "±" in part else "+")]
-    return [parse_item(part.replace("\0", ","), variables) for part in signed]
+    signed = [variant for part in parts for variant in expand_plus_minus(part)]
+    return [parse_item(part.replace(NUMBER_COMMA, ","), variables) for part in signed]
 
 
 def read_statement(text: str, variable: Symbol) -> Node:
     """Read inequalities or intervals as a statement about `variable`."""
-    if ALL_NUMBERS.fullmatch(text):
-        return Conjunction(())
-    if NO_SOLUTION.fullmatch(text):
-        return Disjunction(())
+    if ALL_NUMBERS_PHRASE.fullmatch(text):
+        return ALL_NUMBERS
+    if NO_SOLUTION_PHRASE.fullmatch(text):
+        return NO_SOLUTION
     text = re.sub(rf"^\{{ ?{variable.name} ?[|:](.*)\}}$", r"\1", text)
     names = [variable.name]
     if re.search("[<>]|!=", text):

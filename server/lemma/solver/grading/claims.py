@@ -6,15 +6,15 @@ from collections.abc import Iterator
 from fractions import Fraction
 
 from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.grading.rounding import is_plausible, parse_side
+from lemma.solver.grading.plausibility import is_plausible, parse_side
 from lemma.solver.reading.normalization import normalize_numbers, normalize_text
 from lemma.solver.results import StepCorrection
 from lemma.solver.syntax.latex import format_latex
 from lemma.solver.syntax.nodes import (
     Node,
-    Quotient,
     create_relation,
     is_call,
+    is_fraction,
     split_sign,
 )
 from lemma.solver.syntax.numbers import (
@@ -24,10 +24,8 @@ from lemma.solver.syntax.numbers import (
 )
 
 MAX_CORRECTION_COUNT = 10
-STEP_MARKERS = (
-    re.compile(r"(?i)[ #*_]*step \d+\b[.:)]?[*_]*"),
-    re.compile(r"(?:#+ )?[*_]*\d+[.)][*_]*(?= |$)"),
-)
+STEP_HEADING = re.compile(r"(?i)[ #*_]*step \d+\b[.:)]?[*_]*")
+LIST_NUMBER = re.compile(r"(?:#+ )?[*_]*\d+[.)][*_]*(?= |$)")
 CODE = re.compile(r"(?s)```.*?(?:```|$)|`[^`\n]*`")
 MATH_SPAN = re.compile(
     r"\$\$(.+?)\$\$|\\\[(.+?)\\\]|\\\((.+?)\\\)|(?<!\\)\$(?! )([^$]*=[^$]*)(?<![ \\])\$(?!\d)"
@@ -83,14 +81,14 @@ def find_false_claims(markdown: str) -> list[StepCorrection]:
 def split_steps(markdown: str) -> Iterator[tuple[int | None, str]]:
     """Yield each step's position and text, counting steps as the app does."""
     lines = markdown.split("\n")
-    marker = STEP_MARKERS[0] if any(map(STEP_MARKERS[0].match, lines)) else STEP_MARKERS[1]
-    position, number, text = 0, None, ""
+    marker = STEP_HEADING if any(map(STEP_HEADING.match, lines)) else LIST_NUMBER
+    step_numbers = itertools.count(1)
+    number, text = None, ""
     for line in lines:
         match, is_answer = marker.match(line), re.match(r"[ #*_]*Answer\b", line)
         if match or is_answer:
             yield number, text
-            position += bool(match)
-            number, text = position if match else None, ""
+            number, text = next(step_numbers) if match else None, ""
         text += re.sub(r"^ *[-*+] ", "", line[match.end() :] if match else line) + "\n"
     yield number, text
 
@@ -144,7 +142,7 @@ def check_chain(sides: list[str]) -> Iterator[tuple[str, str]]:
 
 
 def create_correction(node: Node, value: float, claimed: Node) -> Node:
-    if isinstance(split_sign(claimed)[1], Quotient):
+    if is_fraction(claimed):
         fraction = Fraction(value).limit_denominator(10**6)
         if abs(fraction - value) < 1e-13:
             return create_relation(node, create_number(fraction))

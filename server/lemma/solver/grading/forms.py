@@ -4,10 +4,11 @@ import math
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.conversion import CONVERTER, Converter, Expression
 from lemma.solver.algebra.quotients import has_square_root
 from lemma.solver.outcome import Form
 from lemma.solver.syntax.nodes import (
+    ANGLE_FUNCTIONS,
     Call,
     Constant,
     Negation,
@@ -18,17 +19,17 @@ from lemma.solver.syntax.nodes import (
     Quotient,
     Sum,
     Symbol,
+    contains_type,
     find_variables,
+    get_base,
     get_factors,
     get_terms,
+    has_nested_sum,
     is_call,
     split_sign,
     walk_tree,
 )
 from lemma.solver.syntax.numbers import get_integer, get_rational
-from lemma.solver.verification.evaluation import ANGLE_FUNCTIONS
-
-CONVERTER = Converter()
 
 
 def has_form(written: Node, expected: Node, form: Form) -> bool:
@@ -38,19 +39,17 @@ def has_form(written: Node, expected: Node, form: Form) -> bool:
     if form is Form.ANY:
         return get_rational(expected) is None or is_reduced_number(written)
     if form is Form.FACTORED:
-        return is_factored(written) and has_fractional_term(written) <= has_fractional_term(
-            expected
-        )
+        adds_fractions = has_fractional_term(written) and not has_fractional_term(expected)
+        return is_factored(written) and not adds_fractions
     if form is Form.PRIME_FACTORS:
-        bases = (f.base if isinstance(f, Power) else f for f in get_factors(written))
+        bases = map(get_base, get_factors(written))
         return all(sympy.isprime(get_integer(base) or 1) for base in bases)
     if form in (Form.EXACT_NOTATION, Form.ROUNDED):
         is_same_kind = type(split_sign(written)[1]) is type(split_sign(expected)[1])
         return is_same_kind and list_numbers(written) == list_numbers(expected)
     if get_rational(expected) is not None:
         return is_reduced_number(written)
-    terms = get_terms(written)
-    if form is Form.EXPANDED and any(isinstance(n, Sum) for t in terms for n in walk_tree(t)):
+    if form is Form.EXPANDED and has_nested_sum(written):
         return False
     return is_simplified(written, expected)
 
@@ -64,8 +63,13 @@ def is_reduced_number(node: Node) -> bool:
     if is_call(node, "mixed"):
         node = node.children[1]
     if isinstance(node, Quotient):
-        top, bottom = map(get_integer, node.children)
-        return bool(top and bottom and abs(bottom) > 1 and math.gcd(top, bottom) == 1)
+        numerator, denominator = map(get_integer, node.children)
+        return bool(
+            numerator
+            and denominator
+            and abs(denominator) > 1
+            and math.gcd(numerator, denominator) == 1
+        )
     return isinstance(node, Number)
 
 
@@ -73,7 +77,7 @@ def has_pending_arithmetic(node: Node) -> bool:
     """Return whether a part of `node`, such as 6/2 or 2³, works out to a plainer number."""
     if is_reduced_number(node) or not node.children:
         return False
-    is_arithmetic = not any(isinstance(part, Symbol | Constant | Call) for part in walk_tree(node))
+    is_arithmetic = not contains_type(node, Symbol, Constant, Call)
     if is_arithmetic and CONVERTER.to_sympy(node).is_Rational:
         return True
     return any(map(has_pending_arithmetic, node.children))
@@ -116,28 +120,36 @@ def is_simplified(written: Node, expected: Node) -> bool:
     if count_unapplied_operations(written) > count_unapplied_operations(expected):
         return False
     value = CONVERTER.to_sympy(expected)
-    rewrites = [sympy.expand(value), sympy.together(value)]
-    references = [expected, *map(Converter(root_notation="radicals").to_node, rewrites)]
     if value.free_symbols and value.is_rational_function():
-        top, bottom = sympy.fraction(sympy.together(value))
-        numerator = CONVERTER.to_node(sympy.expand(top))
-        denominators = [] if bottom == 1 else [bottom, sympy.expand(bottom)]
-        references += [Quotient(numerator, CONVERTER.to_node(d)) for d in denominators]
-        if not bottom.is_number:
-            references.pop(1)
-        if has_common_factor(written) or (
-            bottom == 1 and has_brackets(written) > has_brackets(expected)
-        ):
+        adds_brackets = has_nested_sum(written) and not has_nested_sum(expected)
+        if has_common_factor(written) or (adds_brackets and sympy.denom(value.together()) == 1):
             return False
-    size = measure_size(written)
+    operand_count, radicand_size = measure_size(written)
     # A coefficient may be written as a fraction with numerator 1, which adds one operand a term.
-    allowance = sum(
+    operand_count -= sum(
         isinstance(n, Quotient) and get_integer(n.numerator) == 1 for n in walk_tree(written)
     )
+    limits = map(measure_size, [expected, *list_standard_forms(value)])
     return any(
-        size[0] - allowance <= limit[0] and size[1] <= limit[1]
-        for limit in map(measure_size, references)
+        operand_count <= max_operand_count and radicand_size <= max_radicand_size
+        for max_operand_count, max_radicand_size in limits
     )
+
+
+def list_standard_forms(value: Expression) -> list[Node]:
+    """Write `value` as one fraction, and also expanded unless it is an algebraic fraction."""
+    converter, combined = Converter(root_notation="radicals"), sympy.together(value)
+    forms = [converter.to_node(combined)]
+    numerator, denominator = sympy.fraction(combined)
+    is_rational_function = bool(value.free_symbols) and value.is_rational_function()
+    if not is_rational_function or denominator.is_number:
+        forms.append(converter.to_node(sympy.expand(value)))
+    if is_rational_function and denominator != 1:
+        forms += [
+            Quotient(CONVERTER.to_node(sympy.expand(numerator)), CONVERTER.to_node(divisor))
+            for divisor in (denominator, sympy.expand(denominator))
+        ]
+    return forms
 
 
 def count_unapplied_operations(node: Node) -> int:
@@ -163,18 +175,17 @@ def has_like_operands(node: Node) -> bool:
     """Return whether `node` adds like terms, or multiplies two powers of one variable."""
     if isinstance(node, Sum):
         return len(sympy.Add.make_args(CONVERTER.to_sympy(node))) < len(node.operands)
-    bases = [factor.base if isinstance(factor, Power) else factor for factor in get_factors(node)]
+    bases = map(get_base, get_factors(node))
     symbols = [base for base in bases if isinstance(base, Symbol)]
     return len(set(symbols)) < len(symbols)
-
-
-def has_brackets(node: Node) -> bool:
-    return any(isinstance(part, Sum) for child in node.children for part in walk_tree(child))
 
 
 def has_common_factor(node: Node) -> bool:
     fraction = split_sign(node)[1]
     if not isinstance(fraction, Quotient):
         return False
-    top, bottom = map(CONVERTER.to_sympy, fraction.children)
-    return not (top.is_polynomial() and bottom.is_polynomial()) or sympy.gcd(top, bottom) != 1
+    numerator, denominator = map(CONVERTER.to_sympy, fraction.children)
+    return (
+        not (numerator.is_polynomial() and denominator.is_polynomial())
+        or sympy.gcd(numerator, denominator) != 1
+    )

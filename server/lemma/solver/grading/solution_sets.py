@@ -5,7 +5,7 @@ import re
 from lemma.solver.algebra.real_sets import create_set
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.grading.answer_reading import (
-    NO_SOLUTION,
+    NO_SOLUTION_PHRASE,
     get_written_values,
     read_items,
     read_statement,
@@ -56,23 +56,24 @@ def is_same_root(expected: Node, values: tuple[Node, ...]) -> bool:
 
 
 def are_roots_correct(answer: RootsAnswer, text: str) -> bool:
-    if NO_SOLUTION.fullmatch(text):
+    if NO_SOLUTION_PHRASE.fullmatch(text):
         return not answer.roots
     if answer.is_rounded:
         text = text.replace("~", "=").removeprefix("=")
     variables = find_variables(*answer.roots, answer.variable or ZERO)
     # "1,4" is two roots where two are expected, and otherwise a decimal.
-    splits_commas = (
-        len(answer.roots) > 1 and re.fullmatch(r"[^ ;]*(?: ?= ?[^ ;]*)?", text) is not None
-    )
-    items = read_items(text, variables, splits_commas and text.count(",") == len(answer.roots) - 1)
+    is_unspaced = re.fullmatch(r"[^ ;]*(?: ?= ?[^ ;]*)?", text) is not None
+    splits_commas = is_unspaced and text.count(",") == len(answer.roots) - 1
+    items = read_items(text, variables, splits_commas)
     written = [get_written_values(item, answer.variable) for item in items]
     matches = [[is_same_root(root, values) for root in answer.roots] for values in written]
-    return bool(written) and all(map(any, matches)) and all(map(any, zip(*matches, strict=True)))
+    are_all_roots = all(map(any, matches))
+    covers_every_root = all(map(any, zip(*matches, strict=True)))
+    return bool(written) and are_all_roots and covers_every_root
 
 
 def is_system_correct(answer: SystemAnswer, text: str) -> bool:
-    if NO_SOLUTION.fullmatch(text):
+    if NO_SOLUTION_PHRASE.fullmatch(text):
         return False
     names = sorted(answer.values)
     ordered_tuple = re.fullmatch(r"(?:\(([a-z, ]+)\) ?= ?)?\{?\((.*[,;].*)\)\}?", text)

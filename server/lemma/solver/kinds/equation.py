@@ -3,7 +3,7 @@
 from lemma.solver.algebra.derivation import Derivation
 from lemma.solver.algebra.real_sets import REAL_LINE
 from lemma.solver.equations.context import Context
-from lemma.solver.equations.dispatch import derive_solutions
+from lemma.solver.equations.dispatch import derive_solutions, is_polynomial
 from lemma.solver.equations.kernels import find_kernels
 from lemma.solver.equations.polynomial import get_polynomial
 from lemma.solver.equations.rational import find_denominators
@@ -34,10 +34,6 @@ from lemma.solver.verification.evaluation import COMPLEX, REAL, Scalar
 from lemma.solver.verification.roots import has_other_root
 
 
-def is_polynomial(relation: Node, context: Context) -> bool:
-    return not find_kernels(relation, context) and not find_denominators(relation, context)
-
-
 def solve_equation(equation: Relation, conditions: tuple[Node, ...], context: Context) -> Outcome:
     """Solve `equation`, keeping only the solutions that meet the inequalities in `conditions`."""
     if Option.COMPLEX in context.options and not is_polynomial(equation, context):
@@ -55,8 +51,12 @@ def solve_equation(equation: Relation, conditions: tuple[Node, ...], context: Co
     reject_extraneous_roots(derivation, equation, roots, context)
     verify_completeness(equation, roots, context)
     for condition in conditions:
-        holds = compile_statement(condition)
-        roots = {r: v for r, v in roots.items() if not v.imag and holds({context.variable.name: v})}
+        is_satisfied = compile_statement(condition)
+        roots = {
+            root: value
+            for root, value in roots.items()
+            if not value.imag and is_satisfied({context.variable.name: value})
+        }
         reason = f"Keep the solutions with {format_inline(condition)}."
         derivation.add_step(reason, create_solution_statement(roots, context))
     context.require_requested_format(roots)
@@ -108,10 +108,10 @@ def reject_extraneous_roots(
     derivation: Derivation, equation: Relation, roots: dict[Node, Scalar], context: Context
 ) -> None:
     """Remove from `roots` those that fail in `equation`, with a step for each."""
-    holds = compile_statement(equation)
+    is_satisfied = compile_statement(equation)
     for root, value in list(roots.items()):
         point = {context.variable.name: value}
-        if holds(point):
+        if is_satisfied(point):
             continue
         require_verified(not is_polynomial(equation, context), "a polynomial's root is wrong")
         if all(REAL.evaluate_node(side, point) is not None for side in equation.operands):

@@ -1,15 +1,19 @@
-"""Evaluates, simplifies, expands and factors one expression."""
+"""Evaluates, simplifies or expands one expression."""
 
-import itertools
 from dataclasses import replace
 
 import sympy
 
 from lemma.solver.algebra.conversion import Converter, RootNotation
 from lemma.solver.algebra.derivation import Derivation, Rewrite
+from lemma.solver.algebra.even_roots import restore_absolute_values
 from lemma.solver.algebra.logarithms import LOGARITHM_RULES, combine_logarithms
 from lemma.solver.algebra.long_division import derive_long_division
-from lemma.solver.algebra.rational_expressions import derive_rational_form, is_division
+from lemma.solver.algebra.rational_expressions import (
+    derive_rational_form,
+    has_division,
+    list_divisors,
+)
 from lemma.solver.algebra.simplifier import Simplifier
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.kinds.number_formats import apply_format
@@ -23,12 +27,12 @@ from lemma.solver.syntax.nodes import (
     Power,
     Quotient,
     Sum,
-    Symbol,
     contains_call,
-    create_call,
+    contains_type,
     find_variables,
     get_terms,
     is_call,
+    is_fraction,
     split_sign,
     walk_tree,
 )
@@ -103,13 +107,15 @@ def choose_converter(problem: Node, options: frozenset[Option]) -> Converter:
     quotients = [node for node in nodes if isinstance(node, Quotient)]
     fractions = [get_rational(node) for node in quotients if not node.is_inline]
     is_decimal = contains_decimal(problem) or contains_call(problem, "percent")
-    repeats = any(value and count_decimal_places(value) is None for value in fractions)
-    prefers_decimal = (is_decimal or Option.DECIMAL in options) and not repeats
+    has_repeating_decimal = any(
+        value and count_decimal_places(value) is None for value in fractions
+    )
+    prefers_decimal = (is_decimal or Option.DECIMAL in options) and not has_repeating_decimal
     prefers_decimal |= bool(quotients) and not fractions and not find_variables(problem)
     powers = [n for n in nodes if isinstance(n, Power) and get_integer(n.exponent) is None]
     roots = [n for n in nodes if is_call(n, "root")]
     bases = [n.children[0] for n in (*powers, *roots) if find_variables(n)]
-    has_sum_base = any(isinstance(part, Sum) for base in bases for part in walk_tree(base))
+    has_sum_base = any(contains_type(base, Sum) for base in bases)
     notation: RootNotation = "radicals"
     if any(find_variables(power) for power in powers):
         notation = "mixed" if roots else "exponents"
@@ -126,12 +132,12 @@ def derive_simplification(problem: Node, task: Task, options: frozenset[Option])
     is_division_task = Option.DIVISION in options and isinstance(problem, Quotient)
     if is_division_task and (rewrites := derive_long_division(problem)):
         return rewrites
-    splits = task is Task.EXPAND or (is_division_task and is_monomial_division(problem))
-    if not splits and is_algebraic_fraction(problem):
+    splits_fractions = task is Task.EXPAND or (is_division_task and is_monomial_division(problem))
+    if not splits_fractions and is_algebraic_fraction(problem):
         return derive_rational_form(problem)
     if isinstance(problem, Sum) and (combined := combine_logarithms(problem)):
         derivation.add_step(LOGARITHM_RULES, combined)
-    derivation.apply_deriver(Simplifier(converter, splits).derive_steps)
+    derivation.apply_deriver(Simplifier(converter, splits_fractions).derive_steps)
     if contains_call(derivation.current, *TRIGONOMETRIC_FUNCTIONS):
         value = converter.to_sympy(derivation.current)
         if task is Task.EXPAND:
@@ -144,11 +150,9 @@ def derive_simplification(problem: Node, task: Task, options: frozenset[Option])
 
 
 def is_monomial_division(problem: Node) -> bool:
-    top, bottom = problem.children
-    parts = [*get_terms(top), bottom]
-    return not any(
-        isinstance(node, Sum) or is_division(node) for p in parts for node in walk_tree(p)
-    )
+    numerator, denominator = problem.children
+    parts = [*get_terms(numerator), denominator]
+    return not any(contains_type(part, Sum) or has_division(part) for part in parts)
 
 
 def is_algebraic_fraction(problem: Node) -> bool:
@@ -160,34 +164,5 @@ def is_algebraic_fraction(problem: Node) -> bool:
     )
     if has_other_parts or not any(isinstance(n, Sum) and find_variables(n) for n in nodes):
         return False
-    divisors = (n.children[isinstance(n, Quotient)] for n in nodes if is_division(n))
-    terms = [split_sign(term)[1] for term in get_terms(problem)]
-    are_fractions = len(terms) > 1 and all(isinstance(term, Quotient) for term in terms)
-    return bool(find_variables(*divisors)) or are_fractions
-
-
-def restore_absolute_values(problem: Node, derivation: Derivation) -> Derivation:
-    """Correct steps that took even roots as if every variable were positive."""
-    names = find_variables(problem)
-    subsets = [s for size in range(len(names) + 1) for s in itertools.combinations(names, size)]
-    corrected, has_note = Derivation(problem), False
-    for rewrite in derivation.rewrites:
-        candidates = (add_absolute_values(rewrite.result, subset) for subset in subsets)
-        result = next((c for c in candidates if are_equivalent(problem, c)), rewrite.result)
-        reason = rewrite.reason
-        if reason and result != rewrite.result and not has_note:
-            reason += " An even root is never negative, so use absolute value bars."
-            has_note = True
-        corrected.add_step(reason, result)
-    return corrected
-
-
-def add_absolute_values(node: Node, names: tuple[str, ...]) -> Node:
-    base, exponent = (
-        (node.base, get_integer(node.exponent)) if isinstance(node, Power) else (node, 1)
-    )
-    if isinstance(base, Symbol) and base.name in names:
-        return create_call("abs", node) if exponent and exponent % 2 else node
-    if is_call(node, "root", "abs"):
-        return node
-    return node.with_children([add_absolute_values(child, names) for child in node.children])
+    are_fractions = isinstance(problem, Sum) and all(map(is_fraction, problem.operands))
+    return bool(find_variables(*list_divisors(problem))) or are_fractions

@@ -2,27 +2,26 @@
 
 import sympy
 
+from lemma.solver.algebra.conversion import CONVERTER
 from lemma.solver.algebra.derivation import Derivation, Rewrite, get_result
-from lemma.solver.algebra.factoring import CONVERTER, derive_factorization, factor_shared_bracket
+from lemma.solver.algebra.factoring import derive_factorization, factor_shared_bracket
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.kinds.expression import EXPRESSION_VERIFICATION
 from lemma.solver.outcome import Form, Outcome, ValueAnswer
 from lemma.solver.reading.request import Request
-from lemma.solver.syntax.nodes import Node, Sum, get_terms, walk_tree
+from lemma.solver.syntax.nodes import Node, Sum, contains_type, get_terms, has_nested_sum
 from lemma.solver.verification.comparison import are_equivalent, require_verified
 
 
 def factor_expression(request: Request) -> Outcome:
     problem = request.formulas[0]
     polynomial = sympy.expand(CONVERTER.to_sympy(problem))
-    has_sum = any(isinstance(node, Sum) for node in walk_tree(problem))
-    if not has_sum or not polynomial.is_polynomial() or polynomial.is_number:
+    if not contains_type(problem, Sum) or not polynomial.is_polynomial() or polynomial.is_number:
         raise UnsupportedProblemError(f"expression {polynomial} is not a polynomial with terms")
     if not all(generator.is_Symbol for generator in sympy.Poly(polynomial).gens):
         raise UnsupportedProblemError(f"polynomial {polynomial} has irrational coefficients")
-    rewrites = factor_shared_bracket(problem) or factor_expanded(
-        problem, CONVERTER.to_node(polynomial)
-    )
+    expanded = CONVERTER.to_node(polynomial)
+    rewrites = factor_shared_bracket(problem) or factor_expanded(problem, expanded)
     result = get_result(problem, rewrites)
     require_verified(are_equivalent(problem, result), "the factors differ from the problem")
     return Outcome(problem, rewrites, ValueAnswer(result, Form.FACTORED), EXPRESSION_VERIFICATION)
@@ -30,7 +29,7 @@ def factor_expression(request: Request) -> Outcome:
 
 def factor_expanded(problem: Node, expanded: Node) -> list[Rewrite]:
     derivation = Derivation(problem)
-    if any(isinstance(node, Sum) for term in problem.children for node in walk_tree(term)):
+    if has_nested_sum(problem):
         derivation.add_step("Multiply out the brackets and combine like terms.", expanded)
     elif len(get_terms(problem)) > len(get_terms(expanded)):
         derivation.add_step("Combine like terms.", expanded)

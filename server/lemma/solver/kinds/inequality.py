@@ -16,6 +16,7 @@ from lemma.solver.algebra.real_sets import (
     split_chain,
 )
 from lemma.solver.equations.context import Context, RelationDerivation, interleave_cases
+from lemma.solver.equations.dispatch import is_polynomial
 from lemma.solver.equations.kernels import find_kernels, isolate_kernel
 from lemma.solver.equations.linear import solve_linear
 from lemma.solver.equations.polynomial import get_polynomial, write_standard_form
@@ -79,19 +80,18 @@ def derive_bounds(statement: Node, context: Context) -> list[Rewrite]:
         return interleave_cases(list(statement.children), chains, statement.with_children)
     if not set(statement.operators) <= {"<", "<=", ">", ">="} or len(statement.operators) > 2:
         raise UnsupportedProblemError(f"operators {statement.operators} are not supported")
-    kernels, denominators = find_kernels(statement, context), find_denominators(statement, context)
     if len(statement.operators) == 2:
         first, middle, last = statement.operands
-        is_linear = not (kernels or denominators) and (
+        is_linear = is_polynomial(statement, context) and (
             get_polynomial(create_relation(middle, ZERO), context).degree() == 1
         )
         if is_linear and not context.has_variable(Sum((first, last))):
             return solve_linear(statement, context)
         pair = split_chain(statement)
         return [Rewrite("Split into two inequalities.", pair), *derive_bounds(pair, context)]
-    if kernels:
+    if kernels := find_kernels(statement, context):
         return split_absolute_value(statement, kernels, context)
-    if not denominators and get_polynomial(statement, context).degree() <= 1:
+    if is_polynomial(statement, context) and get_polynomial(statement, context).degree() <= 1:
         return solve_linear(statement, context)
     return apply_sign_chart(statement, context)
 

@@ -15,7 +15,6 @@ from lemma.solver.reading.request import Request, Task
 from lemma.solver.syntax.latex import format_latex
 from lemma.solver.syntax.nodes import (
     Node,
-    Power,
     Product,
     Sum,
     Verbatim,
@@ -23,7 +22,7 @@ from lemma.solver.syntax.nodes import (
     create_product,
     create_relation,
 )
-from lemma.solver.syntax.numbers import create_number, get_integer, get_rational
+from lemma.solver.syntax.numbers import create_number, create_power, get_integer, get_rational
 from lemma.solver.verification.comparison import require_verified
 
 MAX_FACTORED_INTEGER = 10**18
@@ -31,17 +30,15 @@ MAX_FACTORED_INTEGER = 10**18
 
 def read_integers(formulas: tuple[Node, ...], minimum: int = 1) -> list[int]:
     integers = [value for value in map(get_integer, formulas) if value is not None]
-    if len(integers) < len(formulas) or not all(
-        minimum <= n <= MAX_FACTORED_INTEGER for n in integers
-    ):
+    are_in_range = all(minimum <= integer <= MAX_FACTORED_INTEGER for integer in integers)
+    if len(integers) < len(formulas) or not are_in_range:
         raise UnsupportedProblemError(f"formulas {formulas} are not integers of at least {minimum}")
     return integers
 
 
 def create_prime_product(factors: Counter[int]) -> Node:
     return create_product(
-        create_number(prime) if count == 1 else Power(create_number(prime), create_number(count))
-        for prime, count in sorted(factors.items())
+        create_power(create_number(prime), count) for prime, count in sorted(factors.items())
     )
 
 

@@ -33,20 +33,19 @@ def apply_format(derivation: Derivation, options: frozenset[Option]) -> ValueAns
 
 
 def describe_format(value: Fraction, options: frozenset[Option]) -> tuple[str, Node]:
+    sign = -1 if value < 0 else 1
     if Option.MIXED_NUMBER in options and abs(value) > 1 and value.denominator > 1:
         whole, fraction = divmod(abs(value), 1)
         mixed = create_call("mixed", create_number(whole), create_number(fraction))
         reason = "Divide the numerator by the denominator. The remainder stays in the fraction."
-        return reason, apply_sign(-1 if value < 0 else 1, mixed)
+        return reason, apply_sign(sign, mixed)
     if options & {Option.MIXED_NUMBER, Option.FRACTION}:
         return "Reduce the fraction.", create_number(value)
     if count_decimal_places(value) is None:
         raise UnsupportedProblemError(f"value {value} has no terminating decimal")
     if Option.PERCENT in options:
         percentage = create_call("percent", create_number(abs(value) * 100, prefers_decimal=True))
-        return "Multiply by $100$ to get a percentage.", apply_sign(
-            -1 if value < 0 else 1, percentage
-        )
+        return "Multiply by $100$ to get a percentage.", apply_sign(sign, percentage)
     if Option.SCIENTIFIC in options and value:
         exponent = Decimal(format_decimal(value)).adjusted()
         mantissa = create_number(value / Fraction(10) ** exponent, prefers_decimal=True)

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from fractions import Fraction
 
-from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.conversion import CONVERTER
 from lemma.solver.algebra.derivation import Derivation, Rewrite
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.outcome import Form, Outcome, RootsAnswer, ValueAnswer
@@ -30,7 +30,7 @@ def compute_precise_value(node: Node) -> Fraction:
     value = None if find_variables(node) else REAL.evaluate_node(node)
     if value is None or value.imag or abs(value) > MAX_MAGNITUDE:
         raise UnsupportedProblemError(f"expression {node} has no real value to round")
-    exact = Converter().to_sympy(node)
+    exact = CONVERTER.to_sympy(node)
     return Fraction(str(exact if exact.is_Rational else exact.evalf(60)))
 
 

@@ -6,10 +6,10 @@ import sympy
 
 from lemma.solver.algebra.conversion import Expression
 from lemma.solver.equations.context import Context
+from lemma.solver.equations.dispatch import is_polynomial
 from lemma.solver.equations.systems import SystemDerivation, get_difference
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.graphs import plot_system
-from lemma.solver.kinds.equation import is_polynomial
 from lemma.solver.outcome import INFINITELY_MANY, Outcome, RootsAnswer, SystemAnswer
 from lemma.solver.reading.request import Option
 from lemma.solver.syntax.nodes import (
@@ -64,8 +64,7 @@ def create_augmented_matrix(
     symbols = [context.converter.to_sympy(Symbol(name)) for name in names]
     differences = [get_difference(equation, context) for equation in equations]
     contexts = [replace(context, variable=Symbol(name)) for name in names]
-    if not all(is_polynomial(Conjunction(tuple(equations)), each) for each in contexts) or any(
-        sympy.total_degree(difference, *symbols) > 1 for difference in differences
-    ):
+    are_polynomial = all(is_polynomial(Conjunction(tuple(equations)), each) for each in contexts)
+    if not are_polynomial or any(sympy.total_degree(row, *symbols) > 1 for row in differences):
         raise UnsupportedProblemError("the system is not linear")
     return sympy.Matrix.hstack(*sympy.linear_eq_to_matrix(differences, symbols))

@@ -6,7 +6,7 @@ from fractions import Fraction
 
 import pint
 
-from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.conversion import CONVERTER, Converter
 from lemma.solver.algebra.derivation import Rewrite
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.outcome import Outcome, ValueAnswer
@@ -83,7 +83,7 @@ def convert_units(request: Request) -> Outcome:
     if request.units in ANGLE_FACTORS:
         calculation: Node = Product((amount, ANGLE_FACTORS[request.units]))
         reason = r"Use $180^\circ = \pi$ radians."
-        result = Converter().to_node(converter.to_sympy(calculation))
+        result = CONVERTER.to_node(converter.to_sympy(calculation))
     elif any(re.search("degree|radian", name) for name in request.units):
         raise UnsupportedProblemError("an angle converts only to another angle")
     else:
@@ -92,9 +92,8 @@ def convert_units(request: Request) -> Outcome:
     value = float(FLOAT.evaluate_node(result) or 0)
     restored = convert_amount(Fraction(value), target, source)
     original = float(FLOAT.evaluate_node(amount) or 0)
-    require_verified(
-        math.isclose(restored, original, abs_tol=1e-9 * (original == 0)), "amounts differ"
-    )
+    is_restored = math.isclose(restored, original, abs_tol=1e-9 if original == 0 else 0)
+    require_verified(is_restored, "amounts differ")
     unit = create_unit_node(target, is_plural=value != 1)
     rewrites = [Rewrite(reason, calculation), Rewrite("Work it out.", attach_unit(result, unit))]
     given = format_latex(attach_unit(amount, create_unit_node(source, is_plural=original > 1)))
@@ -108,17 +107,12 @@ def describe_conversion(amount: Node, source: str, target: str) -> tuple[str, No
     offset = convert_amount(Fraction(0), source, target)
     factor = convert_amount(Fraction(1), source, target) - offset
     if offset:
+        reason = "The two scales have different zeros, so scale the temperature and shift it."
+        if count_decimal_places(offset) is not None:
+            scaled = create_product([create_number(factor), amount])
+            return reason, Sum((scaled, create_number(offset, prefers_decimal=True)))
         zero = create_number(convert_amount(Fraction(0), target, source), prefers_decimal=True)
-        shifted = Product((create_number(factor), Sum((amount, apply_sign(-1, zero)))))
-        scaled = create_product([create_number(factor), amount])
-        has_plain_offset = count_decimal_places(offset) is not None
-        calculation: Node = (
-            Sum((scaled, create_number(offset, True))) if has_plain_offset else shifted
-        )
-        return (
-            "The two scales have different zeros, so scale the temperature and shift it.",
-            calculation,
-        )
+        return reason, Product((create_number(factor), Sum((amount, apply_sign(-1, zero)))))
     is_division = factor < 1 and count_decimal_places(1 / factor) is not None
     is_division |= count_decimal_places(factor) is None
     larger, smaller = (target, source) if is_division else (source, target)

@@ -5,13 +5,13 @@ from dataclasses import replace
 
 import sympy
 
-from lemma.solver.algebra.conversion import Converter, Expression
+from lemma.solver.algebra.conversion import CONVERTER, Expression
 from lemma.solver.algebra.derivation import get_result
 from lemma.solver.algebra.real_sets import REAL_LINE
 from lemma.solver.equations.context import Context
-from lemma.solver.equations.dispatch import derive_solutions
+from lemma.solver.equations.dispatch import derive_solutions, is_polynomial
 from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.kinds.equation import is_polynomial, solve_equation
+from lemma.solver.kinds.equation import solve_equation
 from lemma.solver.kinds.expression import simplify_expression
 from lemma.solver.kinds.factorization import factor_expression
 from lemma.solver.kinds.inequality import solve_inequality
@@ -29,12 +29,12 @@ from lemma.solver.syntax.nodes import (
     Product,
     Relation,
     Sum,
+    contains_type,
     create_disjunction,
     create_relation,
     find_variables,
     get_alternatives,
     split_sign,
-    walk_tree,
 )
 from lemma.solver.syntax.numbers import count_decimal_places, get_rational
 from lemma.solver.verification.comparison import are_equivalent, compile_statement
@@ -55,8 +55,8 @@ def check_working(request: Request) -> Outcome:
         if isinstance(outcome.answer, RootsAnswer) and len(outcome.answer.roots) > 1:
             lines = merge_solution_lines(lines)
         verdicts = check_statements(lines, create_context(names[0], tuple(lines), frozenset()))
-    is_doubtful = Option.UNREQUESTED in request.options and not any(verdicts)
-    if is_doubtful and not is_attempted_answer(lines[-1], outcome):
+    may_be_unrelated = Option.UNREQUESTED in request.options and not any(verdicts)
+    if may_be_unrelated and not is_attempted_answer(lines[-1], outcome):
         raise UnsupportedProblemError("the lines are unrelated, so they are separate problems")
     given_count = len(lines) - len(verdicts)
     line_verdicts = [
@@ -75,18 +75,18 @@ def is_rounding_of(written: Node, exact: Expression) -> bool:
     if not isinstance(magnitude, Number) or not (exact.is_number and exact.is_real):
         return False
     place_count = count_decimal_places(magnitude.value) or 0
-    error = abs(exact - Converter().to_sympy(written))
+    error = abs(exact - CONVERTER.to_sympy(written))
     return place_count >= 2 and bool(error * 10**place_count <= sympy.S.Half)
 
 
 def check_expressions(lines: list[Node]) -> tuple[Outcome, list[bool]]:
     """The answer is factored if the working ends in a product of brackets, else simplified."""
     first, last = lines[0], split_sign(lines[-1])[1]
-    has_brackets = any(isinstance(node, Sum) for node in walk_tree(last))
+    has_brackets = contains_type(last, Sum)
     is_factoring = isinstance(first, Sum) and isinstance(last, Product | Power) and has_brackets
     solve = factor_expression if is_factoring and find_variables(first) else simplify_expression
     verdicts = [
-        are_equivalent(previous, line) or is_rounding_of(line, Converter().to_sympy(previous))
+        are_equivalent(previous, line) or is_rounding_of(line, CONVERTER.to_sympy(previous))
         for previous, line in itertools.pairwise(lines)
     ]
     return solve(Request(Task.SIMPLIFY, (first,))), verdicts
@@ -134,7 +134,7 @@ def check_statements(lines: list[Node], context: Context) -> list[bool]:
         elif current.is_subset(previous):  # It may drop the extraneous roots.
             follows = current == sets[0] and all(verdicts)
         elif previous.is_subset(current):  # Squaring or clearing a denominator may add roots.
-            follows = is_clearing(lines[index - 1], line, context)
+            follows = adds_only_extraneous_roots(lines[index - 1], line, context)
         else:  # It may round the only root.
             has_one_root = is_solved(line) and previous.is_FiniteSet and len(previous) == 1
             follows = has_one_root and is_rounding_of(line.children[1], previous.args[0])
@@ -161,15 +161,13 @@ def is_attempted_answer(line: Node, outcome: Outcome) -> bool:
     """Return whether `line` gives a value, or the right bound with perhaps the wrong sign."""
     if not isinstance(outcome.answer, RealSetAnswer) or is_solved(line):
         return is_solved(line)
-    bounds = (
-        Converter().to_sympy(side) for side in line.children if get_rational(side) is not None
-    )
+    bounds = (CONVERTER.to_sympy(side) for side in line.children if get_rational(side) is not None)
     is_isolated = outcome.answer.variable in line.children
     return is_isolated and set(bounds) == set(outcome.answer.solutions.boundary)
 
 
-def is_clearing(previous: Node, line: Node, context: Context) -> bool:
-    """Return whether `line` has only the roots that clearing `previous` correctly would give."""
+def adds_only_extraneous_roots(previous: Node, line: Node, context: Context) -> bool:
+    """Return whether `line` has only the candidates that solving `previous` gives."""
     if (
         not isinstance(previous, Relation)
         or not previous.is_equation

@@ -4,7 +4,7 @@ import re
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.dictation import ORDINAL, parse_ordinal
-from lemma.solver.reading.instructions import ASK, Grammar, Slots
+from lemma.solver.reading.instructions import ASK, Grammar, Slots, split_definition
 from lemma.solver.reading.request import Request, Task
 from lemma.solver.syntax.nodes import (
     Node,
@@ -13,7 +13,6 @@ from lemma.solver.syntax.nodes import (
     contains_node,
     create_call,
     find_variables,
-    is_call,
 )
 from lemma.solver.syntax.numbers import create_number
 
@@ -31,17 +30,6 @@ APPROACH = (
     r"(?:as |when |for )+<variable:variable>approaches <point:expression>"
     r"(?:from (?P<side>left|right|below|above) )?"
 )
-
-
-def split_definition(formula: Node) -> tuple[Node | None, Node | None, Node]:
-    """Split `f(x) = body` or `y = body` into the function's name, its variable and its body."""
-    if not isinstance(formula, Relation):
-        return None, None, formula
-    left = formula.left
-    name, variable = left.children if is_call(left, "function") else (left, None)
-    if not (formula.is_equation and isinstance(name, Symbol)) or contains_node(formula.right, name):
-        raise UnsupportedProblemError(f"formula {formula} does not define a function")
-    return name, variable, formula.right
 
 
 def choose_variable(body: Node, *named_variables: Node | None) -> Node:

@@ -87,8 +87,9 @@ def replace_integral(text: str) -> str:
     before, after = text[: match.start()], text[match.end() :]
     if not re.match(r"\)?/", after):
         return f"{before} wrt {match[1]}; {after}"
+    # The differential is in a numerator, as in ∫ dx/x.
     numerator = " 1" if re.search(r"(?:[;(]|of|ate) *$", before) else ""
-    body, end = re.fullmatch(r"(?s)(.*?)( from .*|[.?\s]*)", after).groups()  # type: ignore[union-attr]
+    body, end, *_ = re.split(r"(?s)( from .*|[.?\s]*\Z)", after, maxsplit=1)
     return f"{before}{numerator}{body} wrt {match[1]}; {end}"
 
 

@@ -3,9 +3,8 @@
 import re
 
 from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.reading.calculus_instructions import split_definition
 from lemma.solver.reading.clauses import match_any
-from lemma.solver.reading.instructions import ASK, Grammar, Slots
+from lemma.solver.reading.instructions import ASK, Grammar, Slots, split_definition
 from lemma.solver.reading.request import Option, Request, Task
 from lemma.solver.syntax.nodes import (
     Node,

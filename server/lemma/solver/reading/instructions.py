@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.request import Request
-from lemma.solver.syntax.nodes import Node, Symbol
+from lemma.solver.syntax.nodes import Node, Relation, Symbol, contains_node, is_call
 
 SLOT_PATTERNS = {
     "expression": r"[EV]\d+ ",
@@ -76,3 +76,14 @@ def match_instruction(
             if match := pattern.fullmatch(template):
                 return builder(Slots(match, formulas))
     raise UnsupportedProblemError(f"template {template!r} matches no instruction")
+
+
+def split_definition(formula: Node) -> tuple[Node | None, Node | None, Node]:
+    """Split `f(x) = body` or `y = body` into the function's name, its variable and its body."""
+    if not isinstance(formula, Relation):
+        return None, None, formula
+    left = formula.left
+    name, variable = left.children if is_call(left, "function") else (left, None)
+    if not (formula.is_equation and isinstance(name, Symbol)) or contains_node(formula.right, name):
+        raise UnsupportedProblemError(f"formula {formula} does not define a function")
+    return name, variable, formula.right

@@ -15,6 +15,7 @@ from lemma.solver.syntax.nodes import (
     Sum,
     Symbol,
     contains_call,
+    contains_type,
     create_call,
     find_variables,
     get_factors,
@@ -118,8 +119,7 @@ def mark_degrees(node: Node) -> Node:
     angle = node.children[0]
     if (integer := get_integer(angle)) and integer % 15 == 0:
         return node.with_children([create_call("degrees", angle)])
-    parts = list(walk_tree(angle))
-    is_plain = not any(isinstance(part, Symbol | Constant | Call) for part in parts)
-    if is_plain and any(isinstance(part, Number) and part.value > MAX_RADIANS for part in parts):
+    is_large = any(isinstance(n, Number) and n.value > MAX_RADIANS for n in walk_tree(angle))
+    if is_large and not contains_type(angle, Symbol, Constant, Call):
         raise UnsupportedProblemError(f"angle {angle} may be in degrees or in radians")
     return node

@@ -117,6 +117,10 @@ def find_closing_bracket(text: str) -> int:
     raise UnsupportedProblemError(f"text {text!r} has an unclosed bracket")
 
 
+def expand_plus_minus(text: str) -> list[str]:
+    return [text.replace("±", "+"), text.replace("±", "-")] if "±" in text else [text]
+
+
 def normalize_numbers(text: str) -> str:
     """Remove thousands separators and turn decimal commas into points. 1,234 is 1234."""
     text = re.sub(r"(root\(\d+,|=[^=,\n]*\d,(?=\d[^=,\n]*[a-z][^=,\n]*=))", split_list, text)

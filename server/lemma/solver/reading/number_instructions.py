@@ -33,8 +33,8 @@ def get_percentage(slots: Slots) -> Node:
 )
 def read_part(slots: Slots) -> Request:
     rate, base = slots.get_formula("rate"), slots.get_formula("base")
-    is_fraction = isinstance(rate, Quotient) and get_rational(rate) is not None
-    if not (is_fraction or is_call(rate, "percent", "mixed")):
+    is_numeric_fraction = isinstance(rate, Quotient) and get_rational(rate) is not None
+    if not (is_numeric_fraction or is_call(rate, "percent", "mixed")):
         raise UnsupportedProblemError(f"rate {rate} is neither a fraction nor a percentage")
     if isinstance(base, Sum) and not base.is_bracketed:
         raise UnsupportedProblemError("'of' may apply to the whole sum or to its first term")

@@ -5,6 +5,7 @@ import re
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.reading.clauses import remove_clauses
+from lemma.solver.reading.normalization import expand_plus_minus
 from lemma.solver.reading.prose import LINE_LABEL
 from lemma.solver.reading.request import Option, Request, Task
 from lemma.solver.reading.segmentation import segment_text
@@ -73,9 +74,7 @@ def read_lines(text: str, is_requested: bool) -> list[Node]:
 
 def read_line(text: str) -> list[Node]:
     """Return the line's statement, or nothing for a line of courtesy."""
-    text = text.strip().removeprefix("=")
-    if "±" in text:
-        text = f"{text.replace('±', '+')} or {text.replace('±', '-')}"
+    text = " or ".join(expand_plus_minus(text.strip().removeprefix("=")))
     text = re.sub(r"^([a-z]) ?= ?([^=,]+?)(?:, | or )([^=a-z]+)$", r"\1 = \2 or \1 = \3", text)
     sentence = segment_text(text)
     template, options = remove_clauses(sentence.template)
@@ -114,7 +113,6 @@ def is_working(lines: list[Node], is_requested: bool) -> bool:
     if variable_count != 1:
         return 0 < variable_count < len(lines) and (is_requested or is_solved(lines[-1]))
     kinds = {"=" in line.operators for line in lines if isinstance(line, Relation)}
-    starts_solved = isinstance(lines[0].children[0], Symbol) and not find_variables(
-        lines[0].children[-1]
-    )
+    sides = lines[0].children
+    starts_solved = isinstance(sides[0], Symbol) and not find_variables(sides[-1])
     return len(kinds) == 1 and not starts_solved

@@ -20,6 +20,7 @@ from lemma.solver.syntax.nodes import (
     VariadicNode,
     create_call,
     find_variables,
+    get_base,
     get_factors,
     is_call,
     transform_tree,
@@ -72,13 +73,9 @@ def take_argument(function: FunctionName, items: list[Node]) -> Node:
             raise UnsupportedProblemError("a power after a logarithm's brackets is ambiguous")
         return Power(apply_function(function, first.base), first.exponent)
     factors = [first]
-    is_open_root = function.name in ROOT_INDEXES and isinstance(first, Number)
-    if (
-        is_open_root
-        and items
-        and isinstance(get_base(items[0]), Symbol)
-        and items[0] != Symbol("i")
-    ):
+    is_root_of_number = function.name in ROOT_INDEXES and isinstance(first, Number)
+    precedes_variable = items and isinstance(get_base(items[0]), Symbol) and items[0] != Symbol("i")
+    if is_root_of_number and precedes_variable:
         raise UnsupportedProblemError("the root may or may not cover the variable after its number")
     if not isinstance(first, Group) and function.name not in ROOT_INDEXES:
         while items and isinstance(get_base(items[0]), Symbol | Constant):
@@ -89,10 +86,6 @@ def take_argument(function: FunctionName, items: list[Node]) -> Node:
             # sin2(x) may be sin²(x), sin(2x) or sin(2) · x.
             raise UnsupportedProblemError(f"the argument of {function.name} is ambiguous")
     return apply_function(function, join_factors(factors))
-
-
-def get_base(node: Node) -> Node:
-    return node.base if isinstance(node, Power) else node
 
 
 def join_factors(factors: list[Node]) -> Node:
@@ -110,7 +103,7 @@ def divide_sequences(numerator: Node, denominator: Node) -> Node:
 
 
 def divide_operands(numerator: Node, denominator: Node, is_inline: bool = False) -> Node:
-    """Read sin π/6 as sin(π/6) and ln 1/2 as ln(1/2), and reject other doubtful divisions."""
+    """Read sin π/6 as sin(π/6) and ln 1/2 as ln(1/2), and reject other ambiguous divisions."""
     *factors, last = get_factors(numerator)
     divisor = get_integer(get_factors(denominator)[0])
     if divisor and is_call(last, *TRIGONOMETRIC_FUNCTIONS, "ln", "log"):
@@ -138,9 +131,9 @@ def is_multiple_of_pi(node: Node) -> bool:
 def may_absorb_divisor(node: Node, divisor: int) -> bool:
     """Return whether `node`/`divisor` is as likely one power or root: x^1/2, 8^2/3 or √9/16."""
     if isinstance(node, Power) and (exponent := get_integer(node.exponent)):
-        is_fraction = math.gcd(exponent, divisor) == 1
+        is_reduced = math.gcd(exponent, divisor) == 1
         return abs(exponent) == 1 or (
-            is_fraction and is_perfect_power(get_integer(node.base), divisor)
+            is_reduced and is_perfect_power(get_integer(node.base), divisor)
         )
     if is_call(node, "root"):
         radicand, index = map(get_integer, node.children)

@@ -6,6 +6,7 @@ from typing import ClassVar
 from lemma.solver.syntax.nodes import (
     ONE,
     TEN,
+    TRIGONOMETRIC_FUNCTIONS,
     TWO,
     Call,
     Node,
@@ -16,7 +17,7 @@ from lemma.solver.syntax.nodes import (
     Verbatim,
     is_call,
 )
-from lemma.solver.syntax.printer import Printer, requires_multiplication_sign
+from lemma.solver.syntax.printer import OPERATOR_CALLS, Printer, requires_multiplication_sign
 
 MAX_ROW_GLYPH_COUNT = 26
 TALL_CONTENT = re.compile(r"\\frac|\\int|\^")
@@ -69,22 +70,23 @@ class LatexPrinter(Printer):
 
     def format_quotient(self, node: Quotient) -> str:
         if not node.is_inline:
-            top, bottom = map(self.format_node, node.children)
-            return rf"\frac{{{top}}}{{{bottom}}}"
+            numerator, denominator = map(self.format_node, node.children)
+            return rf"\frac{{{numerator}}}{{{denominator}}}"
         divisor = node.denominator
         is_single = isinstance(divisor, Power | Call) or (
             isinstance(divisor, Quotient) and not divisor.is_inline
         )
-        bottom = self.format_node(divisor) if is_single else self.format_base(divisor)
-        return rf"{self.format_operand(node.numerator, allows_sign=True)} \div {bottom}"
+        denominator = self.format_node(divisor) if is_single else self.format_base(divisor)
+        return rf"{self.format_operand(node.numerator, allows_sign=True)} \div {denominator}"
 
     def format_power(self, node: Power) -> str:
         exponent = self.format_node(node.exponent)
-        is_trigonometric = is_call(node.base, "sin", "cos", "tan", "sec", "csc", "cot")
-        if is_trigonometric and isinstance(node.exponent, Number):
-            name, argument = self.format_node(node.base)[:4], self.format_node(node.base)[4:]
-            return f"{name}^{{{exponent}}}{argument}"
-        return f"{self.format_base(node.base)}^{{{exponent}}}"
+        base = node.base
+        is_trigonometric = is_call(base, *TRIGONOMETRIC_FUNCTIONS)
+        if isinstance(base, Call) and is_trigonometric and isinstance(node.exponent, Number):
+            argument = self.add_brackets(self.format_node(base.operands[0]))
+            return rf"\{base.name}^{{{exponent}}}{argument}"
+        return f"{self.format_base(base)}^{{{exponent}}}"
 
     def format_call(self, node: Call) -> str:
         first, *others = parts = [self.format_node(operand) for operand in node.operands]
@@ -106,7 +108,7 @@ class LatexPrinter(Printer):
                 return f"{first}({others[0]})"
             case name if name in POSTFIX_SIGNS:
                 return self.format_base(node.operands[0]) + POSTFIX_SIGNS[name]
-            case name if name in ("derivative", "integral", *LIMIT_SIDES):
+            case name if name in OPERATOR_CALLS:
                 return self.format_calculus_operator(node, others)
         name = FUNCTION_NAMES.get(node.name, node.name)
         command = r"\operatorname{lcm}" if name == "lcm" else f"\\{name}"

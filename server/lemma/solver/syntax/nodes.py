@@ -154,6 +154,7 @@ class Conjunction(VariadicNode):
 
 ZERO, ONE, TWO, TEN = (Number(Fraction(value)) for value in (0, 1, 2, 10))
 TRIGONOMETRIC_FUNCTIONS = ("sin", "cos", "tan", "sec", "csc", "cot")
+ANGLE_FUNCTIONS = (*TRIGONOMETRIC_FUNCTIONS, "asin", "acos", "atan", "sinh", "cosh", "tanh")
 NO_SOLUTION = Disjunction(())
 ALL_NUMBERS = Conjunction(())
 
@@ -174,7 +175,9 @@ def create_sum(terms: Iterable[Node]) -> Node:
 def create_product(factors: Iterable[Node]) -> Node:
     """Multiply `factors`, leaving out ones and flattening nested products."""
     operands = tuple(part for factor in factors for part in get_factors(factor) if part != ONE)
-    return Product(operands) if len(operands) > 1 else (*operands, ONE)[0]
+    if not operands:
+        return ONE
+    return operands[0] if len(operands) == 1 else Product(operands)
 
 
 def create_disjunction(statements: Iterable[Node]) -> Node:
@@ -189,6 +192,10 @@ def get_terms(node: Node) -> tuple[Node, ...]:
 
 def get_factors(node: Node) -> tuple[Node, ...]:
     return node.operands if isinstance(node, Product) else (node,)
+
+
+def get_base(node: Node) -> Node:
+    return node.base if isinstance(node, Power) else node
 
 
 def get_alternatives(node: Node) -> tuple[Node, ...]:
@@ -206,6 +213,7 @@ def split_sign(node: Node) -> tuple[int, Node]:
 
 
 def apply_sign(sign: int, node: Node) -> Node:
+    """Multiply `node` by `sign`, which is 1 or -1, leaving at most one negation."""
     own_sign, operand = split_sign(node)
     return operand if sign * own_sign > 0 else Negation(operand)
 
@@ -246,9 +254,21 @@ def contains_node(node: Node, target: Node) -> bool:
     return target in walk_tree(node)
 
 
+def is_fraction(node: Node) -> bool:
+    return isinstance(split_sign(node)[1], Quotient)
+
+
 def is_call(node: Node, *names: str) -> bool:
     return isinstance(node, Call) and node.name in names
 
 
 def contains_call(node: Node, *names: str) -> bool:
     return any(is_call(descendant, *names) for descendant in walk_tree(node))
+
+
+def contains_type(node: Node, *types: type[Node]) -> bool:
+    return any(isinstance(descendant, types) for descendant in walk_tree(node))
+
+
+def has_nested_sum(node: Node) -> bool:
+    return any(contains_type(child, Sum) for child in node.children)

@@ -2,7 +2,7 @@
 
 from fractions import Fraction
 
-from lemma.solver.syntax.nodes import Negation, Node, Number, Quotient, walk_tree
+from lemma.solver.syntax.nodes import Negation, Node, Number, Power, Quotient, walk_tree
 
 
 def count_decimal_places(value: Fraction) -> int | None:
@@ -35,6 +35,10 @@ def create_number(value: Fraction | int, prefers_decimal: bool = False) -> Node:
     return Quotient(Number(Fraction(value.numerator)), Number(Fraction(value.denominator)))
 
 
+def create_power(base: Node, exponent: Fraction | int) -> Node:
+    return base if exponent == 1 else Power(base, create_number(exponent))
+
+
 def get_rational(node: Node) -> Fraction | None:
     """Return the value of a signed number or fraction literal, and None for any other node."""
     match node:
@@ -43,8 +47,10 @@ def get_rational(node: Node) -> Fraction | None:
         case Negation(operand):
             magnitude = get_rational(operand)
             return None if magnitude is None else -magnitude
-        case Quotient(Number(top) | Negation(Number(top)), Number(bottom)) if bottom:
-            return (-top if isinstance(node.numerator, Negation) else top) / bottom
+        case Quotient(Number(numerator), Number(denominator)) if denominator:
+            return numerator / denominator
+        case Quotient(Negation(Number(numerator)), Number(denominator)) if denominator:
+            return -numerator / denominator
     return None
 
 

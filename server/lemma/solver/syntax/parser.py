@@ -12,7 +12,6 @@ from lemma.solver.syntax.grouping import (
     apply_function,
     divide_operands,
     divide_sequences,
-    get_base,
     join_factors,
     remove_groups,
     take_argument,
@@ -30,6 +29,7 @@ from lemma.solver.syntax.nodes import (
     Symbol,
     create_call,
     find_variables,
+    get_base,
     get_factors,
     is_call,
 )
@@ -102,10 +102,10 @@ class TreeBuilder(Transformer[Token, Node]):
         return Number(Fraction(text))
 
     def mixed_number(self, text: str) -> Node:
-        whole, top, bottom = (int(digits) for digits in re.findall(r"\d+", text))
-        if top >= bottom:
+        whole, numerator, denominator = (int(digits) for digits in re.findall(r"\d+", text))
+        if numerator >= denominator:
             raise UnsupportedProblemError(f"mixed number {text} has an improper fraction")
-        fraction = Quotient(create_number(top), create_number(bottom))
+        fraction = Quotient(create_number(numerator), create_number(denominator))
         return create_call("mixed", create_number(whole), fraction)
 
     def constant(self, text: str) -> Node:

@@ -30,12 +30,12 @@ class LinearPrinter(Printer):
     """Shared by the notations that write a fraction on one line."""
 
     def format_quotient(self, node: Quotient) -> str:
-        top, bottom = map(self.format_node, node.children)
+        numerator, denominator = map(self.format_node, node.children)
         if isinstance(node.numerator, Sum | Quotient) or is_call(node.numerator, "plus_minus"):
-            top = self.add_brackets(top)
+            numerator = self.add_brackets(numerator)
         if isinstance(node.denominator, Sum | Product | Quotient | Negation):
-            bottom = self.add_brackets(bottom)
-        return f"{top}/{bottom}"
+            denominator = self.add_brackets(denominator)
+        return f"{numerator}/{denominator}"
 
 
 class UnicodePrinter(LinearPrinter):

@@ -12,7 +12,7 @@ import mpmath
 
 from lemma.solver.errors import UnsupportedProblemError
 from lemma.solver.syntax.nodes import (
-    TRIGONOMETRIC_FUNCTIONS,
+    ANGLE_FUNCTIONS,
     Call,
     Constant,
     Negation,
@@ -29,10 +29,9 @@ Scalar = Any  # An mpmath real or complex number, or a float.
 Point = Mapping[str, Scalar]
 Function = Callable[[Point], Scalar]
 
-MAX_EXPONENT_BITS = 20_000
+MAX_POWER_LOGARITHM = 20_000
 MAX_FACTORIAL = 400
 RECIPROCALS = {"sec": "cos", "csc": "sin"}
-ANGLE_FUNCTIONS = (*TRIGONOMETRIC_FUNCTIONS, "asin", "acos", "atan", "sinh", "cosh", "tanh")
 
 
 @dataclass(frozen=True)
@@ -56,6 +55,7 @@ class Evaluator:
                 number = self.convert_fraction(value)
                 return lambda _: number
             case Constant(name):
+                # The unary plus makes mpmath compute a lazy constant, such as pi.
                 constant = +getattr(self.context, {"i": "j", "oo": "inf"}.get(name, name))
                 return lambda _: constant
             case Symbol(name):
@@ -100,10 +100,11 @@ class Evaluator:
             if exponent.real <= 0:
                 raise ZeroDivisionError(f"zero has no power with exponent {exponent}")
             return base
-        if abs(exponent) > 64 and abs(exponent * self.context.log(abs(base))) > MAX_EXPONENT_BITS:
-            raise OverflowError(f"the power exceeds {MAX_EXPONENT_BITS} bits")
+        if abs(exponent) > 64 and abs(exponent * self.context.log(abs(base))) > MAX_POWER_LOGARITHM:
+            raise OverflowError(f"the logarithm of the power exceeds ±{MAX_POWER_LOGARITHM}")
         if base.imag or exponent.imag or base.real > 0:
             return base**exponent
+        # A negative base has a real power only if the exponent has an odd denominator.
         ratio = Fraction(float(exponent.real)).limit_denominator(1000)
         if abs(exponent - self.convert_fraction(ratio)) < 1e-13 and ratio.denominator % 2:
             return (-1) ** (ratio.numerator % 2) * abs(base) ** exponent

@@ -1,17 +1,13 @@
-"""Percent problems with an unknown, and evaluating an expression at given values."""
+"""Percent problems whose unknown is the base or the rate."""
 
-from dataclasses import replace
 from fractions import Fraction
 
-from lemma.solver.algebra.conversion import Converter
+from lemma.solver.algebra.conversion import CONVERTER
 from lemma.solver.algebra.derivation import Rewrite
 from lemma.solver.errors import UnsupportedProblemError
-from lemma.solver.kinds.expression import simplify_expression
 from lemma.solver.outcome import Outcome, ValueAnswer
-from lemma.solver.presentation import create_list_node
-from lemma.solver.reading.interpretation import mark_degrees
-from lemma.solver.reading.request import Request, Task
-from lemma.solver.syntax.latex import format_inline, format_latex
+from lemma.solver.reading.request import Request
+from lemma.solver.syntax.latex import format_inline
 from lemma.solver.syntax.nodes import (
     Node,
     Product,
@@ -21,9 +17,6 @@ from lemma.solver.syntax.nodes import (
     Verbatim,
     create_call,
     create_relation,
-    find_variables,
-    substitute_values,
-    transform_tree,
 )
 from lemma.solver.syntax.numbers import create_number
 from lemma.solver.verification.comparison import are_equivalent, require_verified
@@ -33,7 +26,7 @@ PERCENT_VERIFICATION = "The percentage was taken of the whole, and it gives back
 
 
 def compute_rational(node: Node) -> Fraction:
-    value = Converter().to_sympy(node)
+    value = CONVERTER.to_sympy(node)
     if not value.is_Rational or value == 0:
         raise UnsupportedProblemError(f"node {node} is not a nonzero rational number")
     return Fraction(value.p, value.q)
@@ -75,20 +68,3 @@ def find_percent_rate(request: Request) -> Outcome:
         ),
     ]
     return Outcome(problem, rewrites, ValueAnswer(percent, unit=PERCENT_SIGN), PERCENT_VERIFICATION)
-
-
-def evaluate_at_values(request: Request) -> Outcome:
-    body, *assignments = request.formulas
-    values = {a.left: a.right for a in assignments if isinstance(a, Relation) and a.is_equation}
-    are_assignments = len(values) == len(assignments) and not find_variables(*values.values())
-    if not are_assignments or set(values) != set(map(Symbol, find_variables(body))):
-        raise UnsupportedProblemError("the conditions do not give one number for each variable")
-    substituted = transform_tree(substitute_values(body, values), mark_degrees)
-    outcome = simplify_expression(Request(Task.SIMPLIFY, (substituted,), options=request.options))
-    listed = " and ".join(map(format_inline, assignments))
-    conditions = format_latex(create_list_node(assignments))
-    return replace(
-        outcome,
-        problem=Verbatim(rf"{format_latex(body)} \text{{ at }} {conditions}", ""),
-        rewrites=[Rewrite(f"Substitute {listed}.", substituted), *outcome.rewrites],
-    )

@@ -11,13 +11,12 @@ from lemma.solver.syntax.nodes import (
     TRIGONOMETRIC_FUNCTIONS,
     Node,
     Number,
-    Quotient,
     Sum,
     contains_call,
     find_variables,
     is_call,
+    is_fraction,
     replace_nodes,
-    split_sign,
     walk_tree,
 )
 from lemma.solver.syntax.numbers import count_decimal_places
@@ -65,7 +64,7 @@ def is_rounding(calculation: Side, result: Side) -> bool:
     error = abs(calculation.value - result.value)
     if error <= 1e-9 * abs(calculation.value):
         return True
-    if isinstance(split_sign(result.node)[1], Quotient) or is_call(result.node, "mixed"):
+    if is_fraction(result.node) or is_call(result.node, "mixed"):
         return False
     decimals = re.search(r"\.(\d+)", result.text)
     zeros = re.search(r"(?<=[1-9])0{2,}\b", result.text)
