@@ -72,6 +72,6 @@ def _fail_answer(answer: Message, writer: AnswerWriter, error: Exception) -> Non
     else:
         logger.error("answer %s failed unexpectedly", answer.id, exc_info=error)
         error_code = ErrorCode.INTERNAL_ERROR
-    # The last text may be unpublished, so a verdict on it does not apply to `content.text`.
-    content = writer.content.model_copy(update={"is_verified": False, "is_truncated": False})
+    # A failed answer is retried, not continued.
+    content = writer.content.model_copy(update={"is_truncated": False})
     finish_answer(answer, MessageStatus.FAILED, error_code=error_code, content=content)

@@ -3,7 +3,7 @@
 import logging
 from contextvars import copy_context
 from itertools import count
-from threading import Event, Lock, Thread
+from threading import Event, Thread
 from typing import Self
 
 from flask import current_app
@@ -26,15 +26,14 @@ from lemma.inference.cancellation import Cancellation, CancelledError
 from lemma.observability import metrics
 from lemma.solver.results import Solution
 
-TICK_SECONDS = 0.05
-TICKS_PER_LEASE_RENEWAL = 5
-TICKS_PER_CHECKPOINT = 50
+LEASE_RENEWAL_SECONDS = 0.5
+RENEWALS_PER_CHECKPOINT = 5
 
 logger = logging.getLogger(__name__)
 
 
 class AnswerWriter:
-    """While open, a timer thread batches text, renews the lease and stores checkpoints.
+    """While open, a timer thread renews the lease and stores checkpoints.
 
     It cancels `cancellation` once the answer is stopped, deleted or lost by Redis. Being a timer,
     it also does so while the model is silent.
@@ -42,13 +41,11 @@ class AnswerWriter:
 
     def __init__(self, answer: Message, lease: Lease) -> None:
         self.cancellation = Cancellation()
-        # What has been published. `content.text` lags `_text` by up to one tick.
+        # What has been published.
         self.content = AnswerContent()
-        self._text = ""
         self._answer = answer
         self._lease = lease
         self._event_log = EventLog(answer)
-        self._text_lock = Lock()
         self._is_closed = Event()
         self._app_context = current_app.app_context()
         # The context holds the request id for the timer's log records.
@@ -61,7 +58,6 @@ class AnswerWriter:
     def __exit__(self, *_: object) -> None:
         self._is_closed.set()
         self._timer.join()
-        self._publish_text()
 
     def write_transcription(self, text: str) -> None:
         self._publish_event(TranscriptionEventSchema(text=text))
@@ -72,23 +68,18 @@ class AnswerWriter:
         self.content.solution = solution
 
     def write_text(self, text: str) -> None:
-        """Set the whole text so far. The first text is published at once."""
-        self._text = text
-        if text and not self.content.text:
-            self._publish_text()
+        """Publish the difference between the previous text and `text`, the whole text so far."""
+        previous_text = self.content.text
+        if text == previous_text:
+            return
+        if text.startswith(previous_text):
+            self._publish_event(DeltaEventSchema(text=text.removeprefix(previous_text)))
+        else:
+            self._publish_event(ReplaceEventSchema(text=text))
+        self.content.text = text
+        if not previous_text:
             histogram = metrics.TIME_TO_FIRST_TOKEN.labels(self._answer.queued_plan)
             histogram.observe(get_seconds_since_queued(self._answer))
-
-    def _publish_text(self) -> None:
-        with self._text_lock:
-            text, published_text = self._text, self.content.text
-            if text == published_text:
-                return
-            if text.startswith(published_text):
-                self._publish_event(DeltaEventSchema(text=text.removeprefix(published_text)))
-            else:
-                self._publish_event(ReplaceEventSchema(text=text))
-            self.content.text = text
 
     def _publish_event(self, event: AnswerEvent) -> None:
         self.cancellation.raise_if_cancelled()
@@ -98,10 +89,10 @@ class AnswerWriter:
     def _run_timer(self) -> None:
         with self._app_context:
             try:
-                for tick_number in count(1):
-                    if self._is_closed.wait(TICK_SECONDS):
+                for renewal_number in count(1):
+                    if self._is_closed.wait(LEASE_RENEWAL_SECONDS):
                         return
-                    self._run_tick(tick_number)
+                    self._renew_lease(renewal_number)
             except CancelledError:
                 self.cancellation.cancel()
             except (RedisError, OperationalError) as error:
@@ -110,11 +101,9 @@ class AnswerWriter:
                 )
                 self.cancellation.cancel()
 
-    def _run_tick(self, tick_number: int) -> None:
-        self._publish_text()
-        if tick_number % TICKS_PER_LEASE_RENEWAL == 0 and not self._lease.renew():
+    def _renew_lease(self, renewal_number: int) -> None:
+        if not self._lease.renew():
             raise CancelledError
-        if tick_number % TICKS_PER_CHECKPOINT == 0 and not store_checkpoint(
-            self._answer, self.content
-        ):
+        is_checkpoint_due = renewal_number % RENEWALS_PER_CHECKPOINT == 0
+        if is_checkpoint_due and not store_checkpoint(self._answer, self.content):
             raise CancelledError

@@ -1,77 +1,117 @@
-"""Cancellable requests to an OpenAI-compatible model server."""
+"""Cancellable requests from a worker thread to a model server.
 
-import socket
+They use libcurl, which returns all the tokens that have arrived in one read. A Python client parses
+each token's HTTP chunk by itself, at five times the CPU time. libcurl does not yield to gevent, so
+a web process must not call this module.
+"""
+
+import os
+import threading
+import time
 from collections.abc import Iterator
-from contextlib import ExitStack, contextmanager, suppress
-from dataclasses import dataclass
-from typing import Any
+from contextlib import closing, contextmanager
 
-import httpx
-from pydantic import SecretStr
+import certifi
+import pycurl
+from pydantic_core import to_json
 
 from lemma.errors import ErrorCode
 from lemma.inference.cancellation import Cancellation
+from lemma.inference.endpoint import CONNECT_TIMEOUT_SECONDS, ModelEndpoint
 from lemma.inference.errors import InferenceError
 
-CONNECT_TIMEOUT_SECONDS = 5
-
-# Without keep-alive each request opens its own socket, which cancellation can shut down.
-_client = httpx.Client(limits=httpx.Limits(max_connections=None, max_keepalive_connections=0))
+CANCELLATION_POLL_SECONDS = 0.1
 
 
-@dataclass(frozen=True)
-class ModelEndpoint:
-    """`url` includes `/v1`. `timeout_seconds` limits each wait for data."""
+class _ThreadState(threading.local):
+    def __init__(self) -> None:
+        # Keeps the thread's connections and parsed CA certificates for its next request.
+        self.multi = pycurl.CurlMulti()
 
-    url: str
-    api_key: SecretStr | None
-    timeout_seconds: float
+
+_thread_state = _ThreadState()
+
+
+class ModelResponse:
+    """Its methods raise `InferenceError` for a transport failure, and `CancelledError`."""
+
+    def __init__(
+        self, request: pycurl.Curl, timeout_seconds: float, cancellation: Cancellation
+    ) -> None:
+        self._request = request
+        self._timeout_seconds = timeout_seconds
+        self._cancellation = cancellation
+        self._multi = _thread_state.multi
+        self._chunks: list[bytes] = []
+        self._has_ended = False
+        request.setopt(pycurl.WRITEFUNCTION, self._chunks.append)
+
+    def wait_for_status(self) -> int:
+        """Return the status code once the body has started or turned out to be empty."""
+        self._wait_for_data()
+        status_code: int = self._request.getinfo(pycurl.RESPONSE_CODE)
+        return status_code
+
+    def read_block(self) -> bytes:
+        """Wait for data and return all that has arrived. The result is empty at the end."""
+        self._wait_for_data()
+        block = b"".join(self._chunks)
+        self._chunks.clear()
+        return block
+
+    def read_body(self) -> bytes:
+        return b"".join(iter(self.read_block, b""))
+
+    def _wait_for_data(self) -> None:
+        deadline = time.monotonic() + self._timeout_seconds
+        while not self._chunks and not self._has_ended:
+            self._cancellation.raise_if_cancelled()
+            _, running_count = self._multi.perform()
+            if self._chunks:
+                return
+            if running_count == 0:
+                self._finish_transfer()
+            elif time.monotonic() > deadline:
+                message = f"model sent no data for {self._timeout_seconds} s"
+                raise InferenceError(ErrorCode.MODEL_TIMEOUT, message)
+            else:
+                self._wait_for_socket()
+
+    def _wait_for_socket(self) -> None:
+        if any(self._multi.fdset()):
+            self._multi.select(CANCELLATION_POLL_SECONDS)
+        else:
+            # `select` would return at once. libcurl lists no descriptor above 1023.
+            time.sleep(CANCELLATION_POLL_SECONDS)
+
+    def _finish_transfer(self) -> None:
+        self._has_ended = True
+        _, _, failures = self._multi.info_read()
+        for _, error_number, _ in failures:
+            message = f"model request failed with libcurl error {error_number}"
+            raise InferenceError(ErrorCode.MODEL_UNAVAILABLE, message)
 
 
 @contextmanager
 def open_model_response(
-    endpoint: ModelEndpoint, path: str, cancellation: Cancellation, **body: Any
-) -> Iterator[httpx.Response]:
-    """POST `body` (httpx's `json`, `data` or `files`) and yield the unread response.
-
-    The caller checks the status. A transport failure raises `InferenceError`, and cancellation
-    raises `CancelledError`, also while the caller reads.
-    """
-    api_key = endpoint.api_key
-    headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
-    try:
-        with ExitStack() as stack:
-
-            def register_socket(event_name: str, info: dict[str, Any]) -> None:
-                if event_name == "connection.connect_tcp.complete":
-                    # A duplicate stays valid when TLS takes over the original descriptor.
-                    connection = info["return_value"].get_extra_info("socket").dup()
-                    stack.enter_context(connection)
-                    stack.enter_context(
-                        cancellation.register_callback(lambda: _shut_down_socket(connection))
-                    )
-
-            yield stack.enter_context(
-                _client.stream(
-                    "POST",
-                    f"{endpoint.url.rstrip('/')}/{path}",
-                    headers=headers,
-                    timeout=httpx.Timeout(
-                        endpoint.timeout_seconds, connect=CONNECT_TIMEOUT_SECONDS
-                    ),
-                    extensions={"trace": register_socket},
-                    **body,
-                )
-            )
-    except httpx.HTTPError as error:
-        is_timeout = isinstance(error, httpx.ReadTimeout)
-        code = ErrorCode.MODEL_TIMEOUT if is_timeout else ErrorCode.MODEL_UNAVAILABLE
-        raise InferenceError(code, f"POST {path} failed with {type(error).__name__}") from error
-    finally:
-        cancellation.raise_if_cancelled()
+    endpoint: ModelEndpoint, path: str, body: object, cancellation: Cancellation
+) -> Iterator[ModelResponse]:
+    """POST `body` as JSON. Leaving the context closes an unfinished response's connection."""
+    with closing(_create_request(endpoint, path, body)) as request:
+        response = ModelResponse(request, endpoint.timeout_seconds, cancellation)
+        _thread_state.multi.add_handle(request)
+        yield response
 
 
-def _shut_down_socket(connection: socket.socket) -> None:
-    """Unlike `close`, this wakes a thread that is blocked in a read."""
-    with suppress(OSError):  # The peer has already disconnected.
-        connection.shutdown(socket.SHUT_RDWR)
+def _create_request(endpoint: ModelEndpoint, path: str, body: object) -> pycurl.Curl:
+    # Without the empty `Expect`, libcurl waits for a 100 status before it sends a large body.
+    headers = endpoint.headers | {"Content-Type": "application/json", "Expect": ""}
+    request = pycurl.Curl()
+    request.setopt(pycurl.URL, endpoint.format_url(path).encode())
+    request.setopt(pycurl.HTTPHEADER, [f"{name}: {value}" for name, value in headers.items()])
+    request.setopt(pycurl.POSTFIELDS, to_json(body))
+    request.setopt(pycurl.USERAGENT, "lemma")
+    request.setopt(pycurl.CONNECTTIMEOUT, CONNECT_TIMEOUT_SECONDS)
+    request.setopt(pycurl.CAINFO, os.environ.get("SSL_CERT_FILE") or certifi.where())
+    request.setopt(pycurl.NOSIGNAL, True)
+    return request

@@ -8,8 +8,8 @@ from pydantic import Base64Bytes, BaseModel, Field
 
 from lemma.errors import ErrorCode
 from lemma.inference.cancellation import Cancellation
+from lemma.inference.endpoint import ModelEndpoint
 from lemma.inference.errors import InferenceError
-from lemma.inference.http import ModelEndpoint
 from lemma.inference.json_reply import request_json_reply
 
 DOWNLOAD_TIMEOUT_SECONDS = 15
@@ -50,7 +50,7 @@ class HttpImageModel:
         if self.response_format:
             body["response_format"] = self.response_format
         image = request_json_reply(
-            self.endpoint, "images/generations", _Generation, cancellation, json=body
+            self.endpoint, "images/generations", body, _Generation, cancellation
         ).data[0]
         if image.b64_json:
             return image.b64_json

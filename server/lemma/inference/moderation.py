@@ -9,8 +9,8 @@ from pydantic import BaseModel, Field, StrictBool
 
 from lemma.errors import ErrorCode
 from lemma.inference.cancellation import Cancellation
+from lemma.inference.endpoint import ModelEndpoint
 from lemma.inference.errors import InferenceError
-from lemma.inference.http import ModelEndpoint
 from lemma.inference.json_reply import request_json_reply
 from lemma.inference.text import PromptMessage, TextModel, generate_reply
 
@@ -44,7 +44,7 @@ class HttpModerationFilter:
     def is_prompt_allowed(self, prompt: str, cancellation: Cancellation) -> bool:
         body = {"input": prompt} | ({"model": self.model_name} if self.model_name else {})
         moderation = request_json_reply(
-            self.endpoint, "moderations", _Moderation, cancellation, json=body
+            self.endpoint, "moderations", body, _Moderation, cancellation
         )
         return not any(result.flagged for result in moderation.results)
 

@@ -9,8 +9,8 @@ from lemma.database import db
 from lemma.errors import ApiError, ErrorCode
 from lemma.extensions import get_settings
 from lemma.inference.cancellation import Cancellation, CancelledError
+from lemma.inference.endpoint import ModelEndpoint
 from lemma.inference.errors import InferenceError
-from lemma.inference.http import ModelEndpoint
 from lemma.inference.image import HttpImageModel, ImageModel
 from lemma.inference.moderation import ContentFilter, HttpModerationFilter, TextModelFilter
 from lemma.inference.text_client import HttpTextModel

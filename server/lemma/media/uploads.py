@@ -10,8 +10,8 @@ from lemma.accounts.models import User
 from lemma.concurrency import run_in_thread
 from lemma.errors import ApiError, ErrorCode
 from lemma.extensions import get_settings
+from lemma.inference.endpoint import ModelEndpoint
 from lemma.inference.errors import InferenceError
-from lemma.inference.http import ModelEndpoint
 from lemma.inference.speech import HttpSpeechModel, SpeechModel
 from lemma.media import audio, images, service
 from lemma.media.models import Attachment, AttachmentKind

@@ -93,7 +93,7 @@ def test_keeps_a_slow_answer_whose_worker_is_alive(client, model, start_worker):
 
 
 def test_stores_partial_text_while_streaming(client, model, start_worker, monkeypatch):
-    monkeypatch.setattr(writer, "TICKS_PER_CHECKPOINT", 1)
+    monkeypatch.setattr(writer, "RENEWALS_PER_CHECKPOINT", 1)
     model.add_reply("Air", PAUSE)
     stream = send_question(client)
 
