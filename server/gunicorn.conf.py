@@ -5,6 +5,7 @@ import shutil
 import tempfile
 
 from gunicorn.arbiter import Arbiter
+from gunicorn.glogging import Logger
 
 from lemma.observability.logs import create_logging_config
 from lemma.settings import load_settings
@@ -12,6 +13,12 @@ from lemma.settings import load_settings
 _METRICS_DIRECTORY_VARIABLE = "PROMETHEUS_MULTIPROC_DIR"
 # Loaded by the master too, so that an invalid setting stops it before it binds its port.
 _settings = load_settings()
+
+
+class _LoggerWithoutAccessLog(Logger):
+    def access(self, *_arguments: object) -> None:
+        """Gunicorn's lines hold query strings. `request_logging` replaces them."""
+
 
 # An answer stream or a socket occupies a greenlet, not a thread.
 worker_class = "gevent"
@@ -22,6 +29,7 @@ keepalive = 75
 graceful_timeout = 10
 # The control socket has one default path, which two servers on a machine would share.
 control_socket_disable = True
+logger_class = _LoggerWithoutAccessLog
 logconfig_dict = create_logging_config(_settings)
 
 

@@ -14,7 +14,7 @@ from lemma.base_app import create_base_app
 from lemma.billing.setup import register_billing
 from lemma.chats import routes as chat_routes
 from lemma.console.setup import register_console
-from lemma.database import db
+from lemma.database import db, enable_autocommit
 from lemma.errors import register_error_handlers
 from lemma.extensions import jwt, limiter
 from lemma.feedback import routes as feedback_routes
@@ -53,6 +53,7 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
     register_error_handlers(app)
     register_request_logging(app)
     app.before_request(_read_json_body)
+    app.before_request(_skip_read_only_transaction)
     app.after_request(_disable_caching)
 
 
@@ -62,6 +63,12 @@ def _read_json_body() -> None:
         request.get_data()
         # Werkzeug cuts a chunked body at the limit, and raises 413 only for a read beyond it.
         request.stream.read(1)
+
+
+def _skip_read_only_transaction() -> None:
+    """No GET route writes, and at READ COMMITTED a transaction gives reads no common snapshot."""
+    if request.method == "GET":
+        enable_autocommit()
 
 
 def _disable_caching(response: Response) -> Response:

@@ -44,3 +44,12 @@ class Base(DeclarativeBase):
 
 # Without expiry, reading an object after a commit opens no new transaction.
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def enable_autocommit() -> None:
+    """Run the current session's statements without a transaction, until it is removed.
+
+    That saves BEGIN and ROLLBACK, and the rollback would discard psycopg's prepared statements.
+    """
+    session = db.session()
+    session.execution_options = session.execution_options.union({"isolation_level": "AUTOCOMMIT"})

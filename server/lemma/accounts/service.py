@@ -17,9 +17,9 @@ from lemma.live.service import notify_change
 
 
 def start_session(user: User) -> SessionSchema:
-    token = create_session(user)
+    session = SessionSchema(token=create_session(user), user=serialize_user(user))
     db.session.commit()
-    return SessionSchema(token=token, user=serialize_user(user))
+    return session
 
 
 def update_account(user: User, changes: UpdateAccountSchema) -> None:

@@ -1,5 +1,6 @@
 """Issues bearer tokens and authenticates requests by them."""
 
+from functools import lru_cache
 from uuid import UUID
 
 from apiflask import HTTPTokenAuth
@@ -11,6 +12,8 @@ from sqlalchemy import ColumnElement, bindparam, delete, select
 from lemma.accounts.models import User, UserSession
 from lemma.database import db
 from lemma.live.service import disconnect_session
+
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
 token_auth = HTTPTokenAuth()
 
@@ -41,10 +44,16 @@ def end_sessions(condition: ColumnElement[bool]) -> None:
 
 def find_session(token: str) -> UserSession | None:
     try:
-        claims = decode_token(token)
+        session_id = _verify_token(token)
     except (InvalidTokenError, JWTExtendedException):
         return None
-    return db.session.scalar(_SESSION_QUERY, {"session_id": UUID(claims["sub"])})
+    return db.session.scalar(_SESSION_QUERY, {"session_id": session_id})
+
+
+@lru_cache(VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(token: str) -> UUID:
+    """Return the session id. A signature never expires; only the session's row revokes a token."""
+    return UUID(decode_token(token)["sub"])
 
 
 token_auth.verify_token(find_session)

@@ -34,8 +34,6 @@ def create_logging_config(settings: ObservabilitySettings) -> dict[str, Any]:
             "lemma": {"level": settings.log_level},
             "alembic.runtime.migration": {"level": settings.log_level},
             "gunicorn.error": {"level": settings.log_level, "propagate": True},
-            # Its lines hold query strings. `request_logging` replaces it.
-            "gunicorn.access": {"level": "ERROR"},
             # These add a handler of their own unless they have a level.
             "engineio.server": {"level": "ERROR"},
             "socketio.server": {"level": "ERROR"},
