@@ -18,6 +18,7 @@ from lemma.database import db, enable_autocommit
 from lemma.errors import register_error_handlers
 from lemma.extensions import jwt, limiter
 from lemma.feedback import routes as feedback_routes
+from lemma.flags.commands import flag_commands
 from lemma.help import routes as help_routes
 from lemma.media import routes as media_routes
 from lemma.observability.request_logging import register_request_logging
@@ -99,3 +100,4 @@ def _register_domains(app: APIFlask, settings: Settings) -> None:
     register_accounts(app)
     register_billing(app)
     register_console(app, settings)
+    app.cli.add_command(flag_commands)

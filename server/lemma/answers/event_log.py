@@ -49,7 +49,7 @@ class EventLog:
 
     @contextmanager
     def hold_connection(self) -> Iterator[None]:
-        """Use one connection for many reads. A checkout from the pool costs as much as a read."""
+        """Use one connection for many commands. A checkout from the pool costs as much as one."""
         pooled_client = self._redis
         with pooled_client.client() as self._redis:
             try:

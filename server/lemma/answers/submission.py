@@ -2,7 +2,9 @@
 
 from uuid import UUID, uuid4
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import bindparam, exists, select
+from sqlalchemy.exc import IntegrityError
 
 from lemma.accounts.models import User
 from lemma.answers.content import AnswerContent
@@ -49,31 +51,15 @@ def submit_question(
 ) -> tuple[Message, Message]:
     """Return the question and its answer. A repeated `request.id` returns the stored pair."""
     lock_user(user.id)
-    new_chat = insert_chat(user, chat_id) if request.starts_chat else None
-    chat = new_chat or _lock_chat(user, chat_id)
+    if request.starts_chat and (new_chat := insert_chat(user, chat_id)):
+        return _store_turn(user, new_chat, request, last_turn_number=0)
+
+    chat = _lock_chat(user, chat_id)
     state_parameters = {"question_id": request.id, "chat_id": chat.id}
     state = db.session.execute(_CHAT_STATE_QUERY, state_parameters).one()
     if state.is_question_stored:
         return _get_stored_turn(chat, request.id)
-
-    turn_number = _get_turn_number(chat, request, state.last_turn_number or 0)
-    question = _create_question(user, chat, request, turn_number)
-    answer = Message(
-        id=uuid4(),
-        chat_id=chat.id,
-        user_id=user.id,
-        turn_number=question.turn_number,
-        role=Role.ASSISTANT,
-        mode=question.mode,
-        target_language=question.target_language,
-        question_id=question.id,
-        attachment=None,
-    )
-    _admit_answer(user, answer)
-    record_question(chat, question)
-    db.session.add_all([question, answer])
-    _enqueue_answer(user, question, answer)
-    return question, answer
+    return _store_turn(user, chat, request, state.last_turn_number or 0)
 
 
 def retry_answer(user: User, message_id: UUID) -> tuple[Message, Message]:
@@ -92,6 +78,35 @@ def retry_answer(user: User, message_id: UUID) -> tuple[Message, Message]:
     answer.error_code = None
     answer.plain_text = answer.search_text = None
     AnswerContent().apply_to(answer)
+    _enqueue_answer(user, question, answer)
+    return question, answer
+
+
+def _store_turn(
+    user: User, chat: Chat, request: SendQuestionSchema, last_turn_number: int
+) -> tuple[Message, Message]:
+    turn_number = _get_turn_number(chat, request, last_turn_number)
+    question = _create_question(user, chat, request, turn_number)
+    answer = Message(
+        id=uuid4(),
+        chat_id=chat.id,
+        user_id=user.id,
+        turn_number=question.turn_number,
+        role=Role.ASSISTANT,
+        mode=question.mode,
+        target_language=question.target_language,
+        question_id=question.id,
+        attachment=None,
+    )
+    _admit_answer(user, answer)
+    record_question(chat, question)
+    db.session.add_all([question, answer])
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):  # Another chat has a message with this id.
+            raise NotFoundError("question", request.id) from error
+        raise
     _enqueue_answer(user, question, answer)
     return question, answer
 
@@ -167,7 +182,6 @@ def _admit_answer(user: User, answer: Message) -> None:
 
 
 def _enqueue_answer(user: User, question: Message, answer: Message) -> None:
-    db.session.flush()
     # Before the commit: without Redis the request fails and nothing is stored or charged.
     EventLog(answer).create(AcceptedEventSchema(question=question, answer=answer))
     db.session.commit()

@@ -1,6 +1,7 @@
 """Publishes an answer while a worker generates it."""
 
 import logging
+from contextlib import ExitStack
 from contextvars import copy_context
 from itertools import count
 from threading import Event, Thread
@@ -46,18 +47,21 @@ class AnswerWriter:
         self._answer = answer
         self._lease = lease
         self._event_log = EventLog(answer)
+        self._exit_stack = ExitStack()
         self._is_closed = Event()
         self._app_context = current_app.app_context()
         # The context holds the request id for the timer's log records.
         self._timer = Thread(target=copy_context().run, args=[self._run_timer])
 
     def __enter__(self) -> Self:
+        self._exit_stack.enter_context(self._event_log.hold_connection())
         self._timer.start()
         return self
 
     def __exit__(self, *_: object) -> None:
         self._is_closed.set()
         self._timer.join()
+        self._exit_stack.close()
 
     def write_transcription(self, text: str) -> None:
         self._publish_event(TranscriptionEventSchema(text=text))

@@ -30,6 +30,8 @@ class _Chunk(TypedDict, total=False):
     error: Any
 
 
+FAILURE_FINISH_REASONS = ("error", "abort", "malformed_chunk")
+
 _CHUNK = TypeAdapter(_Chunk)
 
 
@@ -72,6 +74,7 @@ def _parse_lines(lines: list[bytes]) -> TokenBatch:
 
 
 def _parse_line(line: bytes) -> _Choice | None:
+    """A failure becomes a finish reason, so that its batch keeps the tokens before it."""
     field_name, _, value = line.partition(b":")
     if field_name != b"data" or value.strip() in (b"", b"[DONE]"):
         return None
@@ -79,8 +82,8 @@ def _parse_line(line: bytes) -> _Choice | None:
         # Unlike pydantic's parser, `json` accepts the escape of a lone surrogate.
         chunk = _CHUNK.validate_python(json.loads(value.decode(errors="replace")))
     except ValueError:
-        raise InferenceError(ErrorCode.MODEL_UNAVAILABLE, "stream has a malformed chunk") from None
+        return {"finish_reason": "malformed_chunk"}
     if chunk.get("error"):
-        raise InferenceError(ErrorCode.MODEL_UNAVAILABLE, "stream has an error event")
+        return {"finish_reason": "error"}
     choices = chunk.get("choices")
     return choices[0] if choices else None

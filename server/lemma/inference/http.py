@@ -100,7 +100,10 @@ def open_model_response(
     with closing(_create_request(endpoint, path, body)) as request:
         response = ModelResponse(request, endpoint.timeout_seconds, cancellation)
         _thread_state.multi.add_handle(request)
-        yield response
+        try:
+            yield response
+        finally:
+            _thread_state.multi.remove_handle(request)
 
 
 def _create_request(endpoint: ModelEndpoint, path: str, body: object) -> pycurl.Curl:
@@ -113,5 +116,8 @@ def _create_request(endpoint: ModelEndpoint, path: str, body: object) -> pycurl.
     request.setopt(pycurl.USERAGENT, "lemma")
     request.setopt(pycurl.CONNECTTIMEOUT, CONNECT_TIMEOUT_SECONDS)
     request.setopt(pycurl.CAINFO, os.environ.get("SSL_CERT_FILE") or certifi.where())
+    request.setopt(pycurl.CAPATH, os.environ.get("SSL_CERT_DIR") or None)
+    # Cancelling must close the connection, which HTTP/2 would keep open.
+    request.setopt(pycurl.HTTP_VERSION, pycurl.CURL_HTTP_VERSION_1_1)
     request.setopt(pycurl.NOSIGNAL, True)
     return request

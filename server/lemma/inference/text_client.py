@@ -11,7 +11,7 @@ from httpx import codes
 
 from lemma.errors import ErrorCode
 from lemma.inference.cancellation import Cancellation
-from lemma.inference.completion_stream import read_token_batches
+from lemma.inference.completion_stream import FAILURE_FINISH_REASONS, read_token_batches
 from lemma.inference.endpoint import ModelEndpoint
 from lemma.inference.errors import InferenceError
 from lemma.inference.http import ModelResponse, open_model_response
@@ -59,10 +59,10 @@ class HttpTextModel:
                 content += remove_control_characters(batch.content.replace("\r", ""))
                 text = _remove_reasoning(content, is_tag_quoted)
                 finish_reason = "length" if len(content) > MAX_REPLY_LENGTH else batch.finish_reason
+                yield Reply(text)
                 if finish_reason:
                     yield _create_final_reply(text, finish_reason)
                     return
-                yield Reply(text)
                 if text:
                     time.sleep(BATCH_SECONDS)
             raise InferenceError(ErrorCode.MODEL_UNAVAILABLE, "stream has no finish_reason")
@@ -114,7 +114,7 @@ def _remove_reasoning(content: str, is_tag_quoted: bool) -> str:
 def _create_final_reply(text: str, finish_reason: str) -> Reply:
     if finish_reason == "content_filter":
         raise InferenceError(ErrorCode.CONTENT_FILTERED, "finish_reason is content_filter")
-    if finish_reason in ("error", "abort") or not text:
+    if finish_reason in FAILURE_FINISH_REASONS or not text:
         message = f"finish_reason is {finish_reason!r} after {len(text)} characters"
         raise InferenceError(ErrorCode.MODEL_UNAVAILABLE, message)
     return Reply(text, is_truncated=finish_reason == "length")

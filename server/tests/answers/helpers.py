@@ -2,10 +2,7 @@
 
 import json
 import time
-from io import BytesIO
 from uuid import uuid4
-
-from PIL import Image
 
 PAUSE = {"pause": True}
 WAIT_TIMEOUT_SECONDS = 10
@@ -29,10 +26,6 @@ def send_question(client, *args, **fields):
     return EventStream(post_question(client, *args, **fields)).read_until("accepted")
 
 
-def get_error(response):
-    return response.status_code, response.json["error"]["code"]
-
-
 def get_questions_used(client):
     return client.get("/usage").json["questionsUsed"]
 
@@ -40,14 +33,6 @@ def get_questions_used(client):
 def list_messages(client, chat_id):
     """Return the first page, oldest first."""
     return client.get(f"/chats/{chat_id}/messages").json["items"][::-1]
-
-
-def upload_photo(client):
-    content = BytesIO()
-    Image.new("RGB", (32, 32), "white").save(content, "JPEG")
-    content.seek(0)
-    response = client.post("/attachments", data={"file": (content, "photo.jpg")})
-    return response.json["id"]
 
 
 class EventStream:

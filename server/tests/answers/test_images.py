@@ -4,11 +4,11 @@ from lemma.media.models import Attachment
 from tests.answers.helpers import (
     PAUSE,
     WAIT_TIMEOUT_SECONDS,
-    get_error,
     post_question,
     send_question,
     wait_until,
 )
+from tests.helpers import get_error
 
 PROMPT = "a fox reading in a library"
 

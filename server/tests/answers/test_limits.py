@@ -6,13 +6,13 @@ import time_machine
 
 from tests.answers.helpers import (
     EventStream,
-    get_error,
     get_questions_used,
     list_messages,
     post_question,
     send_question,
 )
 from tests.factories import UsageDayFactory
+from tests.helpers import get_error
 
 
 def post_simultaneously(clients, **fields):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.answers.helpers import PAUSE, get_questions_used, send_question, upload_photo
+from tests.answers.helpers import PAUSE, get_questions_used, send_question
+from tests.media.helpers import upload_photo
 
 PROBLEM = "3x−4=11"
 STEPS = "1. Add 4.\n   $$3x = 15$$\n\n"

@@ -3,8 +3,9 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from lemma.answers import practice
-from tests.answers.helpers import get_error, wait_until
+from tests.answers.helpers import wait_until
 from tests.factories import SubscriptionFactory
+from tests.helpers import get_error
 
 
 @pytest.fixture

@@ -2,8 +2,8 @@ import pytest
 
 from lemma.accounts.models import ExplanationLevel
 from lemma.answers import prompts
-from tests.answers.helpers import upload_photo
 from tests.factories import AnswerFactory, ChatFactory, QuestionFactory
+from tests.media.helpers import upload_photo
 
 
 @pytest.fixture

@@ -3,12 +3,12 @@ import pytest
 from lemma.answers.continuation import join_continuation
 from tests.answers.helpers import (
     PAUSE,
-    get_error,
     get_questions_used,
     list_messages,
     post_question,
     send_question,
 )
+from tests.helpers import get_error
 
 
 @pytest.fixture

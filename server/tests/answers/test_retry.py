@@ -1,7 +1,8 @@
 import pytest
 
-from tests.answers.helpers import EventStream, get_error, get_questions_used, list_messages
+from tests.answers.helpers import EventStream, get_questions_used, list_messages
 from tests.factories import UsageDayFactory
+from tests.helpers import get_error
 
 
 def post_retry(client, answer):

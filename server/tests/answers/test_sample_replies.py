@@ -3,7 +3,7 @@
 import pytest
 
 from dev.model_server import chat
-from tests.answers.helpers import upload_photo
+from tests.media.helpers import upload_photo
 
 
 @pytest.fixture(autouse=True)

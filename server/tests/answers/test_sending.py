@@ -2,15 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.answers.helpers import (
-    get_error,
-    get_questions_used,
-    list_messages,
-    post_question,
-    send_question,
-    upload_photo,
-)
+from tests.answers.helpers import get_questions_used, list_messages, post_question, send_question
 from tests.factories import AnswerFactory, ChatFactory, SubscriptionFactory, UserFactory
+from tests.helpers import get_error
+from tests.media.helpers import upload_photo
 
 
 def test_streams_accepted_then_text_then_end(ask, model):

@@ -143,5 +143,6 @@ def test_connection_dropped_during_the_final_write_leaves_a_retryable_answer(sta
 
     assert get_outcome(stream.answer) == ("failed", "answer_interrupted", FULL_TEXT)
     assert get_stored_answer(client, stream) == stream.answer
+    assert get_questions_used(client) == 1
     assert get_outcome(retry_answer(client, model, stream)) == DONE
     assert get_questions_used(client) == 1

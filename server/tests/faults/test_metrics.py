@@ -1,6 +1,7 @@
 """The Prometheus metrics of the web server and the workers."""
 
 import httpx
+import psutil
 import pytest
 from prometheus_client.parser import text_string_to_metric_families
 
@@ -30,6 +31,17 @@ def track_increase(process, name, **labels):
 
 def test_public_port_has_no_metrics(client):
     assert client.get("/metrics").status_code == 404
+
+
+def test_metrics_listen_on_loopback_only(stack):
+    addresses = {
+        connection.laddr.ip
+        for process in [stack.web, *stack.workers.values()]
+        for connection in psutil.Process(process.pid).net_connections()
+        if connection.status == psutil.CONN_LISTEN
+    }
+
+    assert addresses == {"127.0.0.1"}
 
 
 def test_web_server_sums_the_requests_of_its_processes(stack, client):

@@ -42,5 +42,6 @@ def test_model_fault_leaves_a_retryable_answer_with_its_text(
 
     assert get_outcome(stream.answer) == ("failed", expected_error_code, FIRST_PART)
     assert get_stored_answer(client, stream) == stream.answer
+    assert get_questions_used(client) == 1
     assert get_outcome(retry_answer(client, model, stream)) == DONE
     assert get_questions_used(client) == 1
