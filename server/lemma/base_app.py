@@ -75,6 +75,8 @@ def _register_database(app: APIFlask, settings: Settings) -> None:
             "pool_size": DATABASE_POOL_SIZE,
             # An overflow connection is closed after one use, so each burst would reconnect.
             "max_overflow": 0,
+            # The connection that was used last is the likeliest to have the statements prepared.
+            "pool_use_lifo": True,
             # Keeps users' text out of logged exceptions.
             "hide_parameters": True,
         },
