@@ -8,6 +8,7 @@ from flask import Response, request
 
 from lemma.accounts.sessions import get_current_user, token_auth
 from lemma.answers import practice, service, submission
+from lemma.answers.admission import hold_admission_slot
 from lemma.answers.schemas import CheckPracticeSchema, PracticeResultSchema, SendQuestionSchema
 from lemma.answers.stream import resume_answer, stream_turn
 from lemma.chats.models import Message
@@ -39,6 +40,7 @@ _EVENT_STREAM_RESPONSES: dict[int | str, dict[str, Any]] = {
 
 
 @blueprint.post("/chats/<uuid:chat_id>/messages")
+@hold_admission_slot()
 @blueprint.auth_required(token_auth)
 @blueprint.input(SendQuestionSchema)
 @blueprint.doc(responses=_EVENT_STREAM_RESPONSES)
