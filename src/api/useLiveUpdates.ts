@@ -23,8 +23,12 @@ export function useLiveUpdates(transport: ApiTransport, token: string | null): v
           queryKey: resource === 'messages' && chatId ? queryKeys.messages(chatId) : [resource],
         }),
       onConnect: () => queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
-      // If the session has ended, this request gets the 401 that signs the user out.
-      onRejected: () => queryClient.prefetchQuery({ ...createUserQuery(api), staleTime: 0 }),
+      // If the session has ended, a new request gets the 401 that signs the user out. An open one
+      // may have been authenticated before that.
+      onRejected: async () => {
+        await queryClient.cancelQueries({ queryKey: queryKeys.user });
+        await queryClient.prefetchQuery({ ...createUserQuery(api), staleTime: 0 });
+      },
     });
   }, [api, transport, token, isOnline, queryClient]);
 }

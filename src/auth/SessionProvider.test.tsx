@@ -7,6 +7,7 @@ import { Text } from '../design';
 import { useServices } from '../services';
 import { useSession } from './SessionProvider';
 import { useUsage } from './useUsage';
+import { useUser } from './useUser';
 
 let current;
 
@@ -17,6 +18,7 @@ function SessionProbe() {
 }
 
 function UsageProbe() {
+  useUser();
   return <Text>Used {useUsage().data?.questionsUsed}</Text>;
 }
 
@@ -129,4 +131,15 @@ test('an unreadable token store offers Retry instead of sign-in', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('Used 0')).toBeVisible();
+});
+
+test('a closed socket signs out although an earlier account request is still open', async () => {
+  const { api } = await renderSession();
+  api.delayNext('get', '/account');
+  await act(async () => api.notifyChange({ resource: 'account' }));
+
+  api.userIdsByToken.clear();
+  await act(async () => api.changeListeners.forEach(listener => listener.onRejected()));
+
+  expect(await screen.findByText('Signed out')).toBeVisible();
 });
