@@ -7,8 +7,6 @@ import type { TestApi } from '../api';
 import { pressButton } from './actions';
 import { renderApp } from './index';
 
-export { pressButton };
-
 export const SEND_ROUTE = '/chats/{chat_id}/messages';
 
 type RenderOptions = Omit<NonNullable<Parameters<typeof renderApp>[0]>, 'route'>;

@@ -1,6 +1,6 @@
 import type { Message } from './types';
 
-export function isInProgress({ status }: Message): boolean {
+export function isInProgress({ status }: Pick<Message, 'status'>): boolean {
   return status === 'pending' || status === 'streaming';
 }
 

@@ -36,7 +36,6 @@ export function DeleteAccountDialog({ isVisible, onDismiss }: DeleteAccountDialo
       title="Delete your account?"
       message={plan === 'premium' ? `${CONSEQUENCES}\n\n${SUBSCRIPTION_WARNING}` : CONSEQUENCES}
       confirmLabel="Delete"
-      isDestructive
       isLoading={isPending}
       error={error}
       onConfirm={mutate}

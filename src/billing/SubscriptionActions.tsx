@@ -91,7 +91,6 @@ function CancelButton({ premiumUntil }: { premiumUntil: string }) {
         message={`You keep Premium until ${formatDate(premiumUntil)}, and won't be charged again.`}
         cancelLabel="Keep Premium"
         confirmLabel="Cancel Premium"
-        isDestructive
         onConfirm={cancelSubscription}
       />
     </>

@@ -70,17 +70,16 @@ interface ConfirmDialogProps extends OverlayProps {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm(): void;
-  isDestructive?: boolean;
   isLoading?: boolean;
   /** The failure of the confirmed action, shown in the dialog. */
   error?: unknown;
 }
 
+/** Asks before an action that deletes or ends something. */
 export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
-  isDestructive = false,
   isLoading,
   error,
   ...dialogProps
@@ -92,7 +91,7 @@ export function ConfirmDialog({
         { label: cancelLabel, variant: 'secondary', onPress: dialogProps.onDismiss },
         {
           label: confirmLabel,
-          variant: isDestructive ? 'danger' : 'primary',
+          variant: 'danger',
           isLoading,
           onPress: onConfirm,
         },

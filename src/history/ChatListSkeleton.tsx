@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ListPanel, radii, Skeleton, SkeletonGroup, spacing } from '../design';
+import { ListPanel, radii, Skeleton, SkeletonGroup, sizes, spacing } from '../design';
 
 const TITLE_WIDTHS = ['55%', '40%', '62%', '48%', '36%'] as const;
 
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: sizes.rowPadding,
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: spacing.sm },

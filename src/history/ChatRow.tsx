@@ -1,7 +1,15 @@
 import { View } from 'react-native';
 
 import type { Chat } from '../api';
-import { createThemedStyles, IconTile, spacing, Text, Touchable, useIsLargeText } from '../design';
+import {
+  createThemedStyles,
+  IconTile,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../design';
 import { formatUpdatedAt } from './chatDates';
 import { MODE_ICONS } from './modeIcons';
 import type { Excerpt } from './useChatSearch';
@@ -74,7 +82,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: sizes.rowPadding,
     paddingVertical: spacing.md,
   },
   fill: { flex: 1 },

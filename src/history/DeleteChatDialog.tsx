@@ -27,7 +27,6 @@ export function DeleteChatDialog({ chat, onDismiss, onDelete }: DeleteChatDialog
       title="Delete this chat?"
       message={`“${chat?.title}” will be deleted with its photos and images. This can't be undone.`}
       confirmLabel="Delete"
-      isDestructive
       onConfirm={deleteChat}
       onDismiss={onDismiss}
     />

@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 
-import type { Message } from '../api';
+import { isInProgress, type Message } from '../api';
 import { createThemedStyles, Icon, radii, Text } from '../design';
 import { AttachmentImage, getAspectRatio, ImagePlaceholder, useMediaAvailability } from '../media';
 
@@ -16,7 +16,7 @@ interface GeneratedImageProps {
 export function GeneratedImage({ message: { status, attachment }, prompt }: GeneratedImageProps) {
   const styles = useStyles();
   const { imageWidth, imageHeight } = useMediaAvailability();
-  if (!attachment && status !== 'pending' && status !== 'streaming') {
+  if (!attachment && !isInProgress({ status })) {
     return null;
   }
   const aspectRatio = attachment ? getAspectRatio(attachment) : imageWidth / imageHeight;

@@ -72,7 +72,6 @@ export function AboutYouSheet({ isVisible, onDismiss }: AboutYouSheetProps) {
         message="What you wrote hasn't been saved."
         cancelLabel="Keep editing"
         confirmLabel="Discard"
-        isDestructive
         onConfirm={closeSheet}
       />
     </Sheet>
