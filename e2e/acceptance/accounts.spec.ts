@@ -23,7 +23,7 @@ async function buyMonthlyPlan(page: Page) {
   await pressButton(page, 'Pay $7.99');
 }
 
-test('check 7: buying the monthly plan gives Premium, 300 questions and no ads', async ({
+test('buying the monthly plan gives Premium, 300 questions and no ads', async ({
   page,
   account,
 }) => {
@@ -49,7 +49,7 @@ test('a purchase replaces the limit card with the composer', async ({ page, crea
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
 
-test('check 12: a deleted account is signed out, and its email starts with no chats', async ({
+test('a deleted account is signed out, and its email starts with no chats', async ({
   page,
   createAccount,
 }) => {

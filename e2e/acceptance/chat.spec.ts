@@ -3,7 +3,7 @@ import { ChatPage, openNewChat } from '../support/chat';
 import { scriptModel } from '../support/model';
 import { expect, test } from '../support/test';
 
-test('check 2: the first question becomes the title', async ({ page, chat }) => {
+test('the first question becomes the title', async ({ page, chat }) => {
   await chat.ask('Solve 2x+6=14');
 
   await expect(page.getByRole('heading', { name: 'Solve 2x+6=14' })).toBeVisible();
@@ -11,7 +11,7 @@ test('check 2: the first question becomes the title', async ({ page, chat }) => 
   await expect(page.getByRole('button', { name: /^Solve 2x\+6=14/ })).toBeVisible();
 });
 
-test('check 6: a question over the limit shows the card and is not counted', async ({
+test('a question over the limit shows the card and is not counted', async ({
   page,
   createAccount,
 }) => {
@@ -31,7 +31,7 @@ test('check 6: a question over the limit shows the card and is not counted', asy
   expect(await account.getUsage()).toMatchObject({ questionsUsed: 15 });
 });
 
-test('check 9: a thumbs down is recorded and its icon stays filled', async ({ page, account }) => {
+test('a thumbs down is recorded and its icon stays filled', async ({ page, account }) => {
   await account.askQuestion('Why is the sky blue?');
   await account.openApp(page);
   const chat = new ChatPage(page);
@@ -52,7 +52,7 @@ test('check 9: a thumbs down is recorded and its icon stays filled', async ({ pa
   );
 });
 
-test('check 11: offline, messages are readable and Send is disabled', async ({
+test('offline, messages are readable and Send is disabled', async ({
   page,
   context,
   request,

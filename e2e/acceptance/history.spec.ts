@@ -4,7 +4,7 @@ import { getChatRow, openChatMenu } from '../support/chatList';
 import { pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
-test('check 1: a new guest sees the empty history and New chat', async ({ page }) => {
+test('a new guest sees the empty history and New chat', async ({ page }) => {
   await page.goto('/');
 
   await pressButton(page, 'Continue as guest');
@@ -13,7 +13,7 @@ test('check 1: a new guest sees the empty history and New chat', async ({ page }
   await expect(page.getByRole('button', { name: 'New chat' })).toBeVisible();
 });
 
-test('check 8: a renamed chat is listed and found by its title', async ({ page, account }) => {
+test('a renamed chat is listed and found by its title', async ({ page, account }) => {
   await account.askQuestion('3x-4=11', 'math');
   await account.askQuestion('2x+6=14', 'math');
   await account.openApp(page);

@@ -11,7 +11,7 @@ async function askInMathMode(page: Page, account: Account, problem: string) {
   return chat;
 }
 
-test('check 3: Math mode shows numbered steps and the answer', async ({ page, account }) => {
+test('Math mode shows numbered steps and the answer', async ({ page, account }) => {
   const chat = await askInMathMode(page, account, '3x−4=11');
 
   await expect(chat.lastAnswer.getByRole('listitem')).toContainText([/^1/, /^2/]);

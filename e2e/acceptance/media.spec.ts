@@ -12,7 +12,7 @@ import { expect, test } from '../support/test';
 
 const PROMPT = 'a fox reading in a library';
 
-test('check 4: the answer refers to the equation in a photo', async ({ account, chat, page }) => {
+test('the answer refers to the equation in a photo', async ({ account, chat, page }) => {
   const upload = page.waitForResponse(
     response => response.url().endsWith('/attachments') && response.request().method() === 'POST'
   );
@@ -47,7 +47,7 @@ test('an unreadable photo gets an answer that says so', async ({ chat, page }) =
   await expect(chat.lastAnswer).toContainText("couldn't read this photo");
 });
 
-test('check 5: a recording becomes text that can be edited and sent', async ({ chat, page }) => {
+test('a recording becomes text that can be edited and sent', async ({ chat, page }) => {
   await chat.field.fill('Physics:');
   await openRecorder(page);
 
@@ -71,7 +71,7 @@ test(`silence shows "Didn't catch that" and leaves the draft unchanged`, async (
   await expect(page.getByLabel('Message', { exact: true })).toHaveValue('My draft');
 });
 
-test('check 10: an image appears, can be saved and is counted', async ({ chat, page }) => {
+test('an image appears, can be saved and is counted', async ({ chat, page }) => {
   await chat.selectMode('Image');
   await chat.ask(PROMPT);
   await chat.getButton(`Open image: ${PROMPT}`).click();
