@@ -5,6 +5,7 @@ from enum import StrEnum
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
+from flask import current_app
 from kombu.exceptions import OperationalError as BrokerError
 from psycopg.errors import ForeignKeyViolation
 from pydantic import Field
@@ -13,6 +14,8 @@ from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from lemma.schemas import Schema
+
+OUTAGE_ERRORS = (OperationalError, PoolTimeoutError, RedisError, BrokerError)
 
 
 class ErrorCode(StrEnum):
@@ -116,6 +119,13 @@ def _format_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:
     return body.model_dump(mode="json"), error.status_code, error.headers
 
 
+def report_outage(error: Exception) -> ApiError:
+    """Log one of `OUTAGE_ERRORS`, and return the error to answer with."""
+    message = "PostgreSQL or Redis is unavailable"
+    current_app.logger.error("%s: %s", message, type(error).__name__)
+    return ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message)
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(_format_error)
 
@@ -132,11 +142,5 @@ def register_error_handlers(app: APIFlask) -> None:
             return _format_error(HTTPError(401, "user was deleted during the request"))
         raise error
 
-    @app.errorhandler(OperationalError)
-    @app.errorhandler(PoolTimeoutError)
-    @app.errorhandler(RedisError)
-    @app.errorhandler(BrokerError)
-    def report_unavailable_service(error: Exception) -> tuple[dict[str, Any], int, Any]:
-        app.logger.error("PostgreSQL or Redis is unavailable: %s", type(error).__name__)
-        message = "PostgreSQL or Redis is unavailable"
-        return _format_error(ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message))
+    for error_type in OUTAGE_ERRORS:
+        app.register_error_handler(error_type, lambda error: _format_error(report_outage(error)))

@@ -11,6 +11,7 @@ from werkzeug.exceptions import HTTPException
 from lemma.console import service
 from lemma.console.authentication import SESSION_ID_KEY
 from lemma.console.forms import LoginForm, normalize_email
+from lemma.errors import OUTAGE_ERRORS, report_outage
 from lemma.extensions import get_settings, limiter
 
 SECURITY_HEADERS = {
@@ -47,6 +48,10 @@ def add_security_headers(response: Response) -> Response:
 def show_error(error: HTTPError | HTTPException) -> ResponseReturnValue:
     status_code = error.status_code if isinstance(error, HTTPError) else error.code or 500
     return render_template("console/error.html", status_code=status_code), status_code
+
+
+for error_type in OUTAGE_ERRORS:
+    blueprint.register_error_handler(error_type, lambda error: show_error(report_outage(error)))
 
 
 @blueprint.get("/console/")

@@ -1,8 +1,10 @@
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 import time_machine
+from sqlalchemy.exc import OperationalError
 
 from lemma.database import get_current_time
 from tests.console.browser import EMAIL, PASSWORD, Browser
@@ -147,3 +149,12 @@ def test_account_deletion_page_is_public(anonymous_client, settings):
     settings.support_email = "help@example.com"
 
     assert "mailto:help@example.com" in anonymous_client.get("/account-deletion").text
+
+
+def test_database_outage_shows_a_page(signed_out_browser, monkeypatch):
+    outage = OperationalError("SELECT", {}, ConnectionError())
+    monkeypatch.setattr("lemma.console.service.start_session", Mock(side_effect=outage))
+
+    response = signed_out_browser.sign_in()
+
+    assert (response.status_code, "Something went wrong" in response.text) == (503, True)
