@@ -13,6 +13,7 @@ from sqlalchemy import make_url
 from lemma.database import db
 from lemma.extensions import mail
 from lemma.live.setup import register_live_updates
+from lemma.media.storage import check_storage_url
 from lemma.observability.logs import configure_logging
 from lemma.observability.task_logging import register_task_logging
 from lemma.queues import create_celery
@@ -36,6 +37,7 @@ def create_production_app(app_factory: Callable[[Settings], APIFlask]) -> APIFla
     """Create an app from the environment's settings, and configure the process's logging."""
     settings = load_settings()
     configure_logging(settings)
+    check_storage_url(settings.storage_url)
     app = app_factory(settings)
     # Otherwise each full collection pauses the process to scan every imported module.
     gc.collect()

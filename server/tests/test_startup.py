@@ -7,6 +7,7 @@ import pytest
 from pydantic import ValidationError
 
 from dev.processes import SERVER_DIRECTORY
+from dev.settings import create_default_variables
 from lemma.base_app import TASK_MODULES
 from lemma.settings import Settings
 
@@ -70,6 +71,15 @@ def test_invalid_setting_is_reported_without_any_value():
 
     assert list_reported_variables(result.stderr) == REQUIRED_VARIABLES
     assert "hunter2" not in result.stdout + result.stderr
+
+
+def test_unknown_storage_scheme_is_refused_at_startup():
+    variables = create_default_variables(api_port=1) | {"STORAGE_URL": "s4://bucket"}
+
+    result = run_entry(["lemma.worker", "maintenance"], variables)
+
+    assert result.returncode == 1
+    assert result.stderr.startswith("STORAGE_URL: scheme 's4' is unknown")
 
 
 def test_worker_imports_the_module_of_every_task(app):

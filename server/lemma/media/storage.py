@@ -1,12 +1,14 @@
 """Reads and writes files under `STORAGE_URL`. Paths are relative to it."""
 
+import sys
 from collections.abc import Callable
 from contextlib import suppress
 from functools import cache
 from threading import BoundedSemaphore
 from typing import TypeVar
 
-from fsspec import AbstractFileSystem, url_to_fs
+from fsspec import AbstractFileSystem, get_filesystem_class, url_to_fs
+from fsspec.core import split_protocol
 
 from lemma.concurrency import run_in_thread
 from lemma.extensions import get_settings
@@ -17,6 +19,15 @@ MAX_CONCURRENT_OPERATIONS = 6
 Result = TypeVar("Result")
 
 _operation_slots = BoundedSemaphore(MAX_CONCURRENT_OPERATIONS)
+
+
+def check_storage_url(url: str) -> None:
+    """Exit unless a file system for the scheme of `url` is installed. It connects to nothing."""
+    scheme, _ = split_protocol(url)
+    try:
+        get_filesystem_class(scheme)
+    except (ValueError, ImportError):
+        sys.exit(f"STORAGE_URL: scheme {scheme!r} is unknown, or its package is not installed")
 
 
 def write_file(path: str, content: bytes) -> None:
