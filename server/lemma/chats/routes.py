@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
+from flask import Response
 
 from lemma.accounts.sessions import get_current_user, token_auth
 from lemma.answers.service import stop_chat_answers
@@ -27,9 +28,10 @@ blueprint = APIBlueprint("chats", __name__)
 @blueprint.auth_required(token_auth)
 @blueprint.input(ChatListQuerySchema, location="query")
 @blueprint.output(ChatPageSchema)
-def list_chats(query_data: ChatListQuerySchema) -> ChatPageSchema:
+def list_chats(query_data: ChatListQuerySchema) -> Response:
     """List chats, newest first. `query` filters by title."""
-    return service.list_chats(get_current_user(), query_data.query, query_data.cursor)
+    page = service.list_chats(get_current_user(), query_data.query, query_data.cursor)
+    return _create_page_response(page)
 
 
 @blueprint.post("/chats")
@@ -71,9 +73,10 @@ def delete_chat(chat_id: UUID) -> None:
 @blueprint.auth_required(token_auth)
 @blueprint.input(PageQuerySchema, location="query")
 @blueprint.output(MessagePageSchema)
-def list_messages(chat_id: UUID, query_data: PageQuerySchema) -> MessagePageSchema:
+def list_messages(chat_id: UUID, query_data: PageQuerySchema) -> Response:
     """List a chat's messages, newest first."""
-    return service.list_messages(service.get_chat(get_current_user(), chat_id), query_data.cursor)
+    chat = service.get_chat(get_current_user(), chat_id)
+    return _create_page_response(service.list_messages(chat, query_data.cursor))
 
 
 @blueprint.get("/messages")
@@ -84,3 +87,8 @@ def search_messages(query_data: MessageSearchQuerySchema) -> MessageMatchListSch
     """Find the 20 newest chats with a message that contains `query`."""
     matches = search.search_messages(get_current_user(), query_data.query)
     return MessageMatchListSchema(items=matches)
+
+
+def _create_page_response(page: ChatPageSchema | MessagePageSchema) -> Response:
+    """APIFlask would convert the page to dictionaries first, which takes three times as long."""
+    return Response(page.model_dump_json(), mimetype="application/json")
