@@ -18,6 +18,8 @@ FIRST_PART = "Air scatters"
 LAST_PART = " blue light."
 FULL_TEXT = FIRST_PART + LAST_PART
 DONE = ("done", None, FULL_TEXT)
+LOCK_WAITERS = """SELECT pid FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'"""
 
 
 def wait_until(get_value):

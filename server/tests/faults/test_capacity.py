@@ -1,10 +1,16 @@
 """Many streams, a flooded queue, and several processes of each kind."""
 
+from concurrent.futures import ThreadPoolExecutor
+from uuid import uuid4
+
+from sqlalchemy import text
+
 from lemma.billing.models import Plan
 from tests.faults.helpers import (
     CONCURRENCY,
     DONE,
     FULL_TEXT,
+    LOCK_WAITERS,
     execute_sql,
     get_outcome,
     get_questions_used,
@@ -66,3 +72,22 @@ def test_flood_of_free_questions_does_not_delay_premium_and_ends_as_busy(
     assert {get_questions_used(each) for each in excess_clients} == {0}
     model.resume_replies()
     assert {get_outcome(stream.answer) for stream in running_streams} == {DONE}
+
+
+def test_questions_that_wait_for_a_lock_do_not_block_another_user(
+    stack, client, create_client, model
+):
+    blocked_client = create_client(Plan.FREE)
+    user_id = blocked_client.get("/account").json()["id"]
+    blocked_count = 8
+
+    with ThreadPoolExecutor(blocked_count) as executor, stack.engine.connect() as connection:
+        connection.execute(text("SELECT FROM users WHERE id = :id FOR UPDATE"), {"id": user_id})
+        body = {"id": str(uuid4()), "mode": "ask", "text": "Why?"}
+        for _ in range(blocked_count):
+            executor.submit(blocked_client.post, f"/chats/{uuid4()}/messages", json=body)
+        wait_until(lambda: len(execute_sql(stack, LOCK_WAITERS)) == blocked_count)
+
+        answer = send_scripted_question(client, model, FULL_TEXT).answer
+
+    assert get_outcome(answer) == DONE
