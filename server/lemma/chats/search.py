@@ -11,7 +11,7 @@ from sqlalchemy import func, select
 from lemma.accounts.models import User
 from lemma.chats.models import Chat, Message
 from lemma.chats.schemas import MessageMatchSchema
-from lemma.database import db
+from lemma.database import begin_with_custom_plans, db
 from lemma.text import truncate_graphemes
 
 MAX_MATCH_COUNT = 20
@@ -47,12 +47,15 @@ def search_messages(user: User, query: str) -> list[MessageMatchSchema]:
         .order_by(newest_match.desc())
         .limit(MAX_MATCH_COUNT)
     )
+    # The generic plan is 30 times slower for an account with 10,000 messages.
+    begin_with_custom_plans()
     rows = db.session.execute(
         select(Chat, Message.id, Message.plain_text)
         .join_from(Message, Chat)
         .where(Message.user_id == user.id, Message.sequence_number.in_(sequence_numbers))
         .order_by(Message.sequence_number.desc())
-    )
+    ).all()
+    db.session.commit()
     return [_create_match(row.Chat, row.id, row.plain_text, folded_query) for row in rows]
 
 

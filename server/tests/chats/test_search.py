@@ -1,7 +1,12 @@
 import pytest
+from sqlalchemy import text
 
-from lemma.database import get_current_time
+from lemma.database import db, get_current_time
 from tests.factories import AnswerFactory, ChatFactory, QuestionFactory
+
+# Is for one connection. The pool hands out the one that was used last.
+GENERIC_SEARCH_PLAN_COUNT = """SELECT coalesce(sum(generic_plans), 0) FROM pg_prepared_statements
+    WHERE statement LIKE '%messages.search_text LIKE%'"""
 
 
 @pytest.fixture
@@ -69,3 +74,13 @@ def test_omits_other_users_messages(client):
     QuestionFactory(text="torque")
 
     assert search_messages(client, "torque") == []
+
+
+def test_repeated_search_never_uses_a_generic_plan(app, client):
+    for _ in range(15):
+        client.get("/messages?query=slope")
+
+    with app.app_context():
+        plan_count = db.session.scalar(text(GENERIC_SEARCH_PLAN_COUNT))
+
+    assert plan_count == 0
