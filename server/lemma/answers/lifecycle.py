@@ -159,6 +159,9 @@ def _store_outcome(
 
 def _supersede_other_turns(answer: Message) -> None:
     """Hide every other question and answer that has this answer's turn number."""
+    question = db.session.get_one(Message, answer.question_id)
+    if question.replaces_question_id is None and answer.attempt_number == 1:
+        return  # The turn has no other message, and the statement would read the whole chat.
     parameters = {
         "turn_chat_id": answer.chat_id,
         "turn": answer.turn_number,
