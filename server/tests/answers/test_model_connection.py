@@ -1,5 +1,6 @@
 """The transport between a worker and the text model."""
 
+import socket
 from threading import Thread
 
 import pytest
@@ -15,6 +16,19 @@ def certificate_path(model_server, settings, tmp_path):
     settings.text_model_url = f"https://localhost:{server.port}/v1"
     yield certificate_path
     server.shutdown()
+
+
+@pytest.fixture
+def closed_port_url():
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield f"http://127.0.0.1:{bound_socket.getsockname()[1]}"
+
+
+@pytest.fixture
+def remove_proxy_variables(monkeypatch):
+    for name in ("http_proxy", "no_proxy", "NO_PROXY"):
+        monkeypatch.delenv(name, raising=False)
 
 
 def test_trusts_the_certificate_in_ssl_cert_file(ask, model, certificate_path, monkeypatch):
@@ -42,3 +56,38 @@ def test_reads_a_reply_that_arrives_faster_than_it_is_published(ask, model):
     model.add_reply(*["word "] * 5000)
 
     assert ask().answer["text"] == "word " * 5000
+
+
+def test_reads_many_tls_records_in_one_batch(ask, model, certificate_path, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", certificate_path)
+    model.add_reply(*["word "] * 1000)
+
+    assert ask().event_types.count("delta") < 100
+
+
+def test_logs_why_a_connection_failed(ask, settings, closed_port_url, caplog):
+    settings.text_model_url = closed_port_url
+
+    ask()
+
+    assert "chat/completions failed: Could not connect to server" in caplog.text
+
+
+@pytest.mark.usefixtures("remove_proxy_variables")
+def test_uses_the_proxy_in_upper_case_http_proxy(
+    ask, model, model_server, settings, closed_port_url, monkeypatch
+):
+    monkeypatch.setenv("HTTP_PROXY", f"http://127.0.0.1:{model_server.port}")
+    settings.text_model_url = f"{closed_port_url}/v1"
+    model.add_reply("Yes.")
+
+    assert ask().answer["text"] == "Yes."
+
+
+@pytest.mark.usefixtures("remove_proxy_variables")
+def test_bypasses_the_proxy_for_a_host_in_no_proxy(ask, model, closed_port_url, monkeypatch):
+    monkeypatch.setenv("HTTP_PROXY", closed_port_url)
+    monkeypatch.setenv("NO_PROXY", "127.0.0.1")
+    model.add_reply("Yes.")
+
+    assert ask().answer["text"] == "Yes."
