@@ -49,7 +49,10 @@ class EventLog:
 
     @contextmanager
     def hold_connection(self) -> Iterator[None]:
-        """Use one connection for many commands. A checkout from the pool costs as much as one."""
+        """Use one connection for many commands. A checkout from the pool costs as much as one.
+
+        A checkout also replaces a connection that Redis has closed; here the next command fails.
+        """
         pooled_client = self._redis
         with pooled_client.client() as self._redis:
             try:

@@ -48,13 +48,13 @@ class AnswerWriter:
         self._lease = lease
         self._event_log = EventLog(answer)
         self._exit_stack = ExitStack()
+        self._has_published_text = False
         self._is_closed = Event()
         self._app_context = current_app.app_context()
         # The context holds the request id for the timer's log records.
         self._timer = Thread(target=copy_context().run, args=[self._run_timer])
 
     def __enter__(self) -> Self:
-        self._exit_stack.enter_context(self._event_log.hold_connection())
         self._timer.start()
         return self
 
@@ -81,9 +81,12 @@ class AnswerWriter:
         else:
             self._publish_event(ReplaceEventSchema(text=text))
         self.content.text = text
-        if not previous_text:
+        if not self._has_published_text:
+            self._has_published_text = True
             histogram = metrics.TIME_TO_FIRST_TOKEN.labels(self._answer.queued_plan)
             histogram.observe(get_seconds_since_queued(self._answer))
+            # Not earlier: a model can reason for longer than Redis keeps an idle connection.
+            self._exit_stack.enter_context(self._event_log.hold_connection())
 
     def _publish_event(self, event: AnswerEvent) -> None:
         self.cancellation.raise_if_cancelled()
@@ -96,7 +99,9 @@ class AnswerWriter:
                 for renewal_number in count(1):
                     if self._is_closed.wait(LEASE_RENEWAL_SECONDS):
                         return
-                    self._renew_lease(renewal_number)
+                    self._renew_lease()
+                    if renewal_number % RENEWALS_PER_CHECKPOINT == 0:
+                        self._store_checkpoint()
             except CancelledError:
                 self.cancellation.cancel()
             except (RedisError, OperationalError) as error:
@@ -105,9 +110,10 @@ class AnswerWriter:
                 )
                 self.cancellation.cancel()
 
-    def _renew_lease(self, renewal_number: int) -> None:
+    def _renew_lease(self) -> None:
         if not self._lease.renew():
             raise CancelledError
-        is_checkpoint_due = renewal_number % RENEWALS_PER_CHECKPOINT == 0
-        if is_checkpoint_due and not store_checkpoint(self._answer, self.content):
+
+    def _store_checkpoint(self) -> None:
+        if not store_checkpoint(self._answer, self.content):
             raise CancelledError

@@ -6,6 +6,7 @@ from uuid import uuid4
 from sqlalchemy import text
 
 from lemma.billing.models import Plan
+from tests.answers.helpers import post_question
 from tests.faults.helpers import (
     CONCURRENCY,
     DONE,
@@ -83,9 +84,8 @@ def test_questions_that_wait_for_a_lock_do_not_block_another_user(
 
     with ThreadPoolExecutor(blocked_count) as executor, stack.engine.connect() as connection:
         connection.execute(text("SELECT FROM users WHERE id = :id FOR UPDATE"), {"id": user_id})
-        body = {"id": str(uuid4()), "mode": "ask", "text": "Why?"}
         for _ in range(blocked_count):
-            executor.submit(blocked_client.post, f"/chats/{uuid4()}/messages", json=body)
+            executor.submit(post_question, blocked_client, chat_id=uuid4())
         wait_until(lambda: len(execute_sql(stack, LOCK_WAITERS)) == blocked_count)
 
         answer = send_scripted_question(client, model, FULL_TEXT).answer

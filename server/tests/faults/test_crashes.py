@@ -1,12 +1,11 @@
 """A process or a connection is lost in mid-answer."""
 
-from uuid import uuid4
-
+from redis import Redis
 from sqlalchemy import text
 
 from lemma.billing.models import Plan
 from lemma.queues import Queue
-from tests.answers.helpers import PAUSE
+from tests.answers.helpers import PAUSE, post_question
 from tests.faults.helpers import (
     CONCURRENCY,
     DONE,
@@ -41,6 +40,14 @@ def restart_redis(stack):
     stack.redis.kill()
     stack.redis.start()
     stack.redis.wait_until_ready()
+
+
+def drop_idle_redis_connections(stack):
+    """Do what Redis's `timeout` setting does. It spares blocked clients and subscribers."""
+    with Redis.from_url(stack.environment["REDIS_URL"]) as redis:
+        for connection in redis.client_list():
+            if connection["flags"] == "N":
+                redis.client_kill_filter(connection["id"], skipme=True)
 
 
 def test_killed_worker_fails_its_answers_and_charges_only_delivered_text(stack, client, model):
@@ -94,6 +101,16 @@ def test_redis_restart_fails_the_answer_with_its_delivered_text(stack, client, m
     assert get_questions_used(client) == 1
 
 
+def test_answer_outlives_redis_connections_dropped_before_its_first_text(stack, client, model):
+    stream = send_scripted_question(client, model, PAUSE, FULL_TEXT)
+    wait_until(lambda: model.count_open_requests() == 1)
+
+    drop_idle_redis_connections(stack)
+    model.resume_replies()
+
+    assert get_outcome(stream.answer) == DONE
+
+
 def test_beat_ends_an_answer_whose_task_redis_has_lost(stack, create_client, model):
     for _ in range(CONCURRENCY):
         start_paused_answer(create_client(Plan.FREE), model)
@@ -109,10 +126,9 @@ def test_beat_ends_an_answer_whose_task_redis_has_lost(stack, create_client, mod
 
 
 def test_question_is_neither_stored_nor_charged_while_redis_is_down(stack, client):
-    body = {"id": str(uuid4()), "mode": "ask", "text": "Why?", "startsChat": True}
     stack.redis.kill()
 
-    response = client.post(f"/chats/{uuid4()}/messages", json=body)
+    response = post_question(client)
 
     assert (response.status_code, response.json()["error"]["code"]) == (503, "service_unavailable")
     assert client.get("/chats").json()["items"] == []

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from lemma.queues import Queue
+from tests.answers.helpers import post_question
 from tests.faults.helpers import (
     FULL_TEXT,
     create_unique_question,
@@ -91,9 +92,7 @@ def test_malformed_request_is_logged_without_its_content(stack, connect):
 
 @pytest.mark.usefixtures("reject_private_text")
 def test_exception_in_a_request_is_logged_without_its_message(stack, client):
-    body = {"id": str(uuid4()), "mode": "ask", "text": PRIVATE_TEXT, "startsChat": True}
-
-    response = client.post(f"/chats/{uuid4()}/messages", json=body)
+    response = post_question(client, PRIVATE_TEXT)
 
     assert response.status_code == 500
     assert "psycopg.errors.CheckViolation" in find_exception_types(stack.web)
