@@ -67,7 +67,10 @@ def _read_json_body() -> None:
 
 
 def _skip_read_only_transaction() -> None:
-    """No GET route writes, and at READ COMMITTED a transaction gives reads no common snapshot."""
+    """At READ COMMITTED a transaction gives reads no common snapshot.
+
+    A GET route must not write in the request's session. An answer stream writes in its own.
+    """
     if request.method == "GET":
         enable_autocommit()
 

@@ -1,16 +1,18 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 import time_machine
 
+from lemma.answers import lifecycle, writer
 from lemma.answers import stream as answer_stream
-from lemma.answers import writer
 from lemma.answers.tasks import expire_stale_answers
 from lemma.chats.models import Message, MessageStatus
 from lemma.database import get_current_time
 from tests.answers.helpers import (
     PAUSE,
     WAIT_TIMEOUT_SECONDS,
+    EventStream,
     get_questions_used,
     list_messages,
     send_question,
@@ -57,6 +59,17 @@ def test_open_stream_enforces_the_queue_timeout_and_refunds(client, monkeypatch)
         assert stream.answer["errorCode"] == "queue_timeout"
 
     assert get_questions_used(client) == 0
+
+
+def test_resumed_stream_expires_an_answer_in_one_transaction(client, monkeypatch):
+    monkeypatch.setattr(answer_stream, "PING_INTERVAL_MS", 1)
+    monkeypatch.setattr(lifecycle, "record_answer", Mock(side_effect=RuntimeError))
+    resumed = EventStream(client.get(f"/messages/{send_question(client).answer_id}/events"))
+
+    with advance_clock(30), pytest.raises(RuntimeError):
+        resumed.read_until("end")
+
+    assert get_questions_used(client) == 1
 
 
 def test_worker_does_not_start_an_answer_past_its_queue_timeout(client, model, run_queued_tasks):

@@ -89,6 +89,20 @@ def test_retrying_a_failed_replacement_leaves_one_turn(ask, client, model, first
     assert list_texts(client, first) == ["Second question", "Second answer"]
 
 
+def test_retrying_the_original_answer_supersedes_its_failed_replacement(
+    ask, client, model, run_queued_tasks
+):
+    model.add_reply(status=500, count=2)
+    model.add_reply("First answer")
+    original = ask("First question")
+    ask("Second question", **create_replacement_fields(original))
+
+    client.post(f"/messages/{original.answer_id}/retry")
+    run_queued_tasks("free")
+
+    assert list_texts(client, original) == ["First question", "First answer"]
+
+
 def test_replacement_stopped_with_text_supersedes_the_turn(client, model, first, start_worker):
     model.add_reply("Sec", PAUSE)
     second = send_question(client, "Edited question", **create_replacement_fields(first))
