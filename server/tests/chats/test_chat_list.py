@@ -6,6 +6,7 @@ import pytest
 from lemma.chats.service import PAGE_SIZE
 from lemma.database import get_current_time
 from tests.factories import ChatFactory
+from tests.helpers import get_error
 
 
 def list_titles(client, **query):
@@ -44,7 +45,7 @@ def test_pages_return_each_chat_once_when_update_times_tie(client, user):
 def test_rejects_malformed_cursor(client, cursor):
     response = client.get("/chats", query_string={"cursor": cursor})
 
-    assert (response.status_code, response.json["error"]["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,7 @@ from sqlalchemy import text
 from lemma.database import db, get_current_time
 from tests.factories import AnswerFactory, ChatFactory, QuestionFactory
 
-# Is for one connection. The pool hands out the one that was used last.
+# The view lists one connection's statements. The pool returns the one that was used last.
 GENERIC_SEARCH_PLAN_COUNT = """SELECT coalesce(sum(generic_plans), 0) FROM pg_prepared_statements
     WHERE statement LIKE '%messages.search_text LIKE%'"""
 
