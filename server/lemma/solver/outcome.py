@@ -28,6 +28,9 @@ class ValueAnswer:
     unit: Verbatim | None = None
     is_positive: bool = False
     shows_decimal: bool = False
+    # The amount that was rounded or converted, which a written answer may repeat.
+    source: Node | None = None
+    source_unit: Verbatim | None = None
 
 
 @dataclass(frozen=True)

@@ -111,6 +111,8 @@ def test_accepts_roots_joined_in_any_language(answer):
         ("72 km/h in m/s", r"20 \text{ m/s}"),
         ("72 km/h in m/s", "20"),
         ("5 km in m", "5,000 meters"),
+        ("5 km in m", "5 kilometers = 5000 m"),
+        ("round sqrt(7.2) to 2 decimal places", "√7.2 ≈ 2.683 ≈ 2.68"),
         ("30 is what percent of 120", r"25\%"),
         ("prime factorization of 60", r"2^2 \times 3 \times 5"),
         ("gcd(12, 18)", r"\gcd(12, 18) = 6"),

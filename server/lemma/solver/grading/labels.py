@@ -2,7 +2,7 @@
 
 import re
 
-from lemma.solver.outcome import Outcome, ValueAnswer
+from lemma.solver.outcome import Outcome
 from lemma.solver.syntax.latex import format_latex
 
 VALUE_LABEL = re.compile(
@@ -21,17 +21,9 @@ OPERATORS = {
 
 
 def has_foreign_label(outcome: Outcome, text: str) -> bool:
-    """Return whether `text` starts with an operator or an amount that the problem lacks."""
-    label, sign, _ = text.partition("=")
+    """Return whether `text` starts with an operator that the problem lacks."""
     problem = format_latex(outcome.problem)
-    if sign and isinstance(outcome.answer, ValueAnswer) and outcome.answer.unit:
-        known = find_numbers(f"{problem} {format_latex(outcome.answer.value)}")
-        return not find_numbers(label) <= known
     return VALUE_LABEL.match(text) is not None and any(
-        re.match(operator, label, re.IGNORECASE) and not re.search(pattern, problem, re.IGNORECASE)
+        re.match(operator, text, re.IGNORECASE) and not re.search(pattern, problem, re.IGNORECASE)
         for operator, pattern in OPERATORS.items()
     )
-
-
-def find_numbers(text: str) -> set[str]:
-    return set(re.findall(r"\d+", re.sub(r"(?<=\d),(?=\d{3})", "", text)))

@@ -65,7 +65,7 @@ def round_number(request: Request) -> Outcome:
     return Outcome(
         create_rounding_problem(body, place_count),
         derivation.rewrites,
-        ValueAnswer(result, Form.ROUNDED),
+        ValueAnswer(result, Form.ROUNDED, source=body),
         "The value was computed a second way, and no other rounded number is nearer.",
     )
 

@@ -96,10 +96,12 @@ def convert_units(request: Request) -> Outcome:
     require_verified(is_restored, "amounts differ")
     unit = create_unit_node(target, is_plural=value != 1)
     rewrites = [Rewrite(reason, calculation), Rewrite("Work it out.", attach_unit(result, unit))]
-    given = format_latex(attach_unit(amount, create_unit_node(source, is_plural=original > 1)))
+    source_unit = create_unit_node(source, is_plural=original > 1)
+    given = format_latex(attach_unit(amount, source_unit))
     problem = Verbatim(rf"{given} \text{{ in}}{create_unit_node(target).latex}", "")
     verification = "The answer was converted back, and it gives the amount you started with."
-    return Outcome(problem, rewrites, ValueAnswer(result, unit=unit), verification)
+    answer = ValueAnswer(result, unit=unit, source=amount, source_unit=source_unit)
+    return Outcome(problem, rewrites, answer, verification)
 
 
 def describe_conversion(amount: Node, source: str, target: str) -> tuple[str, Node]:
