@@ -49,7 +49,7 @@ class EventLog:
 
     @contextmanager
     def hold_connection(self) -> Iterator[None]:
-        """Use one connection for many commands. A checkout from the pool costs as much as one.
+        """Use one connection for many reads. A checkout from the pool costs as much as one.
 
         A checkout also replaces a connection that Redis has closed; here the next command fails.
         """

@@ -1,7 +1,6 @@
 """Publishes an answer while a worker generates it."""
 
 import logging
-from contextlib import ExitStack
 from contextvars import copy_context
 from itertools import count
 from threading import Event, Thread
@@ -47,7 +46,6 @@ class AnswerWriter:
         self._answer = answer
         self._lease = lease
         self._event_log = EventLog(answer)
-        self._exit_stack = ExitStack()
         self._has_published_text = False
         self._is_closed = Event()
         self._app_context = current_app.app_context()
@@ -61,7 +59,6 @@ class AnswerWriter:
     def __exit__(self, *_: object) -> None:
         self._is_closed.set()
         self._timer.join()
-        self._exit_stack.close()
 
     def write_transcription(self, text: str) -> None:
         self._publish_event(TranscriptionEventSchema(text=text))
@@ -85,8 +82,6 @@ class AnswerWriter:
             self._has_published_text = True
             histogram = metrics.TIME_TO_FIRST_TOKEN.labels(self._answer.queued_plan)
             histogram.observe(get_seconds_since_queued(self._answer))
-            # Not earlier: a model can reason for longer than Redis keeps an idle connection.
-            self._exit_stack.enter_context(self._event_log.hold_connection())
 
     def _publish_event(self, event: AnswerEvent) -> None:
         self.cancellation.raise_if_cancelled()

@@ -111,6 +111,15 @@ def test_answer_outlives_redis_connections_dropped_before_its_first_text(stack, 
     assert get_outcome(stream.answer) == DONE
 
 
+def test_answer_outlives_redis_connections_dropped_after_its_first_text(stack, client, model):
+    stream = start_paused_answer(client, model)
+
+    drop_idle_redis_connections(stack)
+    model.resume_replies()
+
+    assert get_outcome(stream.answer) == DONE
+
+
 def test_beat_ends_an_answer_whose_task_redis_has_lost(stack, create_client, model):
     for _ in range(CONCURRENCY):
         start_paused_answer(create_client(Plan.FREE), model)
